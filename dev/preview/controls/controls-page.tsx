@@ -1,0 +1,61 @@
+import './controls.css';
+
+import { type ReactElement, useState } from 'react';
+
+import type { FakeDeviceControls } from '@/dev/fakes/create-fake-device';
+
+import { BiometricsSection } from './biometrics-section';
+import { CameraSection } from './camera-section';
+import { ConnectionSection } from './connection-section';
+import { DeviceFrame } from './device-frame';
+import { DEVICE_MODELS, type DeviceModelName } from './device-models';
+import { SelectField } from './select-field';
+import { TestLoginsSection } from './test-logins-section';
+
+export function ControlsPage(): ReactElement {
+  const [modelName, setModelName] = useState<DeviceModelName>('phone');
+  const [launchCount, setLaunchCount] = useState(0);
+  const [controls, setControls] = useState<FakeDeviceControls>();
+
+  function relaunchApp(): void {
+    setLaunchCount(launchCount + 1);
+  }
+
+  function resetDevice(): void {
+    localStorage.clear();
+    relaunchApp();
+  }
+
+  return (
+    <div className="controls-page">
+      <DeviceFrame
+        key={launchCount}
+        model={DEVICE_MODELS[modelName]}
+        onAppLoad={(appWindow) => setControls(appWindow.deviceControls)}
+      />
+      <aside className="panel" aria-label="Preview controls">
+        <section>
+          <h1>Ferrule preview</h1>
+          <SelectField
+            label="Device"
+            value={modelName}
+            optionLabels={{ phone: 'Phone', smallPhone: 'Small phone', tablet: 'Tablet' }}
+            onChange={setModelName}
+          />
+          <div className="actions">
+            <button onClick={relaunchApp}>Relaunch app</button>
+            <button onClick={resetDevice}>Reset device</button>
+          </div>
+        </section>
+        <TestLoginsSection />
+        {controls && (
+          <>
+            <CameraSection controls={controls} />
+            <BiometricsSection controls={controls} />
+            <ConnectionSection controls={controls} />
+          </>
+        )}
+      </aside>
+    </div>
+  );
+}
