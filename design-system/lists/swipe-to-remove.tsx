@@ -1,0 +1,68 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { BasePressable } from '../primitives/base-pressable';
+import { Icon } from '../primitives/icon';
+import { Text } from '../primitives/text';
+import { useTheme } from '../theme/theme';
+import { spacing } from '../theme/tokens';
+
+type SwipeToRemoveProps = {
+  label: string;
+  'aria-label'?: string;
+  onRemove: () => void;
+  children: ReactNode;
+};
+
+/** A swipe to the left reveals a remove button. In a recycling list, give it the item's `key`. */
+export function SwipeToRemove({
+  label,
+  'aria-label': accessibleName = label,
+  onRemove,
+  children,
+}: SwipeToRemoveProps): ReactElement {
+  const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function removeRow(): void {
+    swipeableRef.current?.close();
+    onRemove();
+  }
+
+  function renderRemoveButton(): ReactElement {
+    return (
+      <BasePressable
+        aria-label={accessibleName}
+        onPress={removeRow}
+        style={[styles.button, { backgroundColor: colors.error }]}
+      >
+        <Icon name="trash-outline" tone="onAccent" />
+        <Text variant="caption" weight="semibold" tone="onAccent">
+          {label}
+        </Text>
+      </BasePressable>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderRemoveButton}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minWidth: 88,
+    paddingHorizontal: spacing.md,
+  },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import type { Action } from '../controls/button';
+import { TextLink } from '../controls/text-link';
+import { Text } from '../primitives/text';
+import { useTheme } from '../theme/theme';
+import { radii, sizes, spacing } from '../theme/tokens';
+import { useLayout } from '../theme/use-layout';
+
+export type SheetHeaderAction = Action & { isDisabled?: boolean };
+
+type SheetHeaderProps = {
+  title: string;
+  action?: SheetHeaderAction;
+  onLayout: (event: LayoutChangeEvent) => void;
+};
+
+export function SheetHeader({ title, action, onLayout }: SheetHeaderProps): ReactElement {
+  const { colors } = useTheme();
+  const { gutter } = useLayout();
+
+  return (
+    <View onLayout={onLayout} style={{ paddingHorizontal: gutter }}>
+      <View style={[styles.handle, { backgroundColor: colors.controlBorder }]} />
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {action && <TextLink {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xxs,
+    borderRadius: radii.full,
+    opacity: 0.5,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+});
