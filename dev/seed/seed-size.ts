@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+const seedSizeSchema = z.enum(['small', 'default', 'full']);
+
+export type SeedSize = z.infer<typeof seedSizeSchema>;
+
+export function parseSeedSize(value = 'default'): SeedSize {
+  const { data: size } = seedSizeSchema.safeParse(value);
+  if (size === undefined) {
+    throw new Error(`Invalid option: size=${value}, expected one of ${seedSizeSchema.options.join(', ')}`);
+  }
+  return size;
+}
