@@ -2,8 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { FakeDeviceControls } from '@/dev/fakes/create-fake-device';
+import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 
 import { SelectField } from './select-field';
+
+const SAMPLE_CODES = [
+  { label: 'Cable', code: KNOWN_ARTICLES.cable.ean },
+  { label: 'Breaker', code: KNOWN_ARTICLES.breaker.ean },
+  { label: 'Carton', code: `]C1010${KNOWN_ARTICLES.connector.ean}10ABC` },
+  { label: 'Several', code: KNOWN_ARTICLES.sharedEanFirst.ean },
+  { label: 'Unknown', code: '9520000000004' },
+];
 
 export function CameraSection({ controls }: { controls: FakeDeviceControls }): ReactElement {
   const { cameraPermission, cameraPermissionAnswer } = useStore(controls.store);
@@ -28,6 +37,13 @@ export function CameraSection({ controls }: { controls: FakeDeviceControls }): R
         />
         <button>Scan</button>
       </form>
+      <div className="actions">
+        {SAMPLE_CODES.map(({ label, code }) => (
+          <button key={code} title={code} onClick={() => scanCode(code)}>
+            {label}
+          </button>
+        ))}
+      </div>
       {isScannerClosed && <p role="alert">Open the scanner in the app first.</p>}
       <SelectField
         label="Permission"
