@@ -14,11 +14,13 @@ export function BrandMark({ size = DEFAULT_SIZE }: { size?: number }): ReactElem
           <Stop offset="1" stopColor="#12287a" />
         </LinearGradient>
       </Defs>
-      <Rect width="100" height="100" rx="24" fill={`url(#${gradientId})`} />
-      <Path d="M60 30h13M52 52h12" stroke="#f0a35e" strokeWidth="6.5" strokeLinecap="round" />
+      <Rect width="100" height="100" rx="26" fill={`url(#${gradientId})`} />
+      <Path d="M60 31h14.5M53 53h13.5" stroke="#f0a35e" strokeWidth="6.5" strokeLinecap="round" />
       <Path
-        d="M26 72V40a16.5 16.5 0 0 1 16.5-16.5H62v13H42.5A3.5 3.5 0 0 0 39 40v5.5H54v13H39V72a6.5 6.5 0 0 1-13 0z"
-        fill="#ffffff"
+        d="M34 78V45a14 14 0 0 1 14-14h14M34 67a14 14 0 0 1 14-14h7"
+        fill="none"
+        stroke="#ffffff"
+        strokeWidth="12"
       />
     </Svg>
   );
