@@ -29,6 +29,10 @@ export const products = sqliteTable(
     packSize: integer('pack_size').notNull(),
     listPriceCents: integer('list_price_cents'),
     priceUnit: integer('price_unit').notNull(),
+    /** The price unit as the supplier's files state it, before fractions of a cent raised `priceUnit`. */
+    sourcePriceUnit: integer('source_price_unit').notNull().default(1),
+    /** True while `listPriceCents` holds a net price, because no file has given a list price. */
+    isNetPrice: integer('is_net_price', { mode: 'boolean' }).notNull().default(false),
     discountGroup: text('discount_group'),
     isStockItem: integer('is_stock_item', { mode: 'boolean' }).notNull(),
     isNew: integer('is_new', { mode: 'boolean' }).notNull(),
@@ -56,5 +60,13 @@ export const productGtins = sqliteTable(
   (table) => [primaryKey({ columns: [table.gtin, table.productId] })],
 );
 
+/** Group names from DATANORM and BMEcat deliveries. Later updates refer to a group only by its code. */
+export const productGroups = sqliteTable('product_groups', {
+  key: text('key').primaryKey(),
+  parentKey: text('parent_key'),
+  name: text('name').notNull(),
+});
+
+export type ProductGroupRow = typeof productGroups.$inferSelect;
 export type CategoryRow = typeof categories.$inferSelect;
 export type ProductRow = typeof products.$inferSelect;

@@ -1,0 +1,89 @@
+import Sqlite from 'better-sqlite3';
+import type { Database } from '../db/databases';
+import { rebuildSearchIndex } from '../search/rebuild-search-index';
+import { CatalogWriter, type OutcomeCounts } from './catalog-writer';
+import { ImportError } from './import-error';
+import { listMetalUsage, type MetalUsage } from './product-store';
+import { readSources } from './read-sources';
+import type { ReaderContext } from './reader-context';
+import { withSourceFiles } from './source-file';
+
+export const DEFAULT_IMPORT_LANGUAGE = 'de';
+const INDEX_STEP = 'Building the search index';
+
+export type ImportOptions = {
+  filePaths: string[];
+  /** Discontinues the products that the files do not mention. */
+  replace?: boolean;
+  /** Imports although the files look incomplete or damaged by a spreadsheet. */
+  force?: boolean;
+  /** Reports the result and changes nothing. */
+  dryRun?: boolean;
+  language?: ReaderContext['language'];
+  etimPath?: ReaderContext['etimPath'];
+  onProgress?: ReaderContext['reportProgress'];
+};
+
+export type ImportReport = OutcomeCounts & {
+  /** What the files hold and the catalog does not take, by kind. */
+  skippedCounts: Record<string, number>;
+  /** The metals that products on sale need a quotation for. */
+  metals: MetalUsage[];
+};
+
+/** SQLite's write lock is the import lock, so the operating system releases it if the process is killed. */
+function beginImport(connection: Sqlite.Database): void {
+  const busyTimeoutMs = Number(connection.pragma('busy_timeout', { simple: true }));
+  connection.pragma('busy_timeout = 0');
+  try {
+    connection.exec('BEGIN IMMEDIATE');
+  } catch (error) {
+    const isLocked = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+    throw isLocked ? new ImportError('Another import is running. Try again when it has finished') : error;
+  } finally {
+    connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
+  }
+}
+
+async function writeCatalog(database: Database, options: ImportOptions): Promise<ImportReport> {
+  const { replace = false, force = false } = options;
+  const skippedCounts: ImportReport['skippedCounts'] = {};
+  const context: ReaderContext = {
+    language: options.language ?? DEFAULT_IMPORT_LANGUAGE,
+    etimPath: options.etimPath,
+    requiresCompleteFiles: replace && !force,
+    countSkipped(kind, count = 1) {
+      if (count > 0) skippedCounts[kind] = (skippedCounts[kind] ?? 0) + count;
+    },
+    reportProgress: (progress) => options.onProgress?.(progress),
+  };
+
+  const writer = new CatalogWriter(database, { replace, force, countSkipped: context.countSkipped });
+  await withSourceFiles(options.filePaths, async (files) => {
+    for (const records of readSources(files, context)) await writer.writeRecords(records);
+  });
+  return { ...writer.finishCatalog(), skippedCounts, metals: listMetalUsage(database) };
+}
+
+/**
+ * Imports the files in one transaction, and throws an ImportError if it refuses them. Other connections
+ * see the old catalog until the commit. Nothing else may use `database` while the import runs.
+ */
+export async function importCatalog(database: Database, options: ImportOptions): Promise<ImportReport> {
+  const connection = database.$client;
+  beginImport(connection);
+  try {
+    const report = await writeCatalog(database, options);
+    if (options.dryRun) return report;
+
+    options.onProgress?.({ step: INDEX_STEP, ratio: 0 });
+    rebuildSearchIndex(connection);
+    connection.exec('COMMIT');
+    // The write-ahead log has grown to the size of the import.
+    connection.pragma('wal_checkpoint(TRUNCATE)');
+    options.onProgress?.({ step: INDEX_STEP, ratio: 1 });
+    return report;
+  } finally {
+    if (connection.inTransaction) connection.exec('ROLLBACK');
+  }
+}

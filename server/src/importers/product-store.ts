@@ -1,0 +1,95 @@
+import { and, count, eq, getTableColumns, isNotNull, max, type Placeholder, sql } from 'drizzle-orm';
+import type { Database } from '../db/databases';
+import { productGtins, type ProductRow, products } from '../db/schema/catalog';
+
+const GTIN_LENGTH = 14;
+
+export type MetalUsage = { metalCode: string | null; productCount: number };
+
+/** The prepared statements of an import. They keep `product_gtins` in step with `products`. */
+export type ProductStore = {
+  findProduct: (articleNumber: string) => ProductRow | undefined;
+  saveProduct: (product: ProductRow, previousEans: string[]) => void;
+  discontinueProduct: (productId: number) => void;
+  getMaxProductId: () => number;
+  listActiveProductIds: () => number[];
+};
+
+const columnEntries = Object.entries(getTableColumns(products));
+
+const columnPlaceholders = Object.fromEntries(
+  columnEntries.map(([key]) => [key, sql.placeholder(key)]),
+) as Record<keyof ProductRow, Placeholder>;
+
+const insertedValues = Object.fromEntries(
+  columnEntries
+    .filter(([, column]) => !column.primary && !column.isUnique)
+    .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
+);
+
+function padGtin(ean: string): string {
+  return ean.padStart(GTIN_LENGTH, '0');
+}
+
+export function createProductStore(database: Database): ProductStore {
+  const gtin = sql.placeholder('gtin');
+  const productId = sql.placeholder('productId');
+
+  const selectProduct = database
+    .select()
+    .from(products)
+    .where(eq(products.articleNumber, sql.placeholder('articleNumber')))
+    .prepare();
+  const upsertProduct = database
+    .insert(products)
+    .values(columnPlaceholders)
+    .onConflictDoUpdate({ target: products.id, set: insertedValues })
+    .prepare();
+  const markDiscontinued = database
+    .update(products)
+    .set({ isDiscontinued: true })
+    .where(eq(products.id, productId))
+    .prepare();
+  const insertGtin = database
+    .insert(productGtins)
+    .values({ gtin, productId })
+    .onConflictDoNothing()
+    .prepare();
+  const deleteGtin = database
+    .delete(productGtins)
+    .where(and(eq(productGtins.gtin, gtin), eq(productGtins.productId, productId)))
+    .prepare();
+
+  return {
+    findProduct: (articleNumber) => selectProduct.get({ articleNumber }),
+    saveProduct(product, previousEans) {
+      upsertProduct.run(product);
+      for (const ean of previousEans) deleteGtin.run({ gtin: padGtin(ean), productId: product.id });
+      for (const ean of product.eans) insertGtin.run({ gtin: padGtin(ean), productId: product.id });
+    },
+    discontinueProduct(id) {
+      markDiscontinued.run({ productId: id });
+    },
+    getMaxProductId: () =>
+      database
+        .select({ id: max(products.id) })
+        .from(products)
+        .get()?.id ?? 0,
+    listActiveProductIds: () =>
+      database
+        .select({ id: products.id })
+        .from(products)
+        .where(eq(products.isDiscontinued, false))
+        .all()
+        .map(({ id }) => id),
+  };
+}
+
+export function listMetalUsage(database: Database): MetalUsage[] {
+  return database
+    .select({ metalCode: products.metalCode, productCount: count() })
+    .from(products)
+    .where(and(eq(products.isDiscontinued, false), isNotNull(products.metalCode)))
+    .groupBy(products.metalCode)
+    .all();
+}
