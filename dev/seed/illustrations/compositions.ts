@@ -23,8 +23,8 @@ const BANNER_BOUNDS: Rect = [0, 0, 1200, 600];
 /** White text has a contrast of at least 4.5:1 on `start` and `end`. `glow` lies behind the product only. */
 const THEME_COLORS: Record<OfferTheme, { start: string; end: string; glow: string }> = {
   cobalt: { start: '#0f2270', end: '#2456e0', glow: '#86adff' },
-  copper: { start: '#54220b', end: '#ad561b', glow: '#ffbd7d' },
-  forest: { start: '#07301f', end: '#14774a', glow: '#7fe0a8' },
+  copper: { start: '#4a1d09', end: '#9e4a15', glow: '#ffbd7d' },
+  forest: { start: '#07301f', end: '#106c43', glow: '#7fe0a8' },
   graphite: { start: '#15171c', end: '#454b58', glow: '#bcc6da' },
   plum: { start: '#301043', end: '#7a3194', glow: '#e0a0f2' },
 };

@@ -10,6 +10,9 @@ type OfferArtwork = { illustration: Illustration; theme: OfferTheme };
 const DEFAULT_IMAGE_SIZE = 720;
 const DEFAULT_OFFER_WIDTH = 1200;
 
+/** In lossless mode `quality` sets the compression effort. At its minimum this is faster than lossy mode. */
+const WEBP_OPTIONS = { lossless: true, quality: 1, effort: 0 };
+
 /** Joins the kind and the option values, sorted by option name: "circuit-breaker-1-b16". */
 function getSlug({ kind, ...options }: Illustration): string {
   const values = Object.entries(options)
@@ -23,7 +26,7 @@ function getSlug({ kind, ...options }: Illustration): string {
 }
 
 async function renderImage(name: string, svg: string): Promise<RenderedImage> {
-  const bytes = await sharp(Buffer.from(svg)).webp({ quality: 90, effort: 0 }).toBuffer();
+  const bytes = await sharp(Buffer.from(svg)).webp(WEBP_OPTIONS).toBuffer();
   return { name, bytes };
 }
 

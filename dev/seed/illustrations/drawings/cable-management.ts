@@ -20,11 +20,13 @@ import { drawInsulation, drawStrippedEnd } from './cables';
 
 const CONDUIT_RIB_COUNT = 25;
 
+function drawOnBend(ribIndex: number, parts: string[]): string {
+  return drawGroup(`translate(356 368) rotate(${-79 + ribIndex * 3.05}) translate(0 -274)`, parts);
+}
+
 export function drawCorrugatedConduit({ color }: IllustrationOf<'corrugatedConduit'>): Drawing {
   const trough = drawCylinder([-11, 0, 35], getShade(COLORS[color], -0.4));
   const rib = drawCylinder([0, 9, 43], COLORS[color]);
-  const drawOnBend = (index: number, parts: string[]): string =>
-    drawGroup(`translate(356 368) rotate(${-79 + index * 3.05}) translate(0 -274)`, parts);
   const ribs = drawSeries(CONDUIT_RIB_COUNT, (index) => drawOnBend(index, [trough, rib]));
   const opening = drawOnBend(CONDUIT_RIB_COUNT - 1, [drawBore(9, 35, COLORS[color])]);
   return { parts: [drawContactShadow(160, 350, 145), ribs, opening], focus: [262, 128] };

@@ -2,7 +2,7 @@ import { addAlpha, COLORS, SHADOW } from '../svg/color';
 import { drawGroup, drawLine, drawPath, drawRect, drawRow, type Drawing } from '../svg/elements';
 import { blendColors, blendShades } from '../svg/gradients';
 import { drawHole, drawScrew } from '../svg/hardware';
-import { drawAtDepth, drawBox, drawContactShadow, drawOnSideWall } from '../svg/solids';
+import { DEPTH_X, DEPTH_Y, drawAtDepth, drawBox, drawContactShadow, drawOnSideWall } from '../svg/solids';
 
 export const MODULE_WIDTH = 58;
 export const HOUSING_COLOR = '#e9eae8';
@@ -17,10 +17,10 @@ type DinModule = {
 export function composeDinModule({ moduleCount, front }: DinModule): Drawing {
   const width = moduleCount * MODULE_WIDTH;
   const depth = 104 - moduleCount * 9;
-  const left = 210 - width / 2 - depth * 0.44;
+  const left = 210 - (width + depth * DEPTH_X) / 2;
   const housing = drawBox([0, 86, width, 264, 5], depth, HOUSING_COLOR);
   const seam = drawLine(
-    `M${MODULE_WIDTH} 349 V86 l${depth * 0.88} ${depth * -0.475}`,
+    `M${MODULE_WIDTH} 349 V86 l${depth * DEPTH_X} ${depth * DEPTH_Y}`,
     addAlpha(SHADOW, 0.2),
     1,
   );
@@ -56,6 +56,6 @@ export function composeDinModule({ moduleCount, front }: DinModule): Drawing {
   ];
   return {
     parts: [drawContactShadow(204, 352, width / 2 + 92), drawGroup(`translate(${left} 0)`, device)],
-    focus: [left + Math.min(width / 2, 70), 200],
+    focus: [left + width / 2 - 20, 212],
   };
 }

@@ -71,12 +71,10 @@ export function drawPliers(): Drawing {
   const joint =
     drawPlate([40, -27, 54, 54, 27], METALS.steel) +
     drawEllipse([67, 0, 13], shadeCylinder(METALS.steel, 'metal'), getEdgeColor(METALS.steel));
+  const pliers = drawOnDiagonal([drawGroup('scale(1 -1)', half), ...half, joint]);
   return {
-    parts: [
-      drawContactShadow(180, 364, 145),
-      drawOnDiagonal([drawGroup('scale(1 -1)', half), ...half, joint]),
-    ],
-    focus: [262, 142],
+    parts: [drawContactShadow(186, 354, 145), drawGroup('translate(12 -12)', [pliers])],
+    focus: [270, 134],
   };
 }
 
@@ -90,6 +88,15 @@ function drawTestProbe(x: number, color: string): string {
   ]);
 }
 
+function drawRangeSelector(): string {
+  const rangeMarks = drawRing(14, drawLine('M0 -49 v-5', COLORS.white, 2.5));
+  const rangeKnob =
+    drawPlate([-41, -41, 82, 82, 41], COLORS.anthracite) +
+    drawPlate([-10, -40, 20, 80, 9], COLORS.black) +
+    drawLine('M0 -33 v16', HIGHLIGHT, 4);
+  return drawGroup('translate(152 232) rotate(51)', [rangeMarks, rangeKnob]);
+}
+
 export function drawMultimeter({ color }: IllustrationOf<'multimeter'>): Drawing {
   const holster = drawBox([62, 50, 180, 298, 30], 28, COLORS[color]);
   const frontPanel = drawPlate([76, 64, 152, 270, 18], getShade(COLORS.black, 0.06));
@@ -98,12 +105,6 @@ export function drawMultimeter({ color }: IllustrationOf<'multimeter'>): Drawing
   const buttons = [COLORS.yellow, COLORS.gray, COLORS.gray, COLORS.blue].map((buttonColor, index) =>
     drawPlate([89 + index * 33, 152, 27, 14, 5], buttonColor),
   );
-  const rangeMarks = drawRing(14, drawLine('M0 -49 v-5', COLORS.white, 2.5));
-  const rangeKnob =
-    drawPlate([-41, -41, 82, 82, 41], COLORS.anthracite) +
-    drawPlate([-10, -40, 20, 80, 9], COLORS.black) +
-    drawLine('M0 -33 v16', HIGHLIGHT, 4);
-  const rangeSelector = drawGroup('translate(152 232) rotate(51)', [rangeMarks, rangeKnob]);
   const jacks = [COLORS.red, COLORS.anthracite, COLORS.red].map(
     (jackColor, index) =>
       drawEllipse([110 + index * 42, 310, 13], shadeSphere(jackColor)) +
@@ -120,7 +121,7 @@ export function drawMultimeter({ color }: IllustrationOf<'multimeter'>): Drawing
       frontPanel,
       display,
       ...buttons,
-      rangeSelector,
+      drawRangeSelector(),
       ...jacks,
       leads,
       probes,

@@ -82,7 +82,7 @@ export function drawFuseLink({ rating }: IllustrationOf<'fuseLink'>): Drawing {
   const headContact = drawCylinder([84, 138, 59], METALS.steel, 'metal');
   const tripIndicator = drawBore(138, 27, METALS.steel) + drawCylinder([138, 144, 21], COLORS.red);
   const fuse = drawOnDiagonal([footContact, ceramicBody, print, headContact, tripIndicator]);
-  return { parts: [drawContactShadow(180, 344, 145), fuse], focus: [240, 162] };
+  return { parts: [drawContactShadow(180, 344, 145), fuse], focus: [226, 178] };
 }
 
 function drawDeviceRow(): string {

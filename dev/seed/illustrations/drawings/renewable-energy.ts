@@ -39,10 +39,7 @@ const CELL_COLOR = '#17306b';
 const CELL_COLUMN_COUNT = 6;
 const CELL_ROW_COUNT = 10;
 
-export function drawSolarModule(): Drawing {
-  const support = drawWire('M296 130 L346 330 H250', METALS.steel, 9);
-  const frame = drawBox([0, 0, 212, 304, 3], 11, METALS.steel);
-  const laminate = drawRect([6, 6, 200, 292], blendShades(CELL_COLOR, [0.22, 0, -0.45], DIAGONAL));
+function drawCellGrid(): string {
   const gapColor = addAlpha(HIGHLIGHT, 0.5);
   const [cellWidth, cellHeight] = [200 / CELL_COLUMN_COUNT, 292 / CELL_ROW_COUNT];
   const columnGaps = drawRow(
@@ -66,6 +63,13 @@ export function drawSolarModule(): Drawing {
     [cellWidth / 3, 0],
     drawLine('M11.5 6 v292', addAlpha(HIGHLIGHT, 0.16), 0.6),
   );
+  return busbars + columnGaps + rowGaps;
+}
+
+export function drawSolarModule(): Drawing {
+  const support = drawWire('M296 130 L346 330 H250', METALS.steel, 9);
+  const frame = drawBox([0, 0, 212, 304, 3], 11, METALS.steel);
+  const laminate = drawRect([6, 6, 200, 292], blendShades(CELL_COLOR, [0.22, 0, -0.45], DIAGONAL));
   const reflection = drawPath(
     'M120 6 h70 L6 230 V144z M200 6 h6 v14 L6 264 v-22z',
     addAlpha(HIGHLIGHT, 0.11),
@@ -73,15 +77,13 @@ export function drawSolarModule(): Drawing {
   const solarModule = drawGroup('matrix(1 0.05 -0.2 0.98 112 44)', [
     frame,
     laminate,
-    busbars,
-    columnGaps,
-    rowGaps,
+    drawCellGrid(),
     reflection,
   ]);
   return { parts: [drawContactShadow(200, 350, 190), support, solarModule], focus: [244, 132] };
 }
 
-export function drawInverter(): Drawing {
+function drawInverterConnectors(): string {
   const connector = drawGroup('translate(96 352) rotate(-90)', [
     drawCylinder([0, 18, 7], COLORS.black),
     drawCylinder([18, 50, 11], COLORS.black),
@@ -92,15 +94,10 @@ export function drawInverter(): Drawing {
     drawCylinder([0, 20, 10], COLORS.gray),
     drawNut([18, 48, 21], COLORS.anthracite),
   ]);
-  const heatSink = drawAtDepth(36, [
-    drawBox([60, 84, 236, 226, 10], 36, COLORS.anthracite),
-    drawOnSideWall([296, 84], [drawRow(13, [0, 15], drawSlot([6, 20, 28, 6]))]),
-  ]);
-  const housing = drawBox([52, 78, 248, 238, 26], 38, COLORS.white);
-  const connectionCover = drawPath(
-    'M53 250 H299 v40 q0 25 -25 25 H78 q-25 0 -25 -25z',
-    shadeFace(COLORS.blue),
-  );
+  return dcConnectors + acGland;
+}
+
+function drawYieldDisplay(): string {
   const display = drawDisplay([102, 112, 148, 102, 12], COLORS.black);
   const yieldChart = drawSeries(9, (index) => {
     const height = 62 * Math.sin(((index + 1) / 10) * Math.PI) ** 2 + 4;
@@ -112,6 +109,19 @@ export function drawInverter(): Drawing {
   const statusLights =
     drawIndicator([158, 232], 4.5, COLORS.green) +
     drawRow(2, [18, 0], drawEllipse([176, 232, 4.5], shadeRecess(COLORS.gray)));
+  return display + yieldChart + statusLights;
+}
+
+export function drawInverter(): Drawing {
+  const heatSink = drawAtDepth(36, [
+    drawBox([60, 84, 236, 226, 10], 36, COLORS.anthracite),
+    drawOnSideWall([296, 84], [drawRow(13, [0, 15], drawSlot([6, 20, 28, 6]))]),
+  ]);
+  const housing = drawBox([52, 78, 248, 238, 26], 38, COLORS.white);
+  const connectionCover = drawPath(
+    'M53 250 H299 v40 q0 25 -25 25 H78 q-25 0 -25 -25z',
+    shadeFace(COLORS.blue),
+  );
   const dcIsolator =
     drawPlate([244, 265, 34, 34, 17], COLORS.black) + drawLine('M261 272 v20', COLORS.red, 7);
   const conversionSymbol = drawLine(
@@ -123,18 +133,32 @@ export function drawInverter(): Drawing {
     parts: [
       drawContactShadow(200, 358, 180),
       heatSink,
-      dcConnectors,
-      acGland,
+      drawInverterConnectors(),
       housing,
       connectionCover,
-      display,
-      yieldChart,
-      statusLights,
+      drawYieldDisplay(),
       dcIsolator,
       conversionSymbol,
     ],
     focus: [192, 196],
   };
+}
+
+function drawChargingPlug(): string {
+  const plugNozzle = drawGroup('translate(322 146) rotate(-90)', [
+    drawCylinder([0, 40, 28], COLORS.black),
+    drawGroup('translate(40 0) scale(0.34 1)', [
+      drawRing(6, drawEllipse([17, 0, 6], SHADOW, COLORS.gray)),
+      drawEllipse([0, 0, 6], SHADOW, COLORS.gray),
+    ]),
+  ]);
+  const plugHandle = drawMolding(
+    'M289 138 q33 14 66 0 q2 30 -14 50 L337 250 q-15 10 -30 0 L303 188 q-16 -20 -14 -50z',
+    COLORS.white,
+    11,
+  );
+  const plugGrip = drawRect([314, 172, 16, 68, 8], shadeCylinder(COLORS.anthracite, 'plastic', HORIZONTAL));
+  return plugNozzle + plugHandle + plugGrip;
 }
 
 export function drawWallbox({ color }: IllustrationOf<'wallbox'>): Drawing {
@@ -153,22 +177,9 @@ export function drawWallbox({ color }: IllustrationOf<'wallbox'>): Drawing {
     getShade(COLORS.gray, -0.2),
     2.5,
   );
-  const plugNozzle = drawGroup('translate(322 146) rotate(-90)', [
-    drawCylinder([0, 40, 28], COLORS.black),
-    drawGroup('translate(40 0) scale(0.34 1)', [
-      drawRing(6, drawEllipse([17, 0, 6], SHADOW, COLORS.gray)),
-      drawEllipse([0, 0, 6], SHADOW, COLORS.gray),
-    ]),
-  ]);
-  const plugHandle = drawMolding(
-    'M289 138 q33 14 66 0 q2 30 -14 50 L337 250 q-15 10 -30 0 L303 188 q-16 -20 -14 -50z',
-    COLORS.white,
-    11,
-  );
-  const plugGrip = drawRect([314, 172, 16, 68, 8], shadeCylinder(COLORS.anthracite, 'plastic', HORIZONTAL));
   const station = [cableSleeve, housing, glassFront, statusRing, chargeSymbol, chargeGauge, cardReader];
   return {
-    parts: [drawContactShadow(206, 360, 165), cable, ...station, plugNozzle, plugHandle, plugGrip],
+    parts: [drawContactShadow(206, 360, 165), cable, ...station, drawChargingPlug()],
     focus: [156, 158],
   };
 }

@@ -11,7 +11,7 @@ export function composeWallDevice(color: string, insert: string[]): Drawing {
   const gap = drawRect([-100, -100, 200, 200, 12], blendShades(color, [-0.55, -0.3], DIAGONAL));
   return {
     parts: [drawContactShadow(200, 348, 185), drawGroup('translate(192 202)', [frame, gap, ...insert])],
-    focus: [222, 172],
+    focus: [192, 212],
   };
 }
 

@@ -24,8 +24,8 @@ import {
 type Cylinder = [startX: number, endX: number, startRadius: number, endRadius?: number];
 
 /** Unit vector of the oblique projection: depth runs to the upper right. */
-const DEPTH_X = 0.88;
-const DEPTH_Y = -0.475;
+export const DEPTH_X = 0.88;
+export const DEPTH_Y = -0.475;
 
 /** Ratio of width to height of the ellipse at a cylinder's end. */
 const CAP_RATIO = 0.34;
