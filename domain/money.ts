@@ -7,7 +7,7 @@ export type PricedQuantity = {
   priceUnit: number;
 };
 
-/** Divides two non-negative integers and rounds half up. Every amount is rounded here. */
+/** Divides two non-negative integers and rounds half up. */
 export function divideRoundingHalfUp(dividend: bigint, divisor: bigint): number {
   return Number((2n * dividend + divisor) / (2n * divisor));
 }
@@ -21,10 +21,8 @@ export function calculateTotalCents(lines: readonly PricedQuantity[]): number {
   return lines.reduce((totalCents, line) => totalCents + calculateLineTotalCents(line), 0);
 }
 
+/** Rounds half up without BigInt, because search calls it for every match. Exact up to 9e11 cents. */
 export function applyDiscount(listPriceCents: number, discountBasisPoints: number): number {
-  const payableBasisPoints = BASIS_POINTS_PER_WHOLE - discountBasisPoints;
-  return divideRoundingHalfUp(
-    BigInt(listPriceCents) * BigInt(payableBasisPoints),
-    BigInt(BASIS_POINTS_PER_WHOLE),
-  );
+  const scaledCents = listPriceCents * (BASIS_POINTS_PER_WHOLE - discountBasisPoints);
+  return Math.floor((scaledCents + BASIS_POINTS_PER_WHOLE / 2) / BASIS_POINTS_PER_WHOLE);
 }

@@ -1,0 +1,41 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+import { getDataPaths, MIGRATIONS_DIRECTORY } from '../paths';
+
+const OWNER_ONLY_MODE = 0o700;
+
+export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
+
+export type Databases = {
+  commerce: Database;
+  catalog: Database;
+  close: () => void;
+};
+
+/** Opens both databases in `dataDirectory`, creating and migrating them as needed. */
+export function openDatabases(dataDirectory: string): Databases {
+  mkdirSync(dataDirectory, { recursive: true, mode: OWNER_ONLY_MODE });
+  const paths = getDataPaths(dataDirectory);
+  const commerce = openDatabase(paths.commerceDatabase, path.join(MIGRATIONS_DIRECTORY, 'commerce'));
+  const catalog = openDatabase(paths.catalogDatabase, path.join(MIGRATIONS_DIRECTORY, 'catalog'));
+
+  function close(): void {
+    commerce.$client.close();
+    catalog.$client.close();
+  }
+
+  return { commerce, catalog, close };
+}
+
+function openDatabase(filePath: string, migrationsDirectory: string): Database {
+  const connection = new Sqlite(filePath);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  const database = drizzle(connection);
+  migrate(database, { migrationsFolder: migrationsDirectory });
+  return database;
+}

@@ -1,0 +1,34 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../../db/databases';
+import { branches } from '../../db/schema/branches';
+import { ValidationError } from '../../http/errors';
+import type { Branch, BranchInput } from './schemas';
+
+export class BranchService {
+  private readonly selectAll;
+  private readonly selectById;
+
+  constructor(private readonly database: Database) {
+    this.selectAll = database.select().from(branches).orderBy(branches.name).prepare();
+    this.selectById = database
+      .select({ id: branches.id })
+      .from(branches)
+      .where(eq(branches.id, sql.placeholder('branchId')))
+      .prepare();
+  }
+
+  listBranches(): Branch[] {
+    return this.selectAll.all();
+  }
+
+  /** Throws a `ValidationError` for the request's `field` unless the branch exists. */
+  assertExists(branchId: string, field = 'branchId'): void {
+    if (!this.selectById.get({ branchId }))
+      throw new ValidationError({ field, message: `Unknown branch ${branchId}` });
+  }
+
+  saveBranch(id: string, { street = null, phone = null, ...fields }: BranchInput): void {
+    const row = { id, street, phone, ...fields };
+    this.database.insert(branches).values(row).onConflictDoUpdate({ target: branches.id, set: row }).run();
+  }
+}

@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, getTableColumns, gt, max, sql } from 'drizzle-orm';
+import type { OrderStatus } from '@/domain/order-status';
+import type { Database } from '../../db/databases';
+import { branches } from '../../db/schema/branches';
+import { users } from '../../db/schema/customers';
+import {
+  orderLines,
+  type OrderRow,
+  orders,
+  orderSearchTexts,
+  orderStatusChanges,
+} from '../../db/schema/orders';
+import { prepareInsert, runInTransaction } from '../../db/statements';
+import { selectPreviewImageUrls } from '../media/image-url';
+import type { Order, OrderLine } from './schemas';
+import { buildSearchText } from './search-text';
+import { toOrderSummary } from './to-order-summary';
+
+const ORDER_NUMBER_PREFIX = 'SO-';
+const ORDER_NUMBER_OFFSET = 100_000;
+
+type NewOrder = Omit<OrderRow, 'sequence' | 'id' | 'number' | 'status' | 'lineCount' | 'imageUrls'>;
+
+export class OrderRepository {
+  private readonly selectById;
+  private readonly selectByIdempotencyKey;
+  private readonly selectLastSequence;
+  private readonly selectUserAndBranch;
+  private readonly selectLines;
+  private readonly selectStatusHistory;
+  private readonly insertOrderRow;
+  private readonly insertLine;
+  private readonly insertSearchText;
+
+  constructor(private readonly database: Database) {
+    const sequence = sql.placeholder('sequence');
+    const { orderSequence, position, ...lineColumns } = getTableColumns(orderLines);
+    this.selectById = database
+      .select()
+      .from(orders)
+      .where(eq(orders.id, sql.placeholder('orderId')))
+      .prepare();
+    this.selectByIdempotencyKey = database
+      .select()
+      .from(orders)
+      .where(
+        and(
+          eq(orders.customerNumber, sql.placeholder('customerNumber')),
+          eq(orders.idempotencyKey, sql.placeholder('idempotencyKey')),
+        ),
+      )
+      .prepare();
+    this.selectLastSequence = database
+      .select({ sequence: max(orders.sequence) })
+      .from(orders)
+      .prepare();
+    this.selectUserAndBranch = database
+      .select({ username: users.username, branch: branches })
+      .from(orders)
+      .innerJoin(users, eq(users.id, orders.userId))
+      .leftJoin(branches, eq(branches.id, orders.branchId))
+      .where(eq(orders.sequence, sequence))
+      .prepare();
+    this.selectLines = database
+      .select(lineColumns)
+      .from(orderLines)
+      .where(eq(orderSequence, sequence))
+      .orderBy(position)
+      .prepare();
+    this.selectStatusHistory = database
+      .select({ status: orderStatusChanges.status, changedAt: orderStatusChanges.changedAt })
+      .from(orderStatusChanges)
+      .where(eq(orderStatusChanges.orderSequence, sequence))
+      .orderBy(orderStatusChanges.id)
+      .prepare();
+    this.insertOrderRow = prepareInsert(database, orders);
+    this.insertLine = prepareInsert(database, orderLines);
+    this.insertSearchText = prepareInsert(database, orderSearchTexts);
+  }
+
+  findById(orderId: string): OrderRow | undefined {
+    return this.selectById.get({ orderId });
+  }
+
+  findByIdempotencyKey(customerNumber: string, idempotencyKey: string): OrderRow | undefined {
+    return this.selectByIdempotencyKey.get({ customerNumber, idempotencyKey });
+  }
+
+  listSubmittedAfter(sequence: number, limit: number): OrderRow[] {
+    return this.database
+      .select()
+      .from(orders)
+      .where(gt(orders.sequence, sequence))
+      .orderBy(orders.sequence)
+      .limit(limit)
+      .all();
+  }
+
+  loadDetail(row: OrderRow): Order {
+    const { sequence, customerNumber, note, requestedDate, address } = row;
+    const { username = '', branch = null } = this.selectUserAndBranch.get({ sequence }) ?? {};
+    return {
+      ...toOrderSummary(row, branch?.name ?? null),
+      customerNumber,
+      username,
+      note,
+      requestedDate,
+      address,
+      branch,
+      lines: this.selectLines.all({ sequence }),
+      statusHistory: this.selectStatusHistory.all({ sequence }),
+    };
+  }
+
+  /** Has to run inside a transaction. */
+  insertOrder(order: NewOrder, lines: OrderLine[]): OrderRow {
+    const orderSequence = (this.selectLastSequence.get()?.sequence ?? 0) + 1;
+    const row: OrderRow = {
+      ...order,
+      sequence: orderSequence,
+      id: randomUUID(),
+      number: `${ORDER_NUMBER_PREFIX}${ORDER_NUMBER_OFFSET + orderSequence}`,
+      status: 'submitted',
+      lineCount: lines.length,
+      imageUrls: selectPreviewImageUrls(lines.map((line) => line.imageUrl)),
+    };
+    this.insertOrderRow(row);
+    for (const [position, line] of lines.entries()) this.insertLine({ ...line, orderSequence, position });
+    this.insertSearchText({ orderSequence, text: buildSearchText(row, lines) });
+    this.insertStatusChange(orderSequence, row.status, row.createdAt);
+    return row;
+  }
+
+  updateStatus(orderSequence: number, status: OrderStatus, changedAt: string): void {
+    runInTransaction(this.database, () => {
+      this.database.update(orders).set({ status }).where(eq(orders.sequence, orderSequence)).run();
+      this.insertStatusChange(orderSequence, status, changedAt);
+    });
+  }
+
+  private insertStatusChange(orderSequence: number, status: OrderStatus, changedAt: string): void {
+    this.database.insert(orderStatusChanges).values({ orderSequence, status, changedAt }).run();
+  }
+}

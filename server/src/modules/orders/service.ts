@@ -1,0 +1,40 @@
+import type { Clock } from '@/domain/clock';
+import { isValidStatusTransition, type OrderStatus } from '@/domain/order-status';
+import { ApiError, NotFoundError } from '../../http/errors';
+import { type Feed, FEED_PAGE_SIZE } from '../../http/feed';
+import type { OrderRepository } from './repository';
+import type { Order } from './schemas';
+
+export class OrderService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly orderRepository: OrderRepository,
+  ) {}
+
+  getOrder(customerNumber: string, orderId: string): Order {
+    const row = this.orderRepository.findById(orderId);
+    if (row?.customerNumber !== customerNumber) throw new NotFoundError('Order', orderId);
+    return this.orderRepository.loadDetail(row);
+  }
+
+  getFeed(cursor = 0): Feed<Order> {
+    const rows = this.orderRepository.listSubmittedAfter(cursor, FEED_PAGE_SIZE);
+    return {
+      items: rows.map((row) => this.orderRepository.loadDetail(row)),
+      nextCursor: String(rows.at(-1)?.sequence ?? cursor),
+    };
+  }
+
+  changeStatus(orderId: string, status: OrderStatus): void {
+    const row = this.orderRepository.findById(orderId);
+    if (!row) throw new NotFoundError('Order', orderId);
+    if (row.status === status) return;
+    if (!isValidStatusTransition(row.status, status)) {
+      throw new ApiError(
+        'INVALID_STATUS_TRANSITION',
+        `Order ${orderId} cannot change from ${row.status} to ${status}`,
+      );
+    }
+    this.orderRepository.updateStatus(row.sequence, status, this.clock.now().toISOString());
+  }
+}
