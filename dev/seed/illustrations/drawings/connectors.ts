@@ -52,6 +52,30 @@ export function drawLeverConnector({ conductorCount }: IllustrationOf<'leverConn
       ),
     ],
   );
+  const entryBlock = drawPlate([0, 150, width, 64, 14], getShade(COLORS.gray, -0.18));
+  const leverWell = drawRect([15, 30, 48, 116, 8], shadeRecess(CLEAR_PLASTIC_COLOR));
+  const lever = drawBox([9, 30, 42, 120, 9], 13, COLORS.orange);
+  const leverGloss = drawRect(
+    [15, 66, 7, 72, 3.5],
+    blendColors([addAlpha(HIGHLIGHT, 0.5), addAlpha(HIGHLIGHT, 0.05)]),
+  );
+  const leverGrip = drawRow(3, [0, 7], drawRect([17, 40, 26, 3, 1.5], getShade(COLORS.orange, -0.22)));
+  const clamps = drawRow(
+    conductorCount,
+    [LEVER_PITCH, 0],
+    leverWell,
+    lever,
+    leverGloss,
+    leverGrip,
+    drawHole([39, 183], 21, COLORS.gray),
+  );
+  const connector = drawGroup(`translate(200 200) scale(${scale}) translate(${-width / 2 - 26} -94)`, [
+    housing,
+    busbar,
+    sideWindow,
+    entryBlock,
+    clamps,
+  ]);
   return {
     parts: [drawContactShadow(200, 204 + 120 * scale, (width / 2 + 60) * scale), connector],
     focus: [170, 240],
