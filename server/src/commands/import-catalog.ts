@@ -60,6 +60,8 @@ export function registerImportCatalog(program: Command): void {
     .option('--language <code>', 'preferred language of BMEcat texts', DEFAULT_IMPORT_LANGUAGE)
     .option('--etim <zip>', 'ETIM release in CSV format, which labels the features of BMEcat files')
     .action((filePaths: string[], { etim, ...options }: CommandOptions) =>
-      runWithDatabases((databases) => runImport(databases, { ...options, filePaths, etimPath: etim })),
+      runWithDatabases((databases, { timeZone }) =>
+        runImport(databases, { ...options, filePaths, timeZone, etimPath: etim }),
+      ),
     );
 }

@@ -27,57 +27,73 @@ function getOutcome(stored: ProductRow | undefined, merged: ProductRow): Outcome
 
 /** The validation and write path of every format. It runs inside the import's transaction. */
 export class CatalogWriter {
-  readonly #options: WriterOptions;
-  readonly #products: ProductStore;
-  readonly #categories: CategoryStore;
-  readonly #outcomesByProductId = new Map<number, Outcome>();
-  readonly #lineNumbersByProductId = new Map<number, number>();
-  readonly #previouslyActiveIds: number[];
-  #maxProductId: number;
+  private readonly options: WriterOptions;
+  private readonly products: ProductStore;
+  private readonly categories: CategoryStore;
+  private readonly outcomesByProductId = new Map<number, Outcome>();
+  private readonly lineNumbersByProductId = new Map<number, number>();
+  private readonly previouslyActiveIds: number[];
+  private readonly previousMaxProductId: number;
+  private maxProductId: number;
 
   constructor(database: Database, options: WriterOptions) {
-    this.#options = options;
-    this.#products = createProductStore(database);
-    this.#categories = new CategoryStore(database);
-    this.#previouslyActiveIds = options.replace ? this.#products.listActiveProductIds() : [];
-    this.#maxProductId = this.#products.getMaxProductId();
+    this.options = options;
+    this.products = createProductStore(database);
+    this.categories = new CategoryStore(database);
+    this.previouslyActiveIds = options.replace ? this.products.listActiveProductIds() : [];
+    this.previousMaxProductId = this.products.getMaxProductId();
+    this.maxProductId = this.previousMaxProductId;
   }
 
   /** Writes the records of one source. A source may update an earlier one, but not contradict itself. */
   async writeRecords(records: AsyncIterable<ProductRecord>): Promise<void> {
-    for await (const record of records) this.#writeRecord(validateProductRecord(record));
-    this.#lineNumbersByProductId.clear();
+    for await (const record of records) this.writeRecord(validateProductRecord(record));
+    this.lineNumbersByProductId.clear();
   }
 
   finishCatalog(): OutcomeCounts {
-    if (this.#options.replace) this.#discontinueMissingProducts();
-    this.#categories.updateSummaries();
-    return this.#countOutcomes();
+    if (!this.options.force) this.refuseDroppedLeadingZeros();
+    if (this.options.replace) this.discontinueMissingProducts();
+    this.categories.updateSummaries();
+    return this.countOutcomes();
   }
 
-  #writeRecord(record: ProductRecord): void {
-    const stored = this.#products.findProduct(record.fields.articleNumber);
-    if (!stored && record.fields.name === undefined) {
-      this.#options.countSkipped('updates of articles that are not in the catalog');
+  private writeRecord(record: ProductRecord): void {
+    const stored = this.products.findProduct(record.fields.articleNumber);
+    const base = stored ?? this.createBase(record);
+    if (!base) {
+      this.options.countSkipped('updates of articles that are not in the catalog');
       return;
     }
 
-    const base = stored ?? createDefaultProduct(++this.#maxProductId, record.fields.articleNumber);
-    const merged = this.#applyRecord(base, record);
+    const merged = this.applyRecord(base, record);
     const outcome = getOutcome(stored, merged);
     if (outcome !== 'unchanged') {
-      this.#refuseContradiction(merged.id, record);
-      this.#products.saveProduct(merged, base.eans);
+      this.refuseContradiction(merged.id, record);
+      this.products.saveProduct(merged, base.eans);
     }
-    this.#lineNumbersByProductId.set(merged.id, record.location.lineNumber);
-    this.#recordOutcome(merged.id, outcome);
+    this.lineNumbersByProductId.set(merged.id, record.location.lineNumber);
+    this.recordOutcome(merged.id, outcome);
   }
 
-  #applyRecord(base: ProductRow, record: ProductRecord): ProductRow {
-    const { categoryPath, name, isDiscontinued, netPrice } = record.fields;
-    const { countSkipped, replace } = this.#options;
-    const categoryId = categoryPath ? this.#categories.resolvePath(categoryPath) : base.categoryId;
-    const merged = mergeProduct(base, record, categoryId);
+  /** Returns the row that a new product starts from, or null if `record` is too little to create one. */
+  private createBase({ fields, previousArticleNumber }: ProductRecord): ProductRow | null {
+    const { articleNumber, name } = fields;
+    const previous = previousArticleNumber && this.products.findProduct(previousArticleNumber);
+    if (previous)
+      return { ...previous, id: ++this.maxProductId, articleNumber, successorArticleNumber: null };
+    return name === undefined ? null : createDefaultProduct(++this.maxProductId, articleNumber);
+  }
+
+  private resolveCategory(base: ProductRow, { fields }: ProductRecord): number | null {
+    if (fields.categoryPath) return this.categories.resolvePath(fields.categoryPath);
+    return base.categoryId ?? this.categories.resolvePath(fields.defaultCategoryPath ?? []);
+  }
+
+  private applyRecord(base: ProductRow, record: ProductRecord): ProductRow {
+    const { name, isDiscontinued, netPrice } = record.fields;
+    const { countSkipped, replace } = this.options;
+    const merged = mergeProduct(base, record, this.resolveCategory(base, record));
 
     // The files of a replacing import are the whole range, so an article in them is on sale again.
     if (replace && name !== undefined) merged.isDiscontinued = isDiscontinued ?? false;
@@ -89,39 +105,51 @@ export class CatalogWriter {
     return merged;
   }
 
-  #refuseContradiction(productId: number, { fields, location }: ProductRecord): void {
-    const earlierLineNumber = this.#lineNumbersByProductId.get(productId);
-    if (earlierLineNumber === undefined) return;
+  private refuseContradiction(productId: number, { fields, location, isSupplement }: ProductRecord): void {
+    const earlierLineNumber = this.lineNumbersByProductId.get(productId);
+    if (earlierLineNumber === undefined || isSupplement) return;
     throw new ImportError(
       `Article ${quoteValue(fields.articleNumber)} is already on line ${earlierLineNumber} with other values`,
       { ...location, field: 'articleNumber' },
     );
   }
 
-  /** A product that several sources mention counts once, by its first change. */
-  #recordOutcome(productId: number, outcome: Outcome): void {
-    const earlierOutcome = this.#outcomesByProductId.get(productId) ?? 'unchanged';
-    if (earlierOutcome === 'unchanged') this.#outcomesByProductId.set(productId, outcome);
+  /** A spreadsheet saves 0606748 as 606748, which would add the article a second time. */
+  private refuseDroppedLeadingZeros(): void {
+    const duplicate = this.products
+      .listZeroPaddedDuplicates(this.previousMaxProductId)
+      .find(({ storedId }) => !this.outcomesByProductId.has(storedId));
+    if (!duplicate) return;
+    throw new ImportError(
+      `The new articleNumber ${quoteValue(duplicate.newArticleNumber)} is the stored ${quoteValue(duplicate.storedArticleNumber)} ` +
+        'without its leading zeros. Format the column as text in the spreadsheet, or add --force if it is another article',
+    );
   }
 
-  #discontinueMissingProducts(): void {
-    const missingIds = this.#previouslyActiveIds.filter((id) => !this.#outcomesByProductId.has(id));
-    for (const productId of missingIds) this.#recordOutcome(productId, 'discontinued');
+  /** A product that several sources mention counts once, by its first change. */
+  private recordOutcome(productId: number, outcome: Outcome): void {
+    const earlierOutcome = this.outcomesByProductId.get(productId) ?? 'unchanged';
+    if (earlierOutcome === 'unchanged') this.outcomesByProductId.set(productId, outcome);
+  }
 
-    const activeCount = this.#previouslyActiveIds.length;
-    const { discontinuedCount } = this.#countOutcomes();
-    if (!this.#options.force && discontinuedCount > activeCount * MAX_DISCONTINUED_SHARE) {
+  private discontinueMissingProducts(): void {
+    const missingIds = this.previouslyActiveIds.filter((id) => !this.outcomesByProductId.has(id));
+    for (const productId of missingIds) this.recordOutcome(productId, 'discontinued');
+
+    const activeCount = this.previouslyActiveIds.length;
+    const { discontinuedCount } = this.countOutcomes();
+    if (!this.options.force && discontinuedCount > activeCount * MAX_DISCONTINUED_SHARE) {
       throw new ImportError(
         `--replace would discontinue ${discontinuedCount} of ${activeCount} articles, which is more than ` +
           'a fifth of the range. Check that the files are complete, or add --force',
       );
     }
-    for (const productId of missingIds) this.#products.discontinueProduct(productId);
+    for (const productId of missingIds) this.products.discontinueProduct(productId);
   }
 
-  #countOutcomes(): OutcomeCounts {
+  private countOutcomes(): OutcomeCounts {
     const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0, discontinuedCount: 0 };
-    for (const outcome of this.#outcomesByProductId.values()) counts[`${outcome}Count`] += 1;
+    for (const outcome of this.outcomesByProductId.values()) counts[`${outcome}Count`] += 1;
     return counts;
   }
 }

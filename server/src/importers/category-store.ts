@@ -4,13 +4,13 @@ import { categories, type CategoryRow, products } from '../db/schema/catalog';
 
 /** Resolves category paths to stable ids, and keeps the categories' summary columns current. */
 export class CategoryStore {
-  readonly #database: Database;
-  readonly #idsByKey = new Map<string, number>();
+  private readonly database: Database;
+  private readonly idsByKey = new Map<string, number>();
 
   constructor(database: Database) {
-    this.#database = database;
+    this.database = database;
     for (const { id, parentId, name } of database.select().from(categories).all()) {
-      this.#idsByKey.set(createKey(parentId, name), id);
+      this.idsByKey.set(createKey(parentId, name), id);
     }
   }
 
@@ -18,7 +18,7 @@ export class CategoryStore {
   resolvePath(categoryPath: string[]): number | null {
     let categoryId: number | null = null;
     for (const name of categoryPath) {
-      categoryId = this.#idsByKey.get(createKey(categoryId, name)) ?? this.#insertCategory(categoryId, name);
+      categoryId = this.idsByKey.get(createKey(categoryId, name)) ?? this.insertCategory(categoryId, name);
     }
     return categoryId;
   }
@@ -26,33 +26,33 @@ export class CategoryStore {
   /** Recomputes `productCount` and `imageName` of every category from the products in its subtree. */
   updateSummaries(): void {
     const rowsById = new Map<number | null, CategoryRow>();
-    for (const row of this.#database.select().from(categories).all()) {
+    for (const row of this.database.select().from(categories).all()) {
       rowsById.set(row.id, { ...row, productCount: 0, imageName: null });
     }
-    for (const summary of this.#summarizeDirectProducts()) {
+    for (const summary of this.summarizeDirectProducts()) {
       for (let row = rowsById.get(summary.categoryId); row; row = rowsById.get(row.parentId)) {
         row.productCount += summary.productCount;
         row.imageName ??= summary.imageName;
       }
     }
     for (const { id, productCount, imageName } of rowsById.values()) {
-      this.#database.update(categories).set({ productCount, imageName }).where(eq(categories.id, id)).run();
+      this.database.update(categories).set({ productCount, imageName }).where(eq(categories.id, id)).run();
     }
   }
 
-  #insertCategory(parentId: number | null, name: string): number {
-    const { id } = this.#database.insert(categories).values({ parentId, name }).returning().get();
-    this.#idsByKey.set(createKey(parentId, name), id);
+  private insertCategory(parentId: number | null, name: string): number {
+    const { id } = this.database.insert(categories).values({ parentId, name }).returning().get();
+    this.idsByKey.set(createKey(parentId, name), id);
     return id;
   }
 
   /** Largest category first, so that a parent shows the image of its most typical product. */
-  #summarizeDirectProducts(): {
+  private summarizeDirectProducts(): {
     categoryId: number | null;
     productCount: number;
     imageName: string | null;
   }[] {
-    return this.#database
+    return this.database
       .select({
         categoryId: products.categoryId,
         productCount: count(),

@@ -1,8 +1,14 @@
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
+import { createCalendarDateFormatter } from '@/domain/calendar-date';
+import { type Clock, systemClock } from '@/domain/clock';
+import { isBusyError } from '../db/busy-error';
 import type { Database } from '../db/databases';
 import { rebuildSearchIndex } from '../search/rebuild-search-index';
+import { readEtimRelease } from './bmecat/etim-release';
 import { CatalogWriter, type OutcomeCounts } from './catalog-writer';
-import { ImportError } from './import-error';
+import { ImportError, quoteValue } from './import-error';
+import { normalizeLanguageCode } from './language-code';
+import { ProductGroupStore } from './product-group-store';
 import { listMetalUsage, type MetalUsage } from './product-store';
 import { readSources } from './read-sources';
 import type { ReaderContext } from './reader-context';
@@ -19,8 +25,12 @@ export type ImportOptions = {
   force?: boolean;
   /** Reports the result and changes nothing. */
   dryRun?: boolean;
-  language?: ReaderContext['language'];
-  etimPath?: ReaderContext['etimPath'];
+  /** ISO 639 code of the preferred language of texts. */
+  language?: string;
+  /** Path of the ETIM release that labels feature codes. */
+  etimPath?: string;
+  clock?: Clock;
+  timeZone?: string;
   onProgress?: ReaderContext['reportProgress'];
 };
 
@@ -38,19 +48,28 @@ function beginImport(connection: Sqlite.Database): void {
   try {
     connection.exec('BEGIN IMMEDIATE');
   } catch (error) {
-    const isLocked = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
-    throw isLocked ? new ImportError('Another import is running. Try again when it has finished') : error;
+    if (!isBusyError(error)) throw error;
+    throw new ImportError('Another import is running. Try again when it has finished');
   } finally {
     connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
   }
 }
 
+function parseLanguageOption(code: string): string {
+  const language = normalizeLanguageCode(code);
+  if (!language)
+    throw new ImportError(`--language expects a code such as de or eng, not ${quoteValue(code)}`);
+  return language;
+}
+
 async function writeCatalog(database: Database, options: ImportOptions): Promise<ImportReport> {
-  const { replace = false, force = false } = options;
+  const { replace = false, force = false, clock = systemClock, timeZone = 'UTC' } = options;
   const skippedCounts: ImportReport['skippedCounts'] = {};
   const context: ReaderContext = {
-    language: options.language ?? DEFAULT_IMPORT_LANGUAGE,
-    etimPath: options.etimPath,
+    language: parseLanguageOption(options.language ?? DEFAULT_IMPORT_LANGUAGE),
+    today: createCalendarDateFormatter(timeZone)(clock.now()),
+    etim: options.etimPath ? await readEtimRelease(options.etimPath) : null,
+    productGroups: new ProductGroupStore(database),
     requiresCompleteFiles: replace && !force,
     countSkipped(kind, count = 1) {
       if (count > 0) skippedCounts[kind] = (skippedCounts[kind] ?? 0) + count;

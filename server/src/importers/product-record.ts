@@ -3,7 +3,7 @@ import { MAX_QUANTITY } from '@/domain/quantity';
 import { normalizeLine, normalizeMultilineText } from '../text-files/normalize-text';
 import { ImportError, quoteValue, type SourceLocation } from './import-error';
 
-export const MAX_CATEGORY_DEPTH = 10;
+const MAX_CATEGORY_DEPTH = 10;
 const MAX_CODE_LENGTH = 50;
 const MAX_LABEL_LENGTH = 500;
 const MAX_TEXT_LENGTH = 64_000;
@@ -17,6 +17,7 @@ const lineSchema = z.string().overwrite(normalizeLine);
 const codeSchema = lineSchema.min(1, 'Must not be empty').max(MAX_CODE_LENGTH);
 const labelSchema = lineSchema.max(MAX_LABEL_LENGTH);
 const requiredLabelSchema = labelSchema.min(1, 'Must not be empty');
+const categoryPathSchema = z.array(requiredLabelSchema).max(MAX_CATEGORY_DEPTH);
 const eurosSchema = z.number().min(0).max(MAX_PRICE_EUROS);
 
 // The keys are the product CSV's column names, so an error names the column.
@@ -28,7 +29,9 @@ const productFieldsSchema = z
     manufacturerPartNo: labelSchema,
     ean: z.array(codeSchema).max(MAX_LIST_LENGTH),
     images: z.array(requiredLabelSchema).max(MAX_LIST_LENGTH),
-    categoryPath: z.array(requiredLabelSchema).max(MAX_CATEGORY_DEPTH),
+    categoryPath: categoryPathSchema,
+    /** Used only for a product that has no category. */
+    defaultCategoryPath: categoryPathSchema,
     /** Pairs of name and value. An empty value removes the attribute. */
     attributes: z.array(z.tuple([requiredLabelSchema, lineSchema.max(MAX_TEXT_LENGTH)])),
     unit: codeSchema,
@@ -61,6 +64,10 @@ export type ProductRecord = {
   replacesAttributes?: boolean;
   /** Set if `fields.priceUnit` applies to the supplier's prices from now on, but not to the stored price. */
   keepsStoredPrice?: boolean;
+  /** Set if the record adds to an earlier record of the same source. */
+  isSupplement?: boolean;
+  /** The old number of a renumbered article, whose stored values the new one starts from. */
+  previousArticleNumber?: string;
 };
 
 /** Returns the record with normalized texts, or throws an ImportError that names the field. */

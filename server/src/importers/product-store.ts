@@ -1,10 +1,13 @@
-import { and, count, eq, getTableColumns, isNotNull, max, type Placeholder, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, isNotNull, lte, max, type Placeholder, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../db/databases';
 import { productGtins, type ProductRow, products } from '../db/schema/catalog';
 
 const GTIN_LENGTH = 14;
 
 export type MetalUsage = { metalCode: string | null; productCount: number };
+
+type ZeroPaddedDuplicate = { storedId: number; storedArticleNumber: string; newArticleNumber: string };
 
 /** The prepared statements of an import. They keep `product_gtins` in step with `products`. */
 export type ProductStore = {
@@ -13,6 +16,8 @@ export type ProductStore = {
   discontinueProduct: (productId: number) => void;
   getMaxProductId: () => number;
   listActiveProductIds: () => number[];
+  /** Pairs each product above `maxStoredId` with an older one whose number only adds leading zeros. */
+  listZeroPaddedDuplicates: (maxStoredId: number) => ZeroPaddedDuplicate[];
 };
 
 const columnEntries = Object.entries(getTableColumns(products));
@@ -29,6 +34,22 @@ const insertedValues = Object.fromEntries(
 
 function padGtin(ean: string): string {
   return ean.padStart(GTIN_LENGTH, '0');
+}
+
+function listZeroPaddedDuplicates(database: Database, maxStoredId: number): ZeroPaddedDuplicate[] {
+  const added = alias(products, 'added');
+  return database
+    .select({
+      storedId: products.id,
+      storedArticleNumber: products.articleNumber,
+      newArticleNumber: added.articleNumber,
+    })
+    .from(products)
+    .innerJoin(added, eq(added.articleNumber, sql`ltrim(${products.articleNumber}, '0')`))
+    .where(
+      and(sql`${products.articleNumber} glob '0*'`, lte(products.id, maxStoredId), gt(added.id, maxStoredId)),
+    )
+    .all();
 }
 
 export function createProductStore(database: Database): ProductStore {
@@ -82,6 +103,7 @@ export function createProductStore(database: Database): ProductStore {
         .where(eq(products.isDiscontinued, false))
         .all()
         .map(({ id }) => id),
+    listZeroPaddedDuplicates: (maxStoredId) => listZeroPaddedDuplicates(database, maxStoredId),
   };
 }
 

@@ -1,3 +1,6 @@
+import type { EtimRelease } from './bmecat/etim-release';
+import type { ProductGroupStore } from './product-group-store';
+
 export type ImportProgress = {
   step: string;
   /** The completed share of the step, from 0 to 1. */
@@ -8,8 +11,10 @@ export type ImportProgress = {
 export type ReaderContext = {
   /** ISO 639 code of the preferred language of texts. */
   language: string;
-  /** Path of the ETIM release that labels feature codes. */
-  etimPath: string | undefined;
+  /** The supplier's calendar date, which decides between prices with validity dates. */
+  today: string;
+  etim: EtimRelease | null;
+  productGroups: ProductGroupStore;
   /** Whether a file that may be truncated is refused. */
   requiresCompleteFiles: boolean;
   /** Counts something that is not imported, under a plural such as "quantity tiers". */

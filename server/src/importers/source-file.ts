@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
@@ -17,11 +17,13 @@ type ProgressListener = ReaderContext['reportProgress'];
 export type SourceFile = {
   /** The name for messages, such as "delivery.zip/DATANORM.001". */
   name: string;
+  /** The directory of the file, which for a zip entry includes the archive's path. */
+  directory: string;
   isArchiveEntry: boolean;
   readBytes: (onProgress?: ProgressListener) => AsyncGenerator<Buffer>;
 };
 
-type StoredFile = Pick<SourceFile, 'name' | 'isArchiveEntry'> & {
+type StoredFile = Omit<SourceFile, 'readBytes'> & {
   byteCount: number;
   openStream: () => Promise<AsyncIterable<Buffer>> | AsyncIterable<Buffer>;
 };
@@ -49,7 +51,7 @@ function createSourceFile(file: StoredFile): SourceFile {
       throw createReadError(error, file.name);
     }
   }
-  return { name: file.name, isArchiveEntry: file.isArchiveEntry, readBytes };
+  return { name: file.name, directory: file.directory, isArchiveEntry: file.isArchiveEntry, readBytes };
 }
 
 /** Directories and the hidden files that macOS adds to an archive hold no data. */
@@ -57,18 +59,19 @@ function isDataEntry({ fileName }: Entry): boolean {
   return !fileName.endsWith('/') && !basename(fileName).startsWith('.');
 }
 
-async function listArchiveEntries(archive: ZipFile, archiveName: string): Promise<StoredFile[]> {
+async function listArchiveEntries(archive: ZipFile, archivePath: string): Promise<StoredFile[]> {
   const files: StoredFile[] = [];
   for await (const entry of archive.eachEntry()) {
     if (!isDataEntry(entry)) continue;
     files.push({
-      name: `${archiveName}/${entry.fileName}`,
+      name: `${basename(archivePath)}/${entry.fileName}`,
+      directory: join(archivePath, dirname(entry.fileName)),
       isArchiveEntry: true,
       byteCount: entry.uncompressedSize,
       openStream: () => archive.openReadStreamPromise(entry),
     });
   }
-  return files;
+  return files.toSorted((left, right) => left.name.localeCompare(right.name, 'en', { numeric: true }));
 }
 
 async function listStoredFiles(filePath: string, openArchives: ZipFile[]): Promise<StoredFile[]> {
@@ -77,10 +80,18 @@ async function listStoredFiles(filePath: string, openArchives: ZipFile[]): Promi
     if (ZIP_EXTENSION.test(name)) {
       const archive = await yauzl.openPromise(filePath, { autoClose: false });
       openArchives.push(archive);
-      return await listArchiveEntries(archive, name);
+      return await listArchiveEntries(archive, filePath);
     }
     const { size } = await stat(filePath);
-    return [{ name, isArchiveEntry: false, byteCount: size, openStream: () => createReadStream(filePath) }];
+    return [
+      {
+        name,
+        directory: dirname(filePath),
+        isArchiveEntry: false,
+        byteCount: size,
+        openStream: () => createReadStream(filePath),
+      },
+    ];
   } catch (error) {
     throw createReadError(error, name);
   }

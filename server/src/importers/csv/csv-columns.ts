@@ -13,7 +13,7 @@ import {
   splitList,
 } from './csv-cell';
 
-type CsvField = Exclude<keyof ProductFields, 'attributes' | 'netPrice'>;
+type CsvField = Exclude<keyof ProductFields, 'attributes' | 'netPrice' | 'defaultCategoryPath'>;
 
 type FieldParsers = { [Field in CsvField]: (cell: CsvCell) => ProductFields[Field] };
 
