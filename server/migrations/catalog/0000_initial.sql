@@ -6,6 +6,12 @@ CREATE TABLE `categories` (
 	`image_name` text
 );
 --> statement-breakpoint
+CREATE TABLE `product_groups` (
+	`key` text PRIMARY KEY NOT NULL,
+	`parent_key` text,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `product_gtins` (
 	`gtin` text NOT NULL,
 	`product_id` integer NOT NULL,
@@ -44,6 +50,7 @@ CREATE UNIQUE INDEX `products_article_number_unique` ON `products` (`article_num
 CREATE INDEX `products_new` ON `products` (`id`) WHERE "products"."is_new" = 1;--> statement-breakpoint
 CREATE TABLE `search_index_sections` (
 	`name` text PRIMARY KEY NOT NULL,
+	`build_id` text NOT NULL,
 	`format_version` integer NOT NULL,
 	`data` blob NOT NULL
 );

@@ -1,0 +1,66 @@
+import { LRUCache } from 'lru-cache';
+import type { Databases } from '../../db/databases';
+import { IndexStorage } from '../../search/indexing/index-storage';
+import { readCategories, readProducts } from '../../search/indexing/read-catalog';
+import { buildSearchIndex, type SearchIndex } from '../../search/indexing/search-index';
+import { Availability } from '../../search/results/availability';
+import { CustomerPrices } from '../../search/results/customer-prices';
+import { SearchEngine } from '../../search/search-engine';
+import type { PriceList } from '../pricing/calculate-price';
+import type { StockService } from '../stock/service';
+import { readAvailability, toAvailability } from './read-availability';
+
+const MAX_CACHED_PRICE_LIST_COUNT = 100;
+
+/** Everything that refers to the product indexes of one import. */
+type LoadedIndex = {
+  buildId: string | undefined;
+  engine: SearchEngine;
+  availability: Availability;
+  /** A price update replaces the customer's `PriceList`, so no entry can be stale. */
+  customerPrices: LRUCache<PriceList, CustomerPrices>;
+};
+
+/** Keeps the index in memory in step with imports and stock updates. */
+export class LiveIndex {
+  private readonly storage: IndexStorage;
+  private loadedIndex: LoadedIndex;
+
+  constructor(
+    private readonly databases: Databases,
+    stock: StockService,
+  ) {
+    this.storage = new IndexStorage(databases.catalog.$client);
+    this.loadedIndex = this.loadIndex();
+    stock.addChangeListener((items) => {
+      for (const item of items) this.loadedIndex.availability.update(toAvailability(item));
+    });
+  }
+
+  /** Loads the index again first if an import has finished since the last call. */
+  getCurrent(): LoadedIndex {
+    if (this.storage.findBuildId() !== this.loadedIndex.buildId) this.loadedIndex = this.loadIndex();
+    return this.loadedIndex;
+  }
+
+  private loadIndex(): LoadedIndex {
+    const { buildId, index } = this.databases.catalog.transaction(() => this.readIndex());
+    const availability = new Availability(index.products);
+    for (const article of readAvailability(this.databases.commerce)) availability.update(article);
+
+    const customerPrices = new LRUCache<PriceList, CustomerPrices>({
+      max: MAX_CACHED_PRICE_LIST_COUNT,
+      memoMethod: (priceList) => new CustomerPrices(index, priceList),
+    });
+    return { buildId, engine: new SearchEngine(index), availability, customerPrices };
+  }
+
+  /** Before the first import, and after an upgrade that changed the format, the index is built in memory. */
+  private readIndex(): { buildId: string | undefined; index: SearchIndex } {
+    const buildId = this.storage.findBuildId();
+    if (buildId !== undefined) return { buildId, index: this.storage.readIndex() };
+
+    const connection = this.databases.catalog.$client;
+    return { buildId, index: buildSearchIndex(readProducts(connection), readCategories(connection)) };
+  }
+}

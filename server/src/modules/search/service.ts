@@ -1,0 +1,85 @@
+import { MAX_SEARCH_QUERY_LENGTH } from '@/domain/limits';
+import type { Databases } from '../../db/databases';
+import type { RankedProduct } from '../../search/search-engine';
+import type { SearchRequest } from '../../search/search-request';
+import type { ProductRepository } from '../products/repository';
+import type { BuyerContext, ProductService } from '../products/service';
+import type { StockService } from '../stock/service';
+import { LiveIndex } from './live-index';
+import { MAX_PAGE, type SearchQuery, type SearchResponse } from './schemas';
+
+export class SearchService {
+  private readonly liveIndex: LiveIndex;
+
+  constructor(
+    databases: Databases,
+    private readonly productRepository: ProductRepository,
+    private readonly products: ProductService,
+    stock: StockService,
+  ) {
+    this.liveIndex = new LiveIndex(databases, stock);
+  }
+
+  searchProducts(query: SearchQuery, buyer: BuyerContext): SearchResponse {
+    const { engine, availability, customerPrices } = this.liveIndex.getCurrent();
+    const { totalCount, productIds, facets, partialMatches, correctedQuery } = engine.search(
+      toSearchRequest(query),
+      {
+        prices: customerPrices.memo(buyer.priceList),
+        inStockAtBranch: availability.getBranchStock(buyer.branchId),
+        deliverable: availability.deliverable,
+      },
+    );
+
+    // Products are never deleted, so there is a row for every id.
+    const rows = this.productRepository.listByIds([
+      ...productIds,
+      ...partialMatches.map((match) => match.productId),
+    ]);
+    const products = this.products.addPricesAndStock(rows, buyer);
+    const hasNextPage = query.page < MAX_PAGE && query.page * query.size < totalCount;
+    return {
+      totalCount,
+      items: products.slice(0, productIds.length),
+      nextPage: hasNextPage ? query.page + 1 : null,
+      facets,
+      partialMatches: products
+        .slice(productIds.length)
+        .map((product, position) =>
+          Object.assign(product, { unmatchedTerms: partialMatches[position]?.unmatchedTerms ?? [] }),
+        ),
+      correctedQuery,
+    };
+  }
+
+  /** Returns the best `limit` products for free text, those that match every term first. */
+  findCandidates(text: string, limit: number): RankedProduct[] {
+    return this.liveIndex
+      .getCurrent()
+      .engine.findCandidates(text.trim().slice(0, MAX_SEARCH_QUERY_LENGTH), limit);
+  }
+
+  /** Ignores case and separators, and skips discontinued products. */
+  findIdsByPartNumber(partNumber: string): number[] {
+    return this.liveIndex.getCurrent().engine.findIdsByPartNumber(partNumber);
+  }
+}
+
+function toSearchRequest(query: SearchQuery): SearchRequest {
+  return {
+    query: query.q === '' ? undefined : query.q,
+    sort: query.sort,
+    page: query.page,
+    size: query.size,
+    filters: {
+      categoryId: query.categoryId,
+      manufacturers: query.manufacturer,
+      attributes: query.attribute,
+      minPriceCents: query.minPriceCents,
+      maxPriceCents: query.maxPriceCents,
+      inStockAtBranch: query.inStockAtBranch,
+      deliverable: query.deliverable,
+      isNew: query.isNew,
+    },
+  };
+}

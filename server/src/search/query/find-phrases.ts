@@ -1,0 +1,95 @@
+import { findPartitionPoint, type IndexRange } from '../collections/binary-search';
+import { getAdjacentLists, getListCount } from '../collections/packed-lists';
+import { findEqualRange, findPrefixRange, getStringLength } from '../collections/string-table';
+import { getFollowingTokenId, SORTED_PHRASE_LENGTH, type TextIndex } from '../indexing/text-index';
+
+/** The occurrences of a phrase of `length` tokens. */
+type PhraseMatch = { occurrences: Uint32Array; length: number };
+
+/** The occurrences of a text itself, and those in which its last token continues. */
+export type LiteralMatches = { whole: Uint32Array[]; continued: Uint32Array[] };
+
+const EMPTY_PHRASE: PhraseMatch = { occurrences: new Uint32Array(), length: 0 };
+
+export function findPhrase(index: TextIndex, tokens: readonly string[]): LiteralMatches {
+  const leadingPhrase = matchTokens(index, tokens.slice(0, -1));
+  const { equal, longer } = findTokenIds(index, tokens.at(-1) ?? '');
+  return {
+    whole: [extendPhrase(index, leadingPhrase, equal).occurrences],
+    continued: [extendPhrase(index, leadingPhrase, longer).occurrences],
+  };
+}
+
+/** Finds `tokens` where the next token is none of `excludedTokenIds`, which must be ascending. */
+export function findPhraseNotFollowedBy(
+  index: TextIndex,
+  tokens: readonly string[],
+  excludedTokenIds: readonly number[],
+): Uint32Array[] {
+  const phrase = matchTokens(index, tokens);
+  if (phrase.occurrences.length === 0) return [];
+  return [...excludedTokenIds, getListCount(index.occurrences)].map((end, position) => {
+    const start = position === 0 ? 0 : (excludedTokenIds[position - 1] ?? 0) + 1;
+    return extendPhrase(index, phrase, { start, end }).occurrences;
+  });
+}
+
+/** Finds every run of tokens that spells `text`, so that "221413" finds "221-413" and the other way round. */
+export function findIgnoringSeparators(index: TextIndex, text: string): LiteralMatches {
+  const matches: LiteralMatches = { whole: [], continued: [] };
+
+  function matchRemainder(phrase: PhraseMatch, remainder: string): void {
+    for (let length = 1; length < remainder.length; length += 1) {
+      const { equal, longer } = findTokenIds(index, remainder.slice(0, length));
+      const extendedPhrase = extendPhrase(index, phrase, equal);
+      if (extendedPhrase.occurrences.length > 0) matchRemainder(extendedPhrase, remainder.slice(length));
+      if (longer.start === longer.end) return;
+    }
+    const { equal, longer } = findTokenIds(index, remainder);
+    matches.whole.push(extendPhrase(index, phrase, equal).occurrences);
+    matches.continued.push(extendPhrase(index, phrase, longer).occurrences);
+  }
+
+  matchRemainder(EMPTY_PHRASE, text);
+  return matches;
+}
+
+/** Returns the id of the token `text`, and the ids of the longer tokens that start with it. */
+function findTokenIds(index: TextIndex, text: string): { equal: IndexRange; longer: IndexRange } {
+  const { start, end } = findPrefixRange(index.tokens, text);
+  const isToken = start < end && getStringLength(index.tokens, start) === text.length;
+  const boundary = isToken ? start + 1 : start;
+  return { equal: { start, end: boundary }, longer: { start: boundary, end } };
+}
+
+function matchTokens(index: TextIndex, tokens: readonly string[]): PhraseMatch {
+  return tokens.reduce(
+    (phrase, token) => extendPhrase(index, phrase, findEqualRange(index.tokens, token)),
+    EMPTY_PHRASE,
+  );
+}
+
+function extendPhrase(index: TextIndex, phrase: PhraseMatch, tokenIds: IndexRange): PhraseMatch {
+  return { occurrences: selectFollowedBy(index, phrase, tokenIds), length: phrase.length + 1 };
+}
+
+function selectFollowedBy(
+  index: TextIndex,
+  { occurrences, length }: PhraseMatch,
+  tokenIds: IndexRange,
+): Uint32Array {
+  if (tokenIds.start === tokenIds.end) return EMPTY_PHRASE.occurrences;
+  if (length === 0) return getAdjacentLists(index.occurrences, tokenIds);
+
+  const isBelow = (occurrence: number, tokenId: number): boolean =>
+    getFollowingTokenId(index.productTokens, occurrence, length) < tokenId;
+  if (length >= SORTED_PHRASE_LENGTH) {
+    return occurrences.filter(
+      (occurrence) => !isBelow(occurrence, tokenIds.start) && isBelow(occurrence, tokenIds.end),
+    );
+  }
+
+  const findFirstFrom = (tokenId: number): number =>
+    findPartitionPoint(0, occurrences.length, (position) => isBelow(occurrences[position] ?? 0, tokenId));
+  return occurrences.subarray(findFirstFrom(tokenIds.start), findFirstFrom(tokenIds.end));
+}

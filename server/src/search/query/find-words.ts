@@ -1,0 +1,46 @@
+import { getAdjacentLists, getList } from '../collections/packed-lists';
+import { findValues } from '../collections/sorted-multimap';
+import { findEqualRange, findPrefixRange, getStringLength } from '../collections/string-table';
+import type { TextIndex } from '../indexing/text-index';
+import { listInflections } from './inflection';
+
+/** Fewer letters around a match are an ending, not a word: "Schütz" is no part of "geschützt". */
+const MIN_INNER_PART_LENGTH = 4;
+
+export function findToken(index: TextIndex, token: string): Uint32Array {
+  return getAdjacentLists(index.occurrences, findEqualRange(index.tokens, token));
+}
+
+export function findInflections(index: TextIndex, word: string): Uint32Array[] {
+  return listInflections(word).map((inflection) => findToken(index, inflection));
+}
+
+/** "klemme" finds "Verbindungsklemme" and "Reihenklemmen". */
+export function findCompoundsEndingIn(index: TextIndex, word: string): Uint32Array[] {
+  return [word, ...listInflections(word)].flatMap((form) =>
+    Array.from(findValues(index.wordSuffixes, form), (tokenId) => getList(index.occurrences, tokenId)),
+  );
+}
+
+/** "schutz" finds "Leitungsschutzschalter". */
+export function findCompoundsAround(index: TextIndex, word: string): Uint32Array[] {
+  if (word.length < MIN_INNER_PART_LENGTH) return [];
+  const { keys, values } = index.wordSuffixes;
+  const { start, end } = findPrefixRange(keys, word);
+  const tokenIds = values
+    .subarray(start, end)
+    .filter((_, offset) => getStringLength(keys, start + offset) >= word.length + MIN_INNER_PART_LENGTH);
+  return Array.from(tokenIds, (tokenId) => getList(index.occurrences, tokenId));
+}
+
+/** Whether the catalog has `word` or one of its forms as a token. */
+export function isCatalogWord(index: TextIndex, word: string): boolean {
+  return [word, ...listInflections(word)].some((form) => findToken(index, form).length > 0);
+}
+
+/** Whether a token of the catalog contains `word`, or ends in one of its forms. */
+export function isPartOfCatalogWord(index: TextIndex, word: string): boolean {
+  const ranges = [findPrefixRange(index.tokens, word), findPrefixRange(index.wordSuffixes.keys, word)];
+  if (ranges.some(({ start, end }) => start < end)) return true;
+  return isCatalogWord(index, word) || findCompoundsEndingIn(index, word).length > 0;
+}

@@ -1,0 +1,84 @@
+import type { SearchIndex } from '../indexing/search-index';
+import type { TextIndex } from '../indexing/text-index';
+import { isNumber, locateTokens, tokenize } from '../normalize';
+import { correctTypo } from './correct-typo';
+import { findIdentifierVariants } from './find-identifiers';
+import { findVariants } from './find-variants';
+import { isCatalogWord, isPartOfCatalogWord } from './find-words';
+import { isBreakerRating, isQuantity } from './quantities';
+import { createTerm, getWord, groupUnseparatedTokens, type Term } from './term';
+import { isTradeWord } from './vocabulary';
+
+const MIN_MODIFIER_LENGTH = 3;
+const MIN_HEAD_LENGTH = 4;
+
+/** Corrects or splits the terms that the catalog does not know as they were typed. */
+export function repairTerms(index: SearchIndex, terms: readonly Term[]): Term[] {
+  return terms.flatMap((term) => {
+    const word = getWord(term.tokens);
+    return word === undefined ? repairDesignation(index, term) : repairWord(index.text, term, word);
+  });
+}
+
+/** Returns `query` with its typos corrected, or null if `terms` holds no correction. */
+export function formatCorrectedQuery(index: TextIndex, query: string, terms: readonly Term[]): string | null {
+  const correctedTerms = terms.filter((term) => term.isCorrected);
+  if (correctedTerms.length === 0) return null;
+  return correctedTerms.reduceRight((text, term) => {
+    const word = term.tokens.join('');
+    return (
+      text.slice(0, term.start) +
+      (index.spellings.get(word) ?? word) +
+      text.slice(term.start + term.text.length)
+    );
+  }, query);
+}
+
+function repairWord(index: TextIndex, term: Term, word: string): Term[] {
+  if (isTradeWord(word) || isPartOfCatalogWord(index, word)) return [term];
+
+  const compoundParts = splitCompound(index, term);
+  const isWrittenApart = findVariants(index, term.tokens, term.isPrefix).length > 0;
+  const correction = isWrittenApart ? undefined : correctTypo(index, word);
+  if (!correction || (compoundParts && correction.editCount > 1)) return compoundParts ?? [term];
+  return [{ ...term, tokens: [correction.word], isCorrected: true }];
+}
+
+/** Splits "Wagoklemme" into "Wago" and "klemme", with the longest possible last part. */
+function splitCompound(index: TextIndex, term: Term): Term[] | undefined {
+  const isKnownWord = (word: string): boolean => isTradeWord(word) || isCatalogWord(index, word);
+  for (let offset = MIN_MODIFIER_LENGTH; offset <= term.text.length - MIN_HEAD_LENGTH; offset += 1) {
+    const parts = [sliceTerm(term, 0, offset), sliceTerm(term, offset, term.text.length)];
+    if (parts.every((part) => isKnownWord(part.tokens.join('')))) return parts;
+  }
+  return undefined;
+}
+
+function sliceTerm(term: Term, start: number, end: number): Term {
+  const text = term.text.slice(start, end);
+  return { ...term, text, start: term.start + start, tokens: tokenize(text), isPrefix: false };
+}
+
+/** Splits "T5-8W-840" at its separators and "nym3x1,5" after its letters. A quantity stays whole. */
+function repairDesignation(index: SearchIndex, term: Term): Term[] {
+  if (isQuantity(term.tokens) || isBreakerRating(term.tokens) || hasMatches(index, term)) return [term];
+
+  const locatedTokens = locateTokens(term.text);
+  const groups = groupUnseparatedTokens(locatedTokens);
+  const [firstToken = ''] = term.tokens;
+  const startsWithWord = !isNumber(firstToken) && firstToken.length > 1 && isQuantity(term.tokens.slice(1));
+  if (groups.length === 1 && !startsWithWord) return [term];
+
+  const parts = groups.length > 1 ? groups : [locatedTokens.slice(0, 1), locatedTokens.slice(1)];
+  return repairTerms(
+    index,
+    parts.map((part) => createTerm(part, term.text, term.start)),
+  );
+}
+
+function hasMatches(index: SearchIndex, term: Term): boolean {
+  return (
+    findVariants(index.text, term.tokens, term.isPrefix).length > 0 ||
+    findIdentifierVariants(index.products, term).length > 0
+  );
+}

@@ -1,0 +1,75 @@
+import { Counter } from '../collections/counter';
+import { getListCount } from '../collections/packed-lists';
+import type { FacetIndex } from '../indexing/facet-index';
+import type { Buyer } from '../search-request';
+import { type FacetSelection, NO_FACET } from './facet-selection';
+import { FILTER, type FilteredMatches } from './product-filter';
+
+export type PriceRange = { minCents: number; maxCents: number };
+
+/** Counts the matches of each manufacturer, category and attribute value, by value id. */
+export function countFacetValues(
+  index: FacetIndex,
+  filtered: FilteredMatches,
+  selection: FacetSelection,
+): Counter {
+  const combinationCounts = countCombinations(index, filtered);
+  const valueCounts = new Counter(index.values.length);
+  const { offsets, values: valueIds } = index.combinations;
+  for (const combinationId of combinationCounts.keys) {
+    const failedFacet = selection.getFailedFacet(combinationId);
+    const count = combinationCounts.get(combinationId);
+    const end = offsets[combinationId + 1] ?? 0;
+    for (let offset = offsets[combinationId] ?? 0; offset < end; offset += 1) {
+      const valueId = valueIds[offset] ?? 0;
+      if (failedFacet === NO_FACET || failedFacet === index.values[valueId]?.facetId)
+        valueCounts.add(valueId, count);
+    }
+  }
+  return valueCounts;
+}
+
+export function countAvailable(
+  { matches, failedFilters }: FilteredMatches,
+  buyer: Buyer,
+  kind: 'inStockAtBranch' | 'deliverable',
+): number {
+  const availableProducts = buyer[kind];
+  const ownFilter = FILTER[kind];
+  let count = 0;
+  for (let position = 0; position < matches.length; position += 1) {
+    if (passesAllBut(failedFilters[position], ownFilter) && availableProducts.has(matches[position] ?? 0))
+      count += 1;
+  }
+  return count;
+}
+
+/** Returns null if no match has a price. */
+export function findPriceRange(
+  { matches, failedFilters }: FilteredMatches,
+  { prices }: Buyer,
+): PriceRange | null {
+  let minCents = Infinity;
+  let maxCents = -Infinity;
+  for (let position = 0; position < matches.length; position += 1) {
+    if (!passesAllBut(failedFilters[position], FILTER.price)) continue;
+    const priceCents = prices.getNetPriceCents(matches[position] ?? 0);
+    if (priceCents === null) continue;
+    if (priceCents < minCents) minCents = priceCents;
+    if (priceCents > maxCents) maxCents = priceCents;
+  }
+  return minCents <= maxCents ? { minCents, maxCents } : null;
+}
+
+function countCombinations(index: FacetIndex, { matches, failedFilters }: FilteredMatches): Counter {
+  const counts = new Counter(getListCount(index.combinations));
+  for (let position = 0; position < matches.length; position += 1) {
+    if (!passesAllBut(failedFilters[position], FILTER.facetValues)) continue;
+    counts.add(index.combinationIds[matches[position] ?? 0] ?? 0, 1);
+  }
+  return counts;
+}
+
+function passesAllBut(failedFilters: number | undefined, ignoredFilter: number): boolean {
+  return failedFilters === 0 || failedFilters === ignoredFilter;
+}

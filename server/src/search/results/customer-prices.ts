@@ -1,0 +1,74 @@
+import {
+  applyPriceTerms,
+  calculatePrice,
+  getListPriceTerms,
+  type PriceClass,
+  type PriceList,
+  type PriceTerms,
+} from '../../modules/pricing/calculate-price';
+import { Bitset } from '../collections/bitset';
+import type { PriceIndex } from '../indexing/price-index';
+import { findByArticleNumber } from '../indexing/product-columns';
+import type { SearchIndex } from '../indexing/search-index';
+
+/** One customer's prices by product index. Discount and surcharge are looked up once per price class. */
+export class CustomerPrices {
+  private readonly index: PriceIndex;
+  private readonly termsByClassId: (PriceTerms | null | undefined)[];
+  private readonly hasArticlePrice: Bitset;
+  private readonly articlePrices = new Map<number, ReturnType<typeof calculatePrice>>();
+
+  constructor(
+    { products, prices }: SearchIndex,
+    private readonly priceList: PriceList,
+  ) {
+    this.index = prices;
+    this.termsByClassId = prices.priceClasses.map(() => undefined);
+    this.hasArticlePrice = new Bitset(products.ids.length);
+    for (const articleNumber of priceList.pricesByArticleNumber.keys()) {
+      const productIndex = findByArticleNumber(products, articleNumber);
+      if (productIndex !== undefined) this.addArticlePrice(productIndex, articleNumber);
+    }
+  }
+
+  /** Returns the price as it is displayed, or null for a price on request. */
+  getNetPriceCents(productIndex: number): number | null {
+    if (this.hasArticlePrice.has(productIndex))
+      return this.articlePrices.get(productIndex)?.netPriceCents ?? null;
+    const terms = this.getTerms(this.index.priceClassIds[productIndex] ?? 0);
+    return terms && applyPriceTerms(this.index.listPricesCents[productIndex] ?? 0, terms);
+  }
+
+  /** Returns the price of a single unit, in fractions of a cent where need be. */
+  getSingleUnitPrice(productIndex: number): number | null {
+    const netPriceCents = this.getNetPriceCents(productIndex);
+    const pricing = this.hasArticlePrice.has(productIndex)
+      ? this.articlePrices.get(productIndex)
+      : this.getPriceClass(productIndex);
+    return netPriceCents === null || !pricing ? null : netPriceCents / pricing.priceUnit;
+  }
+
+  private addArticlePrice(productIndex: number, articleNumber: string): void {
+    const priceClass = this.getPriceClass(productIndex);
+    if (!priceClass) return;
+    this.hasArticlePrice.set(productIndex, true);
+    this.articlePrices.set(
+      productIndex,
+      calculatePrice({ articleNumber, listPriceCents: null, ...priceClass }, this.priceList),
+    );
+  }
+
+  private getTerms(classId: number): PriceTerms | null {
+    const knownTerms = this.termsByClassId[classId];
+    if (knownTerms !== undefined) return knownTerms;
+
+    const priceClass = this.index.priceClasses[classId];
+    const terms = priceClass ? getListPriceTerms(priceClass, this.priceList) : null;
+    this.termsByClassId[classId] = terms;
+    return terms;
+  }
+
+  private getPriceClass(productIndex: number): PriceClass | undefined {
+    return this.index.priceClasses[this.index.priceClassIds[productIndex] ?? 0];
+  }
+}
