@@ -7,8 +7,11 @@ import type { DeviceModel } from './device-models';
 const RESERVED_WIDTH = 440;
 const RESERVED_HEIGHT = 56;
 
+export type ColorScheme = 'light' | 'dark';
+
 type DeviceFrameProps = {
   model: DeviceModel;
+  colorScheme: ColorScheme;
   onAppLoad: (appWindow: Window) => void;
 };
 
@@ -19,7 +22,7 @@ function applySafeArea(iframe: HTMLIFrameElement | null, model: DeviceModel): vo
 }
 
 /** Runs the app in an iframe, which gives it the window dimensions of `model`. */
-export function DeviceFrame({ model, onAppLoad }: DeviceFrameProps): ReactElement {
+export function DeviceFrame({ model, colorScheme, onAppLoad }: DeviceFrameProps): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const { width, height } = useWindowDimensions();
   const scale = Math.min(
@@ -42,6 +45,7 @@ export function DeviceFrame({ model, onAppLoad }: DeviceFrameProps): ReactElemen
         className="device-screen"
         style={{ width: model.width, height: model.height, borderRadius: model.cornerRadius, scale }}
       >
+        {/* oxlint-disable-next-line react/iframe-missing-sandbox -- The panel scripts this frame. */}
         <iframe ref={iframeRef} title="Ferrule" src={window.location.href} onLoad={handleLoad} />
         <div className="device-camera" style={{ height: model.topInset }} />
         {model.bottomInset > 0 && <div className="device-home-indicator" />}
