@@ -14,3 +14,8 @@ body > div[style*='safe-area-inset-top'] {
   padding-top: var(--safe-area-top, env(safe-area-inset-top)) !important;
   padding-bottom: var(--safe-area-bottom, env(safe-area-inset-bottom)) !important;
 }
+
+/* The web header draws Android's back arrow. The centered title goes with the chevron of iOS. */
+div[style*='back-icon.'] {
+  background-image: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path d='M15 3.5 6.5 12l8.5 8.5' fill='none' stroke='black' stroke-width='2.5' stroke-linecap='round' stroke-linejoin='round'/></svg>") !important;
+}

@@ -10,6 +10,9 @@ import { PROJECT_DIRECTORY, runExpo } from './run-expo';
 const PLATFORMS = ['ios', 'android'] as const;
 const MAX_BUNDLE_BYTES = 6_000_000;
 
+// expo-router imports Material Symbols on Android, whichever navigators the app uses.
+const LIBRARY_FONTS = ['Ionicons.ttf', 'MaterialSymbols_400Regular.ttf'];
+
 type Platform = (typeof PLATFORMS)[number];
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string }> };
 
@@ -67,5 +70,5 @@ void test('the export holds only the fonts in use', () => {
     .filter((asset) => asset.type === 'ttf')
     .map((asset) => `${asset.name}.ttf`);
 
-  assert.deepEqual(exportedFonts.sort(), [...appFonts, 'Ionicons.ttf'].sort());
+  assert.deepEqual(exportedFonts.sort(), [...appFonts, ...LIBRARY_FONTS].sort());
 });

@@ -1,19 +1,23 @@
 import './controls.css';
 
+import { useFonts } from 'expo-font';
 import { type ReactElement, useState } from 'react';
 
 import type { FakeDeviceControls } from '@/dev/fakes/create-fake-device';
+import { FONT_ASSETS } from '@/design-system';
 
 import { BiometricsSection } from './biometrics-section';
 import { CameraSection } from './camera-section';
 import { ConnectionSection } from './connection-section';
-import { DeviceFrame } from './device-frame';
+import { type ColorScheme, DeviceFrame } from './device-frame';
 import { DEVICE_MODELS, type DeviceModelName } from './device-models';
 import { SelectField } from './select-field';
 import { TestLoginsSection } from './test-logins-section';
 
 export function ControlsPage(): ReactElement {
+  useFonts(FONT_ASSETS);
   const [modelName, setModelName] = useState<DeviceModelName>('phone');
+  const [colorScheme, setColorScheme] = useState<ColorScheme>('light');
   const [launchCount, setLaunchCount] = useState(0);
   const [controls, setControls] = useState<FakeDeviceControls>();
 
@@ -31,6 +35,7 @@ export function ControlsPage(): ReactElement {
       <DeviceFrame
         key={launchCount}
         model={DEVICE_MODELS[modelName]}
+        colorScheme={colorScheme}
         onAppLoad={(appWindow) => setControls(appWindow.deviceControls)}
       />
       <aside className="panel" aria-label="Preview controls">
@@ -41,6 +46,12 @@ export function ControlsPage(): ReactElement {
             value={modelName}
             optionLabels={{ phone: 'Phone', smallPhone: 'Small phone', tablet: 'Tablet' }}
             onChange={setModelName}
+          />
+          <SelectField
+            label="Appearance"
+            value={colorScheme}
+            optionLabels={{ light: 'Light', dark: 'Dark' }}
+            onChange={setColorScheme}
           />
           <div className="actions">
             <button onClick={relaunchApp}>Relaunch app</button>

@@ -7,7 +7,7 @@
   background: #d9d8d2;
   color: #191a1d;
   font:
-    13px/18px system-ui,
+    13px/18px IBMPlexSans-Regular,
     sans-serif;
 }
 
@@ -15,7 +15,6 @@
   position: relative;
   overflow: hidden;
   transform-origin: top left;
-  background: #f7f6f3;
   box-shadow:
     0 0 0 10px #191a1d,
     0 24px 60px #0005;
@@ -25,6 +24,7 @@
   width: 100%;
   height: 100%;
   border: 0;
+  background: Canvas;
 }
 
 .device-camera,
@@ -75,6 +75,11 @@
   font-size: inherit;
 }
 
+.panel :is(h1, h2) {
+  font-family: IBMPlexSans-SemiBold, sans-serif;
+  font-weight: 400;
+}
+
 .panel h1 {
   font-size: 17px;
   line-height: 26px;
@@ -92,7 +97,7 @@
 .panel :is(button, input, select) {
   box-sizing: border-box;
   height: 28px;
-  padding: 0 8px;
+  padding: 0 6px;
   border: 1px solid #e3e1db;
   border-radius: 8px;
   background: #fff;
@@ -108,7 +113,7 @@
   border: 0;
   background: #eaf0ff;
   color: #1f4fd8;
-  font-weight: 600;
+  font-family: IBMPlexSans-Medium, sans-serif;
   cursor: pointer;
 }
 
@@ -125,7 +130,6 @@
 
 .panel .actions {
   display: flex;
-  flex-wrap: wrap;
   gap: 6px;
 }
 
@@ -151,6 +155,6 @@
   background: #f3f2ee;
   color: inherit;
   font:
-    11px ui-monospace,
+    11px IBMPlexMono-Regular,
     monospace;
 }

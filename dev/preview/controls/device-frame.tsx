@@ -43,7 +43,13 @@ export function DeviceFrame({ model, colorScheme, onAppLoad }: DeviceFrameProps)
     <div className="device" style={{ width: model.width * scale, height: model.height * scale }}>
       <div
         className="device-screen"
-        style={{ width: model.width, height: model.height, borderRadius: model.cornerRadius, scale }}
+        style={{
+          width: model.width,
+          height: model.height,
+          borderRadius: model.cornerRadius,
+          scale,
+          colorScheme,
+        }}
       >
         {/* oxlint-disable-next-line react/iframe-missing-sandbox -- The panel scripts this frame. */}
         <iframe ref={iframeRef} title="Ferrule" src={window.location.href} onLoad={handleLoad} />
