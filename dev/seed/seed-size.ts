@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { z } from 'zod';
 
 const seedSizeSchema = z.enum(['small', 'default', 'full']);
@@ -10,4 +12,9 @@ export function parseSeedSize(value = 'default'): SeedSize {
     throw new Error(`Invalid option: size=${value}, expected one of ${seedSizeSchema.options.join(', ')}`);
   }
   return size;
+}
+
+/** Each size has its own directory, so that switching sizes deletes nothing. */
+export function getDefaultDataDirectory(size: SeedSize): string {
+  return path.join('.data', size);
 }

@@ -5,14 +5,14 @@ import { stringify } from 'csv-stringify';
 
 import { getImageNames } from '../illustrations/render-illustration';
 import { type Article, isDiscontinued, isStockItem } from './article';
+import { COPPER } from './copper';
 import { listVariants } from './generate-catalog';
 
-export const COPPER_METAL_CODE = 'CU';
-
-/** The copper price that list prices already include. */
-const COPPER_BASE_EUROS_PER_100_KG = 150;
-
 type CsvValue = string | number | boolean | null | undefined;
+
+function formatEuros(cents: number): string {
+  return (cents / 100).toFixed(2);
+}
 
 const COLUMNS: Record<string, (article: Article) => CsvValue> = {
   articleNumber: (article) => article.articleNumber,
@@ -25,8 +25,7 @@ const COLUMNS: Record<string, (article: Article) => CsvValue> = {
   categoryPath: (article) => article.categoryPath.join(' > '),
   unit: (article) => article.unit,
   packSize: (article) => article.packSize,
-  listPrice: (article) =>
-    article.listPriceCents === null ? null : (article.listPriceCents / 100).toFixed(2),
+  listPrice: (article) => (article.listPriceCents === null ? null : formatEuros(article.listPriceCents)),
   priceUnit: (article) => article.priceUnit,
   discountGroup: (article) => article.discountGroup,
   isStockItem,
@@ -34,9 +33,10 @@ const COLUMNS: Record<string, (article: Article) => CsvValue> = {
   leadTimeDays: (article) => article.leadTimeDays,
   isDiscontinued,
   successorArticleNumber: (article) => article.successorArticleNumber,
-  metalCode: (article) => (article.copperKgPerKm === null ? null : COPPER_METAL_CODE),
+  metalCode: (article) => (article.copperKgPerKm === null ? null : COPPER.metalCode),
   metalWeightKgPer1000Units: (article) => article.copperKgPerKm,
-  metalBasePricePer100Kg: (article) => (article.copperKgPerKm === null ? null : COPPER_BASE_EUROS_PER_100_KG),
+  metalBasePricePer100Kg: (article) =>
+    article.copperKgPerKm === null ? null : formatEuros(COPPER.basePriceCentsPer100Kg),
 };
 
 function* generateRows(articles: Iterable<Article>): Generator<CsvValue[]> {
