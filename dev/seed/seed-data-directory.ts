@@ -25,7 +25,7 @@ import { createWatchLists } from './commerce/watch-lists';
 import { writeApiKey, writeSeedState } from './seed-files';
 import type { SeedSize } from './seed-size';
 
-/** Holds the catalog CSV while the seed runs. If it outlives the process, the seed was interrupted. */
+/** Holds the catalog's CSV files while the seed runs. If it outlives the process, the seed was interrupted. */
 const WORK_DIRECTORY_NAME = 'dev-seed-in-progress';
 
 function prepareDataDirectory(dataDirectory: string): void {
@@ -40,11 +40,10 @@ function prepareDataDirectory(dataDirectory: string): void {
 }
 
 /** Opens its own connections, because an import cannot share one with the running API. */
-async function importArticles(dataDirectory: string, articles: Iterable<Article>): Promise<void> {
-  const filePath = path.join(dataDirectory, WORK_DIRECTORY_NAME, 'products.csv');
-  await writeCatalogCsv(articles, filePath);
+async function importArticles(dataDirectory: string, articles: Article[]): Promise<void> {
+  const filePaths = writeCatalogCsv(articles, path.join(dataDirectory, WORK_DIRECTORY_NAME));
   const databases = openDatabases(dataDirectory);
-  await importCatalog(databases.catalog, { filePaths: [filePath] }).finally(databases.close);
+  await importCatalog(databases.catalog, { filePaths }).finally(databases.close);
 }
 
 async function createCommerceData(context: SeedContext, size: SeedSize): Promise<void> {
@@ -75,8 +74,9 @@ export async function seedDataDirectory(dataDirectory: string, size: SeedSize): 
     const context = createSeedContext(api.baseUrl, apiKey, clock);
     await createCommerceData(context, size);
     const { cursor } = await readOrderFeed(context.erp);
-    await importArticles(dataDirectory, generateCatalog(size));
-    await putStock(context.erp, generateCatalog(size));
+    const articles = generateCatalog(size);
+    await importArticles(dataDirectory, articles);
+    await putStock(context.erp, articles);
     writeApiKey(dataDirectory, apiKey);
     writeSeedState(dataDirectory, { orderFeedCursor: cursor, referenceDate: getCalendarDate(context.now) });
   } finally {

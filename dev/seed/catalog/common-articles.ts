@@ -2,7 +2,7 @@ import { type Article, isDiscontinued } from './article';
 import { generateCatalog } from './generate-catalog';
 
 /** The articles that every seed size contains. Offers, quotes, orders and watch lists use only these. */
-export const COMMON_ARTICLES = [...generateCatalog('small')];
+export const COMMON_ARTICLES = generateCatalog('small');
 
 /** Returns the first manufacturer's article with this `name`. */
 export function getArticleByName(name: string): Article {

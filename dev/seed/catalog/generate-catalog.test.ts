@@ -2,8 +2,8 @@ import { KNOWN_ARTICLES } from '../known-articles';
 import { isDiscontinued } from './article';
 import { generateCatalog } from './generate-catalog';
 
-const smallCatalog = [...generateCatalog('small')];
-const defaultCatalog = [...generateCatalog('default')];
+const smallCatalog = generateCatalog('small');
+const defaultCatalog = generateCatalog('default');
 const defaultArticlesByNumber = new Map(defaultCatalog.map((article) => [article.articleNumber, article]));
 
 function hasValidCheckDigit(ean: string) {
@@ -13,7 +13,7 @@ function hasValidCheckDigit(ean: string) {
 
 describe('generateCatalog', () => {
   it('returns the same articles on every call', () => {
-    expect([...generateCatalog('small')]).toEqual(smallCatalog);
+    expect(generateCatalog('small')).toEqual(smallCatalog);
   });
 
   it('keeps the articles of the small catalog unchanged in the default catalog', () => {

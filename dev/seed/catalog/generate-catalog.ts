@@ -66,24 +66,28 @@ function isInSmallCatalog({
 }
 
 /** Extends the default catalog with further series until both counts of the full catalog are met. */
-function* generateFullCatalog(sources: ArticleSource[]): Generator<Article> {
+function generateFullCatalog(sources: ArticleSource[]): Article[] {
   const baseArticles = sources.map(createBaseArticle);
-  yield* baseArticles;
-
   const extraCount = FULL_ARTICLE_COUNT - baseArticles.length;
   const extraStockItemCount = FULL_STOCK_ITEM_COUNT - baseArticles.filter(isStockItem).length;
-  for (let offset = 0; offset < extraCount; offset += sources.length) {
-    const seriesIndex = 1 + offset / sources.length;
-    yield* sources.slice(0, extraCount - offset).map((source, index) => {
-      const article = createRegularArticle(source, seriesIndex);
-      const isStocked = offset + index < extraStockItemCount;
-      return isStocked ? article : { ...article, leadTimeDays: getLeadTimeDays(article.articleNumber) };
-    });
-  }
+
+  const seriesIndexes = Array.from(
+    { length: Math.ceil(extraCount / sources.length) },
+    (_, index) => index + 1,
+  );
+  const extraArticles = seriesIndexes
+    .flatMap((seriesIndex) => sources.map((source) => createRegularArticle(source, seriesIndex)))
+    .slice(0, extraCount)
+    .map((article, index) =>
+      index < extraStockItemCount
+        ? article
+        : { ...article, leadTimeDays: getLeadTimeDays(article.articleNumber) },
+    );
+  return [...baseArticles, ...extraArticles];
 }
 
 /** Each size contains the articles of the smaller sizes unchanged. */
-export function generateCatalog(size: SeedSize): Iterable<Article> {
+export function generateCatalog(size: SeedSize): Article[] {
   const sources = listArticleSources();
   switch (size) {
     case 'small':

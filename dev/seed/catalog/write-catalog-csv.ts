@@ -1,12 +1,13 @@
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
+
+import { groupBy } from '@/server/src/group-by';
 
 import { getImageNames } from '../illustrations/render-illustration';
 import { type Article, isDiscontinued, isStockItem } from './article';
 import { COPPER } from './copper';
-import { listVariants } from './generate-catalog';
 
 type CsvValue = string | number | boolean | null | undefined;
 
@@ -39,23 +40,25 @@ const COLUMNS: Record<string, (article: Article) => CsvValue> = {
     article.copperKgPerKm === null ? null : formatEuros(COPPER.basePriceCentsPer100Kg),
 };
 
-function* generateRows(articles: Iterable<Article>): Generator<CsvValue[]> {
-  const attributeNames = [...new Set(listVariants().flatMap((variant) => Object.keys(variant.attributes)))];
-  const valueGetters = Object.values(COLUMNS);
-  yield [...Object.keys(COLUMNS), ...attributeNames.map((name) => `attribute:${name}`)];
-  for (const article of articles) {
-    yield [
-      ...valueGetters.map((getValue) => getValue(article)),
-      ...attributeNames.map((name) => article.attributes[name]),
-    ];
-  }
+function formatCsv(articles: Article[]): string {
+  const attributeNames = [...new Set(articles.flatMap((article) => Object.keys(article.attributes)))];
+  const header = [...Object.keys(COLUMNS), ...attributeNames.map((name) => `attribute:${name}`)];
+  const rows = articles.map((article) => [
+    ...Object.values(COLUMNS).map((getValue) => getValue(article)),
+    ...attributeNames.map((name) => article.attributes[name]),
+  ]);
+  return stringify([header, ...rows], { cast: { boolean: String } });
 }
 
-/** Writes `articles` in the product CSV format, as the supplier's ERP would export them. */
-export async function writeCatalogCsv(articles: Iterable<Article>, filePath: string): Promise<void> {
-  await pipeline(
-    generateRows(articles),
-    stringify({ cast: { boolean: String } }),
-    createWriteStream(filePath),
-  );
+/**
+ * Writes `articles` in the product CSV format and returns the file paths.
+ * Each family gets its own file, because the column order becomes the order of a product's attributes.
+ */
+export function writeCatalogCsv(articles: Article[], outputDirectory: string): string[] {
+  const articlesByFamily = groupBy(articles, (article) => article.categoryPath.join());
+  return [...articlesByFamily.values()].map((familyArticles, familyIndex) => {
+    const filePath = path.join(outputDirectory, `family-${String(familyIndex).padStart(2, '0')}.csv`);
+    writeFileSync(filePath, formatCsv(familyArticles));
+    return filePath;
+  });
 }

@@ -39,13 +39,10 @@ function createArticleStock(article: Article): ArticleStock {
   };
 }
 
-export async function putStock(erp: AxiosInstance, articles: Iterable<Article>): Promise<void> {
-  const items: ArticleStock[] = [];
-  for (const article of articles) {
-    if (isStockItem(article) && !isDiscontinued(article)) {
-      items.push(createArticleStock(article));
-    }
-  }
+export async function putStock(erp: AxiosInstance, articles: Article[]): Promise<void> {
+  const items = articles
+    .filter((article) => isStockItem(article) && !isDiscontinued(article))
+    .map(createArticleStock);
   for (let offset = 0; offset < items.length; offset += ARTICLES_PER_REQUEST) {
     await erp.put('/integration/stock', { items: items.slice(offset, offset + ARTICLES_PER_REQUEST) });
   }
