@@ -1,12 +1,13 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 
 import { API_PORT } from './addresses';
 import { createTemporaryDirectory } from './create-temporary-directory';
 
-const dataOptions = ['--data-directory', createTemporaryDirectory('ferrule-browser-data-')];
+const serverOptions = [
+  `--data-directory=${createTemporaryDirectory('ferrule-browser-data-')}`,
+  '--size=small',
+  `--port=${API_PORT}`,
+  '--no-erp',
+];
 
-execFileSync('npx', ['tsx', 'dev/seed/main.ts', ...dataOptions, '--size', 'small'], { stdio: 'inherit' });
-
-spawn('npx', ['tsx', 'dev/server/main.ts', ...dataOptions, '--port', String(API_PORT), '--no-erp'], {
-  stdio: 'inherit',
-});
+spawn('npx', ['tsx', 'dev/server/main.ts', ...serverOptions], { stdio: 'inherit' });
