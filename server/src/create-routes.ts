@@ -22,6 +22,7 @@ import { createPricingIntegrationRoutes } from './modules/pricing/integration-ro
 import { createProductRoutes } from './modules/products/routes';
 import { createQuoteIntegrationRoutes } from './modules/quotes/integration-routes';
 import { createQuoteRoutes } from './modules/quotes/routes';
+import { createSearchRoutes } from './modules/search/routes';
 import { createStockIntegrationRoutes } from './modules/stock/integration-routes';
 import { createStockRoutes } from './modules/stock/routes';
 import { createOpenApiRoute, createSystemRoutes } from './modules/system/routes';
@@ -33,6 +34,7 @@ export function createRoutes(services: Services, { config, databases }: AppDepen
     ...createSystemRoutes(config, databases),
     ...createAuthRoutes(services, config),
     ...createUserRoutes(services),
+    ...createSearchRoutes(services),
     ...createProductRoutes(services),
     ...createStockRoutes(services),
     ...createMediaRoutes(services),
