@@ -9,6 +9,7 @@ import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
+import { useLayout } from '../theme/use-layout';
 
 type ButtonVariant = 'primary' | 'tonal' | 'outline' | 'plain' | 'destructive';
 
@@ -26,6 +27,7 @@ type ButtonProps = Action & {
   variant?: ButtonVariant;
   size?: 'large' | 'medium';
   icon?: IconName;
+  /** The share of a `Row`. With large text, a wrapping row moves the button to its own line instead. */
   flex?: number;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -42,6 +44,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const { tone, background, border } = VARIANTS[variant];
 
   return (
@@ -52,7 +55,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        { flex },
+        isLargeText ? { flexGrow: flex, flexShrink: flex } : { flex },
         background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
       ]}

@@ -6,8 +6,9 @@ import { Icon } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
-import { BaseInput, type BaseInputProps } from './base-input';
+import { BaseInput } from './base-input';
 import { IconButton } from './icon-button';
+import type { InputProps } from './sheet-input';
 
 type SharedProps = {
   placeholder: string;
@@ -16,7 +17,7 @@ type SharedProps = {
   flex?: number;
 };
 
-type SearchFieldProps = Omit<BaseInputProps, 'style'> &
+type SearchFieldProps = Omit<InputProps, 'style'> &
   SharedProps & { value: string; onChangeText: (text: string) => void; clearLabel: string };
 
 export function SearchField({ label, clearLabel, flex, ...inputProps }: SearchFieldProps): ReactElement {

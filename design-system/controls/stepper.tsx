@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
-import { Icon } from '../primitives/icon';
+import { Icon, type IconName } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -18,7 +18,8 @@ const MAX_VISIBLE_DIGITS = 7;
 type StepperProps = {
   text: string;
   unit?: string;
-  labels: { input: string; increment: string; decrement: string; locked?: string };
+  /** `done` titles the button above the iOS number pad, which has no return key. */
+  labels: { input: string; increment: string; decrement: string; done?: string; locked?: string };
   onChangeText: (text: string) => void;
   /** Called once when editing ends, by the return key or by loss of focus. */
   onCommit: () => void;
@@ -26,6 +27,8 @@ type StepperProps = {
   onDecrement: () => void;
   canIncrement?: boolean;
   canDecrement?: boolean;
+  /** Replaces the minus, for example with a bin when `onDecrement` removes the line. */
+  decrementIcon?: IconName;
   size?: 'large' | 'medium';
   isInvalid?: boolean;
   isLocked?: boolean;
@@ -63,6 +66,7 @@ function EditableStepper({
   onDecrement,
   canIncrement = true,
   canDecrement = true,
+  decrementIcon = 'remove',
   size = 'medium',
   isInvalid = false,
 }: StepperProps): ReactElement {
@@ -81,7 +85,7 @@ function EditableStepper({
       ]}
     >
       <IconButton
-        icon="remove"
+        icon={decrementIcon}
         label={labels.decrement}
         size="small"
         tone="default"
@@ -101,6 +105,7 @@ function EditableStepper({
           onChangeText={onChangeText}
           inputMode="numeric"
           enterKeyHint="done"
+          inputAccessoryViewButtonLabel={labels.done}
           selectTextOnFocus
           {...focusHandlers}
           style={[styles.input, { width: getInputWidth(text, fontScale) }]}

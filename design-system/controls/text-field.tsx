@@ -7,11 +7,12 @@ import { Text } from '../primitives/text';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { FONT_FAMILIES } from '../theme/typography';
-import { BaseInput, type BaseInputProps } from './base-input';
+import { BaseInput } from './base-input';
 import { IconButton } from './icon-button';
+import type { InputProps } from './sheet-input';
 import { useFocusState } from './use-focus-state';
 
-type TextFieldProps = Omit<BaseInputProps, 'style' | 'secureTextEntry'> & {
+type TextFieldProps = Omit<InputProps, 'style' | 'secureTextEntry'> & {
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;

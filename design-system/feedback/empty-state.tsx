@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   text: { alignSelf: 'stretch', gap: spacing.sm },
-  actions: { gap: spacing.sm, maxWidth: '100%', marginTop: spacing.xs },
+  actions: { gap: spacing.sm, minWidth: 160, maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -4,34 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import type { Action } from '../controls/button';
 import { TextLink } from '../controls/text-link';
 import { Column } from '../primitives/flex';
-import { Text } from '../primitives/text';
-import { sizes, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { TitleRow } from './title-row';
 
 type SectionProps = { title: string; action?: Action & { 'aria-label'?: string }; children?: ReactNode };
 
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
-    <View>
-      <View style={styles.header}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
+    <View style={styles.section}>
+      <TitleRow title={title} variant="heading">
         {action && <TextLink {...action} />}
-      </View>
+      </TitleRow>
       <Column gap="md">{children}</Column>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    minHeight: sizes.touchTarget,
-    marginTop: -spacing.xs,
-  },
+  // The title row is as tall as a touch target, which adds space above the title.
+  section: { marginTop: -spacing.xs },
 });

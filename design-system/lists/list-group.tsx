@@ -35,12 +35,12 @@ export function ListGroupItem({ isFirst, isLast, isSelected, children }: ListGro
         styles.clipped,
         isFirst && styles.first,
         isLast && styles.last,
-        { backgroundColor: isSelected ? colors.accentTint : colors.surface },
+        { backgroundColor: colors.surface },
       ]}
     >
       {!isFirst && <Divider />}
       {children}
-      {isSelected && <View style={[styles.selectionIndicator, { backgroundColor: colors.accent }]} />}
+      {isSelected && <View style={[styles.selectionIndicator, { borderColor: colors.accent }]} />}
     </View>
   );
 }
@@ -49,5 +49,11 @@ const styles = StyleSheet.create({
   clipped: { overflow: 'hidden' },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  selectionIndicator: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
+  selectionIndicator: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: radii.card,
+    pointerEvents: 'none',
+  },
 });

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../primitives/icon';
 import { Spinner } from '../primitives/spinner';
 import { Text } from '../primitives/text';
 import { sizes, spacing } from '../theme/tokens';
+import { useLayout } from '../theme/use-layout';
 
 export type ListRowProps = AccessibilityProps & {
   title: string;
@@ -35,23 +36,26 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { isLargeText } = useLayout();
   const content = (
     <>
       {icon ? <Icon name={icon} size="lg" tone={isDestructive ? 'error' : 'secondary'} /> : leading}
-      <View accessible={!onPress} style={styles.text}>
-        <View style={styles.titles}>
-          <Text weight={subtitle ? 'semibold' : 'regular'} tone={isDestructive ? 'error' : 'default'}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="secondary">
-              {subtitle}
+      <View style={styles.body}>
+        <View accessible={!onPress} style={[styles.text, isLargeText && styles.largeText]}>
+          <View style={styles.titles}>
+            <Text weight={subtitle ? 'semibold' : 'regular'} tone={isDestructive ? 'error' : 'default'}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" tone="secondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {value ? <Text tone="secondary">{value}</Text> : null}
         </View>
-        {value ? <Text tone="secondary">{value}</Text> : null}
+        {isBusy ? <Spinner /> : trailing}
       </View>
-      {isBusy ? <Spinner /> : trailing}
       {hasChevron && <Icon name="chevron-forward" tone="secondary" />}
     </>
   );
@@ -88,9 +92,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  text: {
+  // `trailing` wraps below the text when it would leave the text less than its `flexBasis`.
+  body: {
     flex: 1,
-    minWidth: '40%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  text: {
+    flexGrow: 1,
+    flexBasis: '45%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -98,5 +111,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: spacing.xxs,
   },
+  largeText: { flexBasis: '70%' },
   titles: { flexShrink: 1 },
 });

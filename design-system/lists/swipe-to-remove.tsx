@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { BasePressable } from '../primitives/base-pressable';
@@ -15,7 +15,10 @@ type SwipeToRemoveProps = {
   children: ReactNode;
 };
 
-/** A swipe to the left reveals a remove button. In a recycling list, give it the item's `key`. */
+/**
+ * A swipe to the left reveals a remove button. A screen reader cannot swipe, so `children` must offer
+ * removal too. In a recycling list, give this component the item's `key`.
+ */
 export function SwipeToRemove({
   label,
   'aria-label': accessibleName = label,

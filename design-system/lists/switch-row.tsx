@@ -1,37 +1,57 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../theme/theme';
+import { durationsMs, radii, shadows, spacing } from '../theme/tokens';
 import { ListRow, type ListRowProps } from './list-row';
+
+const THUMB_SIZE = 27;
+const THUMB_TRAVEL = 20;
 
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled' | 'isBusy'> & {
   value: boolean;
   onValueChange: (value: boolean) => void;
 };
 
-/** The whole row is the control; the native switch only displays its state. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
-
   return (
     <ListRow
       {...rowProps}
       role="switch"
       aria-checked={value}
       onPress={() => onValueChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            thumbColor={colors.onDark}
-            trackColor={{ false: colors.controlBorder, true: colors.accent }}
-          />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={value} />}
     />
   );
 }
 
+function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.controlTrack }]}>
+      <Animated.View
+        style={[
+          styles.thumb,
+          {
+            backgroundColor: isOn ? colors.onAccent : colors.onDark,
+            transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+            transitionProperty: 'transform',
+            transitionDuration: isMotionReduced ? '0ms' : `${durationsMs.fast}ms`,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
+    padding: spacing.xxs,
+    borderRadius: radii.full,
+  },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.full, boxShadow: shadows.raised },
 });

@@ -3,9 +3,9 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { Action } from '../controls/button';
 import { TextLink } from '../controls/text-link';
-import { Text } from '../primitives/text';
+import { TitleRow } from '../layout/title-row';
 import { useTheme } from '../theme/theme';
-import { radii, sizes, spacing } from '../theme/tokens';
+import { radii, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 
 export type SheetHeaderAction = Action & { isDisabled?: boolean };
@@ -22,13 +22,10 @@ export function SheetHeader({ title, action, onLayout }: SheetHeaderProps): Reac
 
   return (
     <View onLayout={onLayout} style={{ paddingHorizontal: gutter }}>
-      <View style={[styles.handle, { backgroundColor: colors.controlBorder }]} />
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
+      <View style={[styles.handle, { backgroundColor: colors.controlTrack }]} />
+      <TitleRow title={title} variant="title">
         {action && <TextLink {...action} />}
-      </View>
+      </TitleRow>
     </View>
   );
 }
@@ -42,14 +39,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xxs,
     borderRadius: radii.full,
     opacity: 0.5,
-  },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    minHeight: sizes.touchTarget,
   },
 });

@@ -8,14 +8,14 @@ import { useCallback, useMemo, type PropsWithChildren, type ReactElement, type R
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IsInsideSheetContext } from '../controls/base-input';
+import { IsInsideSheetContext } from '../controls/sheet-input';
 import { ActionBar } from '../layout/action-bar';
 import { useMeasuredHeight } from '../layout/use-measured-height';
 import { ThemeOverride, useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
+import { useOpenSheetRegistration } from './overlay-host';
 import { SheetHeader, type SheetHeaderAction } from './sheet-header';
 import { SheetScrollView } from './sheet-scroll-view';
-import { ToastOutlet } from './toast-outlet';
 import { useSheetPresentation } from './use-sheet-presentation';
 
 const MIN_HEIGHT = 120;
@@ -45,6 +45,7 @@ export function Sheet({
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
+  useOpenSheetRegistration(isOpen);
 
   // The library's dynamic sizing measures the scroll content alone, without a fixed header and footer.
   const [headerHeight, measureHeader] = useMeasuredHeight();
@@ -108,7 +109,6 @@ function SheetContainer({ children }: PropsWithChildren): ReactElement {
   return (
     <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
       {children}
-      <ToastOutlet host="sheet" />
     </View>
   );
 }

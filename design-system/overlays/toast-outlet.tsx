@@ -13,7 +13,7 @@ const HOSTS = {
   window: { priority: 0, edge: 'top' },
   screen: { priority: 1, edge: 'bottom' },
   screenWithFooter: { priority: 2, edge: 'bottom' },
-  sheet: { priority: 3, edge: 'top' },
+  windowWithSheet: { priority: 3, edge: 'top' },
 } as const;
 
 const HEADER_CLEARANCE = sizes.touchTarget + spacing.sm;
