@@ -4,12 +4,21 @@ import { z } from 'zod';
 const countSchema = z.coerce.number().int().positive();
 const webUrlSchema = z.url({ protocol: /^https?$/ });
 
+// Express's `true` is not offered: it would let any client choose its address and evade the rate limits.
+const trustProxySchema = z
+  .string()
+  .refine(
+    (value) => value !== 'true' && value !== 'false',
+    'Expected a proxy count or comma-separated proxy addresses',
+  )
+  .transform((value) => (/^\d+$/.test(value) ? Number(value) : value));
+
 const configSchema = z
   .object({
-    DATA_DIRECTORY: z.string().min(1),
-    HOST: z.string().min(1).default('127.0.0.1'),
+    DATA_DIRECTORY: z.string(),
+    HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    TRUST_PROXY: z.union([z.coerce.number().int().nonnegative(), z.string()]).default(0),
+    TRUST_PROXY: trustProxySchema.default(0),
     TIME_ZONE: z.string().refine(isTimeZone, 'Expected an IANA time zone').default('Europe/Berlin'),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     REGISTRATION_URL: webUrlSchema.optional(),
@@ -37,7 +46,8 @@ const configSchema = z
 export type Config = z.output<typeof configSchema>;
 
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = configSchema.safeParse(environment);
+  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(nonEmptyVariables));
   if (!result.success) throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

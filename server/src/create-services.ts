@@ -24,6 +24,7 @@ import { ProductRepository } from './modules/products/repository';
 import { ProductService } from './modules/products/service';
 import { QuoteRepository } from './modules/quotes/repository';
 import { QuoteService } from './modules/quotes/service';
+import { SearchService } from './modules/search/service';
 import { StockService } from './modules/stock/service';
 import { UserService } from './modules/users/service';
 import { WatchListRepository } from './modules/watch-lists/repository';
@@ -57,6 +58,7 @@ export type Services = {
   productRepository: ProductRepository;
   products: ProductService;
   quotes: QuoteService;
+  search: SearchService;
   sessions: SessionService;
   stock: StockService;
   users: UserService;
@@ -112,6 +114,7 @@ export function createServices(dependencies: AppDependencies): Services {
     productRepository,
     products,
     quotes: new QuoteService(clock, quoteRepository, productRepository),
+    search: new SearchService(dependencies.databases, productRepository, products, stock),
     sessions,
     stock,
     users,

@@ -32,16 +32,13 @@ function createGuardSelector({
   findUser,
   isValidApiKey,
 }: RouterOptions): (route: Route) => RequestHandler[] {
-  const publicWriteLimiter = createRateLimiter({ limit: config.publicRateLimitPerMinute });
-  const publicReadLimiter = createRateLimiter({
-    limit: config.publicRateLimitPerMinute * PUBLIC_READ_LIMIT_FACTOR,
-  });
   const userLimiter = createRateLimiter({ limit: config.rateLimitPerMinute, keyGenerator: getUserKey });
 
   return (route) => {
     if (route.authentication === 'user') return [requireUser(findUser), userLimiter];
     if (route.authentication === 'apiKey') return [requireApiKey(isValidApiKey)];
-    return [route.method === 'get' ? publicReadLimiter : publicWriteLimiter];
+    const limitFactor = route.method === 'get' ? PUBLIC_READ_LIMIT_FACTOR : 1;
+    return [createRateLimiter({ limit: config.publicRateLimitPerMinute * limitFactor })];
   };
 }
 

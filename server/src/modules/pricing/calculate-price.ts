@@ -57,10 +57,11 @@ export function getListPriceTerms(product: PriceClass, priceList: PriceList): Pr
   return { discountBasisPoints, metalSurchargeCents };
 }
 
-/** Returns the net price, or null for `priceCents` 0, which catalog files write for "price on request". */
+/** Returns the net price, which is never 0: catalog files write 0 for "price on request". */
 export function applyPriceTerms(priceCents: number, terms: PriceTerms): number | null {
   if (priceCents === 0) return null;
-  return applyDiscount(priceCents, terms.discountBasisPoints) + terms.metalSurchargeCents;
+  const netPriceCents = applyDiscount(priceCents, terms.discountBasisPoints) + terms.metalSurchargeCents;
+  return netPriceCents === 0 ? null : netPriceCents;
 }
 
 function getArticlePriceTerms(

@@ -1,0 +1,166 @@
+import { describe, expect, it } from 'vitest';
+import {
+  ADDRESS,
+  CABLE,
+  createOrder,
+  createUserClient,
+  getBody,
+  importProducts,
+  LOGIN,
+  setOrderStatus,
+  startSeededServer,
+} from '../support/builders';
+
+describe('GET /orders', () => {
+  it('pages newest first without repeating a row when an order arrives in between', async () => {
+    const { client } = await startSeededServer();
+    await Promise.all(Array.from({ length: 32 }, () => createOrder(client)));
+    const { nextCursor } = await getBody(client, '/orders');
+    await createOrder(client);
+
+    const secondPage = await getBody(client, '/orders', { cursor: nextCursor });
+
+    expect(secondPage).toMatchObject({
+      items: [{ number: 'SO-100002' }, { number: 'SO-100001' }],
+      nextCursor: null,
+    });
+  });
+
+  it('summarizes an order for its row', async () => {
+    const { client } = await startSeededServer();
+    await createOrder(client);
+
+    const { items } = await getBody(client, '/orders');
+
+    expect(items).toMatchObject([
+      { totalCents: 284, lineCount: 1, branchName: 'Kassel', imageUrls: ['/media/breaker.png'] },
+    ]);
+  });
+
+  it.each([
+    { q: 'so-100002', expected: ['SO-100002'] },
+    { q: 'ärztehaus', expected: ['SO-100001'] },
+    { q: CABLE.articleNumber, expected: ['SO-100002'] },
+    { q: 'b16 breaker', expected: ['SO-100001'] },
+    { q: '%', expected: [] },
+  ])('finds $expected for $q', async ({ q, expected }) => {
+    const { client } = await startSeededServer();
+    await createOrder(client, { reference: 'Ärztehaus' });
+    await createOrder(client, {
+      lines: [{ articleNumber: CABLE.articleNumber, qty: 100 }],
+      expectedTotalCents: 1235,
+    });
+
+    const { items } = await getBody(client, '/orders', { q });
+
+    expect(items).toMatchObject(expected.map((number) => ({ number })));
+  });
+
+  it('finds the order of an idempotency key', async () => {
+    const { client } = await startSeededServer();
+    await createOrder(client, {}, 'key-1');
+    await createOrder(client, {}, 'key-2');
+
+    const { items } = await getBody(client, '/orders', { idempotencyKey: 'key-1' });
+
+    expect(items).toMatchObject([{ number: 'SO-100001' }]);
+  });
+
+  it("includes a colleague's orders", async () => {
+    const server = await startSeededServer();
+    await createOrder(await createUserClient(server, LOGIN.customerNumber, 'ben'));
+
+    const { items } = await getBody(server.client, '/orders');
+
+    expect(items).toHaveLength(1);
+  });
+});
+
+describe('GET /orders/{id}', () => {
+  it('keeps name, price and price unit after an import changes them', async () => {
+    const server = await startSeededServer();
+    await importProducts(server, [{ ...CABLE, listPrice: '65.05' }]);
+    const { id } = await createOrder(server.client, {
+      lines: [{ articleNumber: CABLE.articleNumber, qty: 300 }],
+      expectedTotalCents: 19_515,
+    });
+    await importProducts(server, [{ ...CABLE, name: 'Renamed', listPrice: '650.50', priceUnit: '1000' }]);
+
+    const order = await getBody(server.client, `/orders/${id}`);
+
+    expect(order).toMatchObject({
+      totalCents: 19_515,
+      lines: [{ name: CABLE.name, unitPriceCents: 6505, priceUnit: 100 }],
+    });
+  });
+
+  it('keeps the address after the ERP removes it', async () => {
+    const { client, erp } = await startSeededServer();
+    const { id } = await createOrder(client, { fulfilment: 'delivery', addressId: ADDRESS.id });
+    await erp.put('/integration/customers/0815').send({ companyName: 'Brandt', addresses: [] }).expect(204);
+
+    const order = await getBody(client, `/orders/${id}`);
+
+    expect(order.address).toEqual(ADDRESS);
+  });
+});
+
+describe('PUT /integration/orders/{id}/status', () => {
+  it('stores each change with its time', async () => {
+    const { client, erp, clock } = await startSeededServer();
+    const { id } = await createOrder(client);
+    clock.setTime('2027-03-15T09:05:00Z');
+
+    await setOrderStatus(erp, id, 'confirmed');
+
+    expect(await getBody(client, `/orders/${id}`)).toMatchObject({
+      status: 'confirmed',
+      statusHistory: [
+        { status: 'submitted', changedAt: '2027-03-15T09:00:00.000Z' },
+        { status: 'confirmed', changedAt: '2027-03-15T09:05:00.000Z' },
+      ],
+    });
+  });
+
+  it('ignores a repetition of the current status', async () => {
+    const { client, erp } = await startSeededServer();
+    const { id } = await createOrder(client);
+
+    await setOrderStatus(erp, id, 'submitted').expect(204);
+
+    expect(await getBody(client, `/orders/${id}`)).toHaveProperty('statusHistory.length', 1);
+  });
+
+  it('refuses a backward transition', async () => {
+    const { client, erp } = await startSeededServer();
+    const { id } = await createOrder(client);
+    await setOrderStatus(erp, id, 'confirmed');
+
+    const response = await setOrderStatus(erp, id, 'submitted');
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'INVALID_STATUS_TRANSITION' } });
+  });
+});
+
+describe('GET /integration/orders', () => {
+  it('delivers the orders after the cursor in submission order, with their lines', async () => {
+    const { client, erp } = await startSeededServer();
+    await createOrder(client);
+    const { nextCursor } = await getBody(erp, '/integration/orders');
+    const newOrders = [await createOrder(client), await createOrder(client)];
+
+    const { items } = await getBody(erp, '/integration/orders', { cursor: nextCursor });
+
+    expect(items).toEqual(newOrders);
+  });
+
+  it('keeps the cursor while there is no new order', async () => {
+    const { client, erp } = await startSeededServer();
+    await createOrder(client);
+    const { nextCursor } = await getBody(erp, '/integration/orders');
+
+    const feed = await getBody(erp, '/integration/orders', { cursor: nextCursor });
+
+    expect(feed).toEqual({ items: [], nextCursor });
+  });
+});
