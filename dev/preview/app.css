@@ -19,3 +19,8 @@ body > div[style*='safe-area-inset-top'] {
 div[style*='back-icon.'] {
   background-image: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path d='M15 3.5 6.5 12l8.5 8.5' fill='none' stroke='black' stroke-width='2.5' stroke-linecap='round' stroke-linejoin='round'/></svg>") !important;
 }
+
+/* A browser would scroll a sheet's hidden overflow to an autofocused field and displace the sheet. */
+[aria-modal='true']:not([role]) > div {
+  overflow: clip !important;
+}
