@@ -38,7 +38,6 @@ const COLLECTED_DATA_PURPOSES = {
   OtherUserContent: 'AppFunctionality',
   DeviceID: 'Analytics',
   ProductInteraction: 'Analytics',
-  SearchHistory: 'Analytics',
 };
 
 const ios: ExpoConfig['ios'] = {
