@@ -4,15 +4,18 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { OverlayHost } from './overlays/overlay-host';
 import { ToastProvider } from './overlays/toast-provider';
+import { AccessibilitySettingsProvider } from './theme/accessibility-settings';
 
 /** Mount it inside every provider whose context the content of a `Sheet` reads. */
 export function DesignSystemProvider({ children }: { children: ReactNode }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
-        <ToastProvider>
-          <OverlayHost>{children}</OverlayHost>
-        </ToastProvider>
+        <AccessibilitySettingsProvider>
+          <ToastProvider>
+            <OverlayHost>{children}</OverlayHost>
+          </ToastProvider>
+        </AccessibilitySettingsProvider>
       </KeyboardProvider>
     </SafeAreaProvider>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { useAccessibilitySettings } from '../theme/accessibility-settings';
 import { useTheme } from '../theme/theme';
 import { radii, type Radius } from '../theme/tokens';
 import { typography } from '../theme/typography';
@@ -21,7 +22,7 @@ export function Skeleton({
   radius = 'badge',
 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const { isMotionReduced } = useAccessibilitySettings();
 
   return (
     <Animated.View

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { useAccessibilitySettings } from '../theme/accessibility-settings';
 import { useTheme } from '../theme/theme';
 import { durationsMs, radii, shadows, spacing } from '../theme/tokens';
 import { ListRow, type ListRowProps } from './list-row';
@@ -28,7 +29,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
 
 function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const { isMotionReduced } = useAccessibilitySettings();
 
   return (
     <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.controlTrack }]}>

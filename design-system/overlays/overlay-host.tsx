@@ -3,8 +3,8 @@ import { createContext, use, useEffect, useReducer, type ReactElement, type Reac
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useAccessibilitySettings } from '../theme/accessibility-settings';
 import { ToastOutlet } from './toast-outlet';
-import { useIsScreenReaderEnabled } from './use-is-screen-reader-enabled';
 
 const ChangeOpenSheetCountContext = createContext<((delta: number) => void) | null>(null);
 
@@ -19,7 +19,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
   const hasOpenSheet = openSheetCount > 0;
   // TalkBack ignores a sheet's `aria-modal`, so the content behind the sheet is hidden from it here.
-  const isContentHidden = useIsScreenReaderEnabled() && hasOpenSheet;
+  const isContentHidden = useAccessibilitySettings().isScreenReaderEnabled && hasOpenSheet;
 
   return (
     <GestureHandlerRootView>

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { useAccessibilitySettings } from '../theme/accessibility-settings';
 import { useTheme } from '../theme/theme';
 import { durationsMs } from '../theme/tokens';
 
@@ -32,7 +33,7 @@ export function BasePressable({
   ...pressableProps
 }: BasePressableProps): ReactElement {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const { isMotionReduced } = useAccessibilitySettings();
   const [isPressed, setIsPressed] = useState(false);
   const pressedStyle =
     feedback === 'scale' ? { opacity: PRESSED_OPACITY } : { backgroundColor: colors.surfaceVariant };
