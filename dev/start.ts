@@ -13,7 +13,9 @@ import { TEST_LOGINS } from './test-logins';
 
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Offline mode alone still downloads the debugger's desktop shell. Headless mode does not. */
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Seeds in a child process, because this file must load without the server's packages. */
 function seedOnFirstRun(size: SeedSize): void {
