@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+
+import { Badge, Button, Column, ListGroup, Row, Sheet, Text } from '@/design-system';
+import type { Dictionary } from '@/lib/i18n/dictionaries';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useOpenProduct, type ProductPreview } from '@/lib/product/product-preview';
+import { useProduct } from '@/lib/product/use-product';
+import { useSelectedBranchStock } from '@/lib/product/use-stock';
+
+import { ProductImage } from '../product/product-image';
+import { ProductRow } from '../product/product-row';
+import type { RequestedItem } from './use-add-all-to-cart';
+
+type SkippedItemsSheetProps = { isOpen: boolean; items: RequestedItem[]; onClose: () => void };
+
+/** Lists the items that could not be added, and offers their successors without substituting them. */
+export function SkippedItemsSheet({ isOpen, items, onClose }: SkippedItemsSheetProps): ReactNode {
+  const { t } = useI18n();
+  const openProduct = useOpenProduct();
+
+  function openSuccessor(product: ProductPreview): void {
+    onClose();
+    openProduct(product);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t.product.skippedTitle(items.length)}
+      closeLabel={t.common.close}
+      footer={<Button label={t.common.done} onPress={onClose} />}
+    >
+      {items.map((item) => (
+        <ListGroup key={item.articleNumber}>
+          <SkippedItem item={item} />
+          {item.product?.successorArticleNumber && (
+            <Successor
+              articleNumber={item.product.successorArticleNumber}
+              qty={item.qty}
+              onPress={openSuccessor}
+            />
+          )}
+        </ListGroup>
+      ))}
+    </Sheet>
+  );
+}
+
+function getSkipReason({ product }: RequestedItem, t: Dictionary): string {
+  if (!product) return t.product.noLongerListed;
+  return product.isDiscontinued ? t.product.discontinued : t.product.priceOnRequest;
+}
+
+function SkippedItem({ item }: { item: RequestedItem }): ReactNode {
+  const { t } = useI18n();
+  return (
+    <Row accessible align="start" gap="md" padding="md">
+      <ProductImage imageUrl={item.product?.imageUrls[0]} size="large" />
+      <Column flex={1} gap="xxs">
+        <Text weight="semibold">{item.name}</Text>
+        <Text variant="caption" tone="secondary" isMonospace>
+          {item.articleNumber}
+        </Text>
+        <Badge tone="warning" icon="alert-circle" label={getSkipReason(item, t)} />
+      </Column>
+    </Row>
+  );
+}
+
+type SuccessorProps = { articleNumber: string; qty: number; onPress: (product: ProductPreview) => void };
+
+function Successor({ articleNumber, qty, onPress }: SuccessorProps): ReactNode {
+  const { t } = useI18n();
+  const { data: product } = useProduct(articleNumber);
+  const stock = useSelectedBranchStock(articleNumber);
+  return (
+    <Column>
+      <Column paddingHorizontal="md" paddingVertical="sm">
+        <Text variant="caption" weight="semibold" tone="accent">
+          {t.product.successor} {!product && articleNumber}
+        </Text>
+      </Column>
+      {product && <ProductRow product={{ ...product, stock }} addQty={qty} onPress={onPress} />}
+    </Column>
+  );
+}

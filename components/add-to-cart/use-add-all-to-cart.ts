@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import type { Schemas } from '@/lib/api/api-types';
+import { isOrderable } from '@/lib/product/orderable-product';
+
+import { useAddToCart } from './use-add-to-cart';
+
+export type RequestedItem = {
+  articleNumber: string;
+  name: string;
+  qty: number;
+  /** The article as it is now, or null if the catalog does not have it. */
+  product: Schemas['Product'] | null;
+};
+
+type AddAllToCart = {
+  addAllToCart: (items: RequestedItem[]) => void;
+  /** Props for `SkippedItemsSheet`. */
+  skippedItemsSheetProps: { isOpen: boolean; items: RequestedItem[]; onClose: () => void };
+};
+
+/** Adds the orderable items of a list or a past order, and reports the others. */
+export function useAddAllToCart(): AddAllToCart {
+  const addToCart = useAddToCart();
+  const [sheet, setSheet] = useState<{ isOpen: boolean; items: RequestedItem[] }>({
+    isOpen: false,
+    items: [],
+  });
+
+  function addAllToCart(items: RequestedItem[]): void {
+    const cartItems = items.flatMap(({ product, qty }) =>
+      product && isOrderable(product) ? [{ product, qty }] : [],
+    );
+    const skippedItems = items.filter(({ product }) => !product || !isOrderable(product));
+    if (cartItems.length > 0) addToCart(cartItems);
+    if (skippedItems.length > 0) setSheet({ isOpen: true, items: skippedItems });
+  }
+
+  return {
+    addAllToCart,
+    skippedItemsSheetProps: { ...sheet, onClose: () => setSheet({ ...sheet, isOpen: false }) },
+  };
+}

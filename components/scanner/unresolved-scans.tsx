@@ -1,0 +1,4 @@
+// SEAM: its owner replaces this file.
+export function UnresolvedScans(): null {
+  return null;
+}

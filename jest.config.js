@@ -1,0 +1,18 @@
+const appProject = {
+  resolver: 'react-native-worklets/jest/resolver.js',
+  // The React Native export condition selects axios's XMLHttpRequest build, which Jest cannot run.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/library-mocks.js', '<rootDir>/tests/support/setup.ts'],
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.data/'],
+};
+
+module.exports = {
+  globalSetup: '<rootDir>/tests/support/global-setup.js',
+  globalTeardown: '<rootDir>/tests/support/global-teardown.js',
+  maxWorkers: '100%',
+  testTimeout: 120_000,
+  projects: [
+    { ...appProject, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
+    { ...appProject, preset: 'jest-expo/android', testMatch: ['**/tests/acceptance/*.test.ts?(x)'] },
+  ],
+};

@@ -1,0 +1,88 @@
+import { MAX_ORDER_LINE_COUNT } from '@/domain/limits';
+import { normalizeQuantity } from '@/domain/quantity';
+
+import type { Schemas } from '../api/api-types';
+import type { OrderableProduct } from '../product/orderable-product';
+import type { CartLine, CartStore } from './cart-store';
+
+export type CartItem = { product: OrderableProduct; qty: number };
+
+/** `capped`: a line reached the maximum quantity. `cartFull`: nothing was added. */
+export type AddOutcome = 'added' | 'roundedUp' | 'capped' | 'cartFull';
+
+export function getProductLineId(articleNumber: string): string {
+  return `product:${articleNumber}`;
+}
+
+function createProductLine(product: OrderableProduct, qty: number): CartLine {
+  return {
+    id: getProductLineId(product.articleNumber),
+    articleNumber: product.articleNumber,
+    name: product.name,
+    imageUrl: product.imageUrls[0] ?? null,
+    unit: product.unit,
+    packSize: product.packSize,
+    qty,
+    unitPriceCents: product.netPriceCents,
+    priceUnit: product.priceUnit,
+  };
+}
+
+function createQuoteLine(quote: Schemas['Quote'], line: Schemas['QuoteLine']): CartLine {
+  return {
+    id: `quote:${line.id}`,
+    articleNumber: line.articleNumber,
+    name: line.name,
+    imageUrl: line.imageUrl,
+    unit: line.unit,
+    packSize: line.packSize,
+    qty: line.qty,
+    unitPriceCents: line.unitPriceCents,
+    priceUnit: line.priceUnit,
+    quote: { id: quote.id, number: quote.number, lineId: line.id },
+  };
+}
+
+/** Merges `items` into the cart in whole packs. */
+export function addCartItems(store: CartStore, items: CartItem[]): AddOutcome {
+  const linesById = new Map(store.getState().lines.map((line) => [line.id, line]));
+  let outcome: AddOutcome = 'added';
+
+  for (const item of items) {
+    const lineId = getProductLineId(item.product.articleNumber);
+    const mergedQty = (linesById.get(lineId)?.qty ?? 0) + item.qty;
+    const { qty, adjustment } = normalizeQuantity(mergedQty, item.product.packSize);
+    if (adjustment !== null && outcome !== 'capped') outcome = adjustment;
+    linesById.set(lineId, createProductLine(item.product, qty));
+  }
+
+  if (linesById.size > MAX_ORDER_LINE_COUNT) return 'cartFull';
+  store.setState({ lines: [...linesById.values()] });
+  return outcome;
+}
+
+/** Puts the quote's lines into the cart, replacing those of an earlier acceptance. */
+export function addCartQuote(store: CartStore, quote: Schemas['Quote']): AddOutcome {
+  const otherLines = store.getState().lines.filter((line) => line.quote?.id !== quote.id);
+  const lines = [...otherLines, ...quote.lines.map((line) => createQuoteLine(quote, line))];
+  if (lines.length > MAX_ORDER_LINE_COUNT) return 'cartFull';
+  store.setState({ lines });
+  return 'added';
+}
+
+export function setCartLineQuantity(store: CartStore, lineId: string, qty: number): void {
+  store.setState(({ lines }) => ({
+    lines: lines.map((line) => (line.id === lineId ? { ...line, qty } : line)),
+  }));
+}
+
+/** Removes the line, and with a quote line the rest of its quote. Returns the removed lines. */
+export function removeCartLine(store: CartStore, lineId: string): CartLine[] {
+  const { lines } = store.getState();
+  const quoteId = lines.find((line) => line.id === lineId)?.quote?.id;
+  const isRemoved = (line: CartLine): boolean =>
+    quoteId === undefined ? line.id === lineId : line.quote?.id === quoteId;
+
+  store.setState({ lines: lines.filter((line) => !isRemoved(line)) });
+  return lines.filter(isRemoved);
+}

@@ -1,0 +1,31 @@
+import type * as en from '../en';
+
+export const common: typeof en.common = {
+  locale: 'de-DE',
+  pieceUnit: 'Stk.',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  done: 'Fertig',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  seeAll: 'Alle ansehen',
+  share: 'Teilen',
+  undo: 'Rückgängig',
+  loading: 'Wird geladen',
+  netTotal: 'Nettosumme',
+  itemCount: (count) => (count === 1 ? '1 Position' : `${count} Positionen`),
+  offline: 'Sie sind offline.',
+  offlineWithData: (time) => `Sie sind offline. Stand: ${time}.`,
+  refreshFailed: (time) => `Aktualisieren fehlgeschlagen. Stand: ${time}.`,
+  chooseBranch: 'Niederlassung wählen',
+  tabs: {
+    home: 'Start',
+    catalog: 'Katalog',
+    watchLists: 'Merklisten',
+    orders: 'Aufträge',
+    cart: 'Warenkorb',
+  },
+};

@@ -1,0 +1,32 @@
+import type * as en from '../en';
+
+export const errors: typeof en.errors = {
+  byCode: {
+    UNAUTHENTICATED: 'Bitte melden Sie sich erneut an.',
+    INVALID_CREDENTIALS: 'Kundennummer, Benutzername oder Passwort stimmt nicht.',
+    INVALID_REFRESH_TOKEN: 'Bitte melden Sie sich erneut an.',
+    INCORRECT_PASSWORD: 'Das ist nicht Ihr aktuelles Passwort.',
+    NOT_FOUND: 'Diesen Eintrag gibt es nicht mehr, oder er gehört zu einem anderen Konto.',
+    PRICE_CHANGED: 'Preise haben sich geändert. Bitte prüfen Sie die neue Summe.',
+    PRODUCT_NOT_ORDERABLE: 'Ein Artikel im Warenkorb ist nicht mehr bestellbar.',
+    QUOTE_EXPIRED: 'Das Angebot ist abgelaufen.',
+    QUOTE_NOT_OPEN: 'Das Angebot ist nicht mehr offen.',
+    IDEMPOTENCY_KEY_REUSED: 'Ihre vorherige Bestellung ist bereits eingegangen.',
+    INVALID_STATUS_TRANSITION: 'Der Auftrag lässt sich nicht mehr ändern.',
+    PAYLOAD_TOO_LARGE: 'Das ist zu viel auf einmal. Bitte teilen Sie es auf.',
+    VALIDATION_FAILED: 'Einige Angaben sind ungültig. Bitte prüfen Sie Ihre Eingaben.',
+    RATE_LIMITED: 'Zu viele Versuche. Bitte warten Sie einige Minuten.',
+    INTERNAL_ERROR: 'Bei uns ist ein Fehler aufgetreten. Bitte versuchen Sie es erneut.',
+    SERVICE_UNAVAILABLE: 'Der Shop ist kurz nicht erreichbar. Bitte versuchen Sie es erneut.',
+  },
+  noConnectionTitle: 'Keine Verbindung',
+  noConnection: 'Dafür ist eine Verbindung nötig. Prüfen Sie den Empfang und versuchen Sie es erneut.',
+  unexpectedTitle: 'Laden fehlgeschlagen',
+  unexpected: 'Das hat nicht geklappt. Bitte versuchen Sie es erneut.',
+  notFoundTitle: 'Nicht gefunden',
+  unknownLink: 'Zu diesem Link gibt es in Ferrule keine Seite.',
+  goHome: 'Zur Startseite',
+  crashTitle: 'Etwas ist schiefgelaufen',
+  crashMessage: 'Warenkorb und Merklisten sind gespeichert. Laden Sie neu, um weiterzumachen.',
+  reload: 'Neu laden',
+};

@@ -1,0 +1,17 @@
+export { account } from './account';
+export { cart } from './cart';
+export { catalog } from './catalog';
+export { checkout } from './checkout';
+export { common } from './common';
+export { errors } from './errors';
+export { feedback } from './feedback';
+export { home } from './home';
+export { order } from './order';
+export { productDetail } from './product-detail';
+export { product } from './product';
+export { quickOrder } from './quick-order';
+export { quote } from './quote';
+export { scanner } from './scanner';
+export { search } from './search';
+export { signIn } from './sign-in';
+export { watchList } from './watch-list';

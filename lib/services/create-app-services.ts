@@ -1,0 +1,49 @@
+import type { Clock } from '@/domain/clock';
+
+import { createAnalytics, type Analytics } from '../analytics/analytics';
+import { createApiClient } from '../api/api-client';
+import { createRequestSender } from '../api/http-client';
+import { createConnectivityStore } from '../connectivity/connectivity-store';
+import { monitorConnectivity } from '../connectivity/monitor-connectivity';
+import type { DeviceAdapters } from '../device/device-adapters';
+import { createQueryClient } from '../query/query-client';
+import { createSession, type Session } from '../session/session';
+import { createSettingsStore } from '../settings/settings-store';
+import type { CoreServices } from './core-services';
+
+export type AppServices = CoreServices & { session: Session; analytics: Analytics };
+
+type AppDependencies = { deviceAdapters: DeviceAdapters; apiBaseUrl: string; clock: Clock };
+
+export function createAppServices({ deviceAdapters, apiBaseUrl, clock }: AppDependencies): AppServices {
+  const connectivityStore = createConnectivityStore();
+  const sendRequest = createRequestSender(apiBaseUrl, connectivityStore);
+  const coreServices: CoreServices = {
+    device: deviceAdapters,
+    clock,
+    apiBaseUrl,
+    sendRequest,
+    publicApi: createApiClient(sendRequest),
+    queryClient: createQueryClient(),
+    connectivityStore,
+    settingsStore: createSettingsStore(deviceAdapters.keyValueStorage),
+  };
+  return { ...coreServices, session: createSession(coreServices), analytics: createAnalytics(coreServices) };
+}
+
+async function restoreState(services: AppServices): Promise<void> {
+  await services.settingsStore.persist.rehydrate();
+  await services.session.restoreSession();
+}
+
+/** Restores the stored state and starts the background work. Returns the stop function. */
+export function startAppServices(services: AppServices): () => void {
+  const stopMonitoring = monitorConnectivity(services);
+  void restoreState(services);
+
+  return () => {
+    stopMonitoring();
+    services.analytics.discardEvents();
+    services.session.stopUserServices();
+  };
+}

@@ -1,0 +1,107 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/components/app/app-providers';
+import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from '@/dev/fakes/create-fake-device';
+import { TEST_LOGINS } from '@/dev/test-logins';
+import type { Schemas } from '@/lib/api/api-types';
+import { addCartItems } from '@/lib/cart/cart-actions';
+import { isOrderable } from '@/lib/product/orderable-product';
+import { createAppServices, type AppServices } from '@/lib/services/create-app-services';
+
+import { server } from './test-server';
+
+type LaunchOptions = {
+  url?: string;
+  /** The user who is signed in at launch, or null for a guest. */
+  login?: Schemas['LoginRequest'] | null;
+  cart?: { articleNumber: string; qty: number }[];
+  device?: FakeDeviceOptions;
+  /** Starts from empty storage: no consent answer and no user. */
+  isFirstLaunch?: boolean;
+};
+
+export function createTestServices(device: FakeDevice) {
+  return createAppServices({
+    deviceAdapters: device.adapters,
+    apiBaseUrl: server.baseUrl,
+    clock: server.clock,
+  });
+}
+
+export function getUserServices(services: AppServices) {
+  const { userServices } = services.session.store.getState();
+  if (!userServices) throw new Error('getUserServices requires a signed-in user');
+  return userServices;
+}
+
+/** Leaves the device as an earlier launch would have. */
+async function prepareDevice(
+  device: FakeDevice,
+  { login = TEST_LOGINS.established, cart = [] }: LaunchOptions,
+) {
+  const services = createTestServices(device);
+  services.analytics.setConsent(false);
+  if (!login) return;
+
+  await services.session.signIn(login);
+  const { api, cartStore, userAtSignIn } = getUserServices(services);
+  services.session.accountStore.setState({ biometricOfferUserIds: [userAtSignIn.id] });
+  for (const { articleNumber, qty } of cart) {
+    const product = await api.get('/products/{articleNumber}', { path: { articleNumber } });
+    if (!isOrderable(product)) throw new Error(`Product is not orderable: articleNumber=${articleNumber}`);
+    addCartItems(cartStore, [{ product, qty }]);
+  }
+  services.session.stopUserServices();
+}
+
+async function renderApp(device: FakeDevice, url: string) {
+  const services = createTestServices(device);
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  // renderRouter turns on fake timers, which would stall real requests.
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+  return services;
+}
+
+/** Renders the real routes on a fake device against the test file's server. */
+export async function launchApp(options: LaunchOptions = {}) {
+  const device = createFakeDevice(options.device);
+  if (!options.isFirstLaunch) await prepareDevice(device, options);
+  let services = await renderApp(device, options.url ?? '/');
+
+  return {
+    device: device.controls,
+
+    get services() {
+      return services;
+    },
+
+    /** Kills the app and starts it again on the same storage. `whileClosed` runs in between. */
+    async relaunch({ url = '/', whileClosed }: { url?: string; whileClosed?: () => unknown } = {}) {
+      screen.unmount();
+      await whileClosed?.();
+      services = await renderApp(device, url);
+    },
+
+    async goOffline() {
+      await server.setFaults({ mode: 'offline' });
+      act(() => device.controls.setNetworkConnected(false));
+    },
+
+    async goOnline() {
+      await server.setFaults({});
+      act(() => device.controls.setNetworkConnected(true));
+    },
+
+    /** Cache writes are throttled. Call this before a relaunch that relies on cached data. */
+    async waitUntilCached(text: string) {
+      const { userStorage } = getUserServices(services);
+      await waitFor(async () => expect(await userStorage.getItem('response-cache')).toContain(text));
+    },
+  };
+}

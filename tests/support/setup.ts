@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Responses of the real server arrive between the steps of a test, where no act() scope can be open.
+// Testing Library sets the flag again inside its own render and event calls.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
+});
