@@ -14,6 +14,8 @@ import { runWithDatabases } from './run-with-databases';
 
 const PERCENT_TOTAL = 100;
 const PROGRESS_LOG_INTERVAL_MS = 10_000;
+/** Holds the barcode index, which an import writes in random order. */
+const PAGE_CACHE_KIB = 64 * 1024;
 
 type CommandOptions = Pick<ImportOptions, 'replace' | 'force' | 'dryRun' | 'language'> & { etim?: string };
 
@@ -42,6 +44,7 @@ async function importWithProgressBar(databases: Databases, options: ImportOption
 }
 
 async function runImport(databases: Databases, options: ImportOptions): Promise<void> {
+  databases.catalog.$client.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const report = await importWithProgressBar(databases, options);
   const quotations = databases.commerce.select().from(metalQuotations).all();
   const quotedMetalCodes = quotations.map(({ metalCode }) => metalCode);

@@ -70,7 +70,7 @@ export class CatalogWriter {
     const outcome = getOutcome(stored, merged);
     if (outcome !== 'unchanged') {
       this.refuseContradiction(merged.id, record);
-      this.products.saveProduct(merged, base.eans);
+      this.products.saveProduct(merged, stored?.eans ?? []);
     }
     this.lineNumbersByProductId.set(merged.id, record.location.lineNumber);
     this.recordOutcome(merged.id, outcome);

@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import type Sqlite from 'better-sqlite3';
 import { createCalendarDateFormatter } from '@/domain/calendar-date';
 import { type Clock, systemClock } from '@/domain/clock';
@@ -10,7 +11,7 @@ import { ImportError, quoteValue } from './import-error';
 import { normalizeLanguageCode } from './language-code';
 import { ProductGroupStore } from './product-group-store';
 import { listMetalUsage, type MetalUsage } from './product-store';
-import { readSources } from './read-sources';
+import { readSources, SUPPORTED_FORMATS } from './read-sources';
 import type { ReaderContext } from './reader-context';
 import { withSourceFiles } from './source-file';
 
@@ -79,7 +80,12 @@ async function writeCatalog(database: Database, options: ImportOptions): Promise
 
   const writer = new CatalogWriter(database, { replace, force, countSkipped: context.countSkipped });
   await withSourceFiles(options.filePaths, async (files) => {
-    for (const records of readSources(files, context)) await writer.writeRecords(records);
+    const sources = readSources(files, context);
+    if (sources.length === 0) {
+      const fileName = options.filePaths.map((filePath) => basename(filePath)).join(', ');
+      throw new ImportError(`The archive holds no file in ${SUPPORTED_FORMATS}`, { fileName });
+    }
+    for (const records of sources) await writer.writeRecords(records);
   });
   return { ...writer.finishCatalog(), skippedCounts, metals: listMetalUsage(database) };
 }

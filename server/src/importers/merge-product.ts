@@ -40,9 +40,15 @@ function mergeNullable<Value>(value: Value | null | undefined, storedValue: Valu
 }
 
 function mergeAttributes(stored: ProductRow, record: ProductRecord): ProductRow['attributes'] {
-  const keptEntries = record.replacesAttributes ? [] : Object.entries(stored.attributes);
-  const attributes = new Map([...keptEntries, ...(record.fields.attributes ?? [])]);
-  return Object.fromEntries([...attributes].filter(([, value]) => value !== ''));
+  const attributes = new Map(record.replacesAttributes ? [] : Object.entries(stored.attributes));
+  const storedNames = [...attributes.keys()];
+  for (const [name, value] of record.fields.attributes ?? []) {
+    // A header retyped in capitals means the stored attribute, not a second one.
+    const key = storedNames.find((storedName) => storedName.toLowerCase() === name.toLowerCase()) ?? name;
+    if (value === '') attributes.delete(key);
+    else attributes.set(key, value);
+  }
+  return Object.fromEntries(attributes);
 }
 
 /** Returns the row that results from applying `record` to `stored`. */

@@ -53,6 +53,8 @@ const productFieldsSchema = z
   .partial()
   .extend({ articleNumber: codeSchema });
 
+const compiledFieldsSchema = z.compile(productFieldsSchema, { strict: true });
+
 /** A field that is undefined leaves the stored value unchanged. Prices are in euros per `priceUnit`. */
 export type ProductFields = z.infer<typeof productFieldsSchema>;
 
@@ -72,7 +74,7 @@ export type ProductRecord = {
 
 /** Returns the record with normalized texts, or throws an ImportError that names the field. */
 export function validateProductRecord(record: ProductRecord): ProductRecord {
-  const result = productFieldsSchema.safeParse(record.fields, { reportInput: true });
+  const result = compiledFieldsSchema.safeParse(record.fields, { reportInput: true });
   if (result.success) return { ...record, fields: result.data };
 
   const [issue] = result.error.issues;

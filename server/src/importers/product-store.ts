@@ -1,9 +1,20 @@
-import { and, count, eq, getTableColumns, gt, isNotNull, lte, max, type Placeholder, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  count,
+  eq,
+  getTableColumns,
+  getTableName,
+  gt,
+  isNotNull,
+  lte,
+  max,
+  sql,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../db/databases';
+import { padGtin } from '../db/pad-gtin';
 import { productGtins, type ProductRow, products } from '../db/schema/catalog';
-
-const GTIN_LENGTH = 14;
 
 export type MetalUsage = { metalCode: string | null; productCount: number };
 
@@ -20,20 +31,16 @@ export type ProductStore = {
   listZeroPaddedDuplicates: (maxStoredId: number) => ZeroPaddedDuplicate[];
 };
 
-const columnEntries = Object.entries(getTableColumns(products));
-
-const columnPlaceholders = Object.fromEntries(
-  columnEntries.map(([key]) => [key, sql.placeholder(key)]),
-) as Record<keyof ProductRow, Placeholder>;
-
-const insertedValues = Object.fromEntries(
-  columnEntries
-    .filter(([, column]) => !column.primary && !column.isUnique)
-    .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
-);
-
-function padGtin(ean: string): string {
-  return ean.padStart(GTIN_LENGTH, '0');
+/** Bypasses Drizzle's placeholders, which for a row this wide cost more than SQLite's own work. */
+function prepareUpsert(database: Database): (product: ProductRow) => void {
+  const columns = Object.entries(getTableColumns(products)) as [keyof ProductRow, Column][];
+  const statement = database.$client.prepare(
+    `REPLACE INTO ${getTableName(products)} (${columns.map(([, column]) => column.name).join()})
+     VALUES (${columns.map(() => '?').join()})`,
+  );
+  return (product) => {
+    statement.run(columns.map(([key, column]) => column.mapToDriverValue(product[key])));
+  };
 }
 
 function listZeroPaddedDuplicates(database: Database, maxStoredId: number): ZeroPaddedDuplicate[] {
@@ -61,11 +68,7 @@ export function createProductStore(database: Database): ProductStore {
     .from(products)
     .where(eq(products.articleNumber, sql.placeholder('articleNumber')))
     .prepare();
-  const upsertProduct = database
-    .insert(products)
-    .values(columnPlaceholders)
-    .onConflictDoUpdate({ target: products.id, set: insertedValues })
-    .prepare();
+  const upsertProduct = prepareUpsert(database);
   const markDiscontinued = database
     .update(products)
     .set({ isDiscontinued: true })
@@ -84,7 +87,8 @@ export function createProductStore(database: Database): ProductStore {
   return {
     findProduct: (articleNumber) => selectProduct.get({ articleNumber }),
     saveProduct(product, previousEans) {
-      upsertProduct.run(product);
+      upsertProduct(product);
+      if (product.eans.join() === previousEans.join()) return;
       for (const ean of previousEans) deleteGtin.run({ gtin: padGtin(ean), productId: product.id });
       for (const ean of product.eans) insertGtin.run({ gtin: padGtin(ean), productId: product.id });
     },

@@ -7,7 +7,8 @@ import type { ProductRecord } from './product-record';
 import type { ReaderContext } from './reader-context';
 import type { SourceFile } from './source-file';
 
-const SUPPORTED_FORMATS = 'CSV (.csv, .tsv, .txt), DATANORM (.001 to .999, .wrg, .rab) or BMEcat (.xml)';
+export const SUPPORTED_FORMATS =
+  'CSV (.csv, .tsv, .txt), DATANORM (.001 to .999, .wrg, .rab) or BMEcat (.xml)';
 
 function detectFormat(file: SourceFile): 'csv' | 'datanorm' | 'bmecat' | null {
   const name = basename(file.name).toLowerCase().replace(/\.gz$/, '');
@@ -38,6 +39,5 @@ export function readSources(files: SourceFile[], context: ReaderContext): AsyncI
     else if (format === 'bmecat') sources.push(readBmecat(file, context));
     else if (file === deliveryFiles[0]) sources.push(readDatanorm(deliveryFiles, context));
   }
-  if (sources.length === 0) throw new ImportError(`The archive holds no file in ${SUPPORTED_FORMATS}`);
   return sources;
 }

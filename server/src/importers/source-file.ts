@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
+import { crc32, createGunzip } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { decodeText, detectEncoding } from '../text-files/decode-text';
 import { ImportError } from './import-error';
@@ -25,7 +25,7 @@ export type SourceFile = {
 
 type StoredFile = Omit<SourceFile, 'readBytes'> & {
   byteCount: number;
-  openStream: () => Promise<AsyncIterable<Buffer>> | AsyncIterable<Buffer>;
+  openStream: () => AsyncIterable<Buffer>;
 };
 
 function createReadError(error: unknown, fileName: string): ImportError {
@@ -35,7 +35,7 @@ function createReadError(error: unknown, fileName: string): ImportError {
 
 async function* readStoredBytes(file: StoredFile, onProgress?: ProgressListener): AsyncGenerator<Buffer> {
   let readByteCount = 0;
-  for await (const chunk of await file.openStream()) {
+  for await (const chunk of file.openStream()) {
     readByteCount += chunk.length;
     onProgress?.({ step: `Reading ${file.name}`, ratio: readByteCount / file.byteCount });
     yield chunk;
@@ -59,6 +59,16 @@ function isDataEntry({ fileName }: Entry): boolean {
   return !fileName.endsWith('/') && !basename(fileName).startsWith('.');
 }
 
+/** yauzl leaves the test of the checksum to its caller. */
+async function* readArchiveEntry(archive: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
+  let checksum = 0;
+  for await (const chunk of await archive.openReadStreamPromise(entry)) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32) throw new Error('CRC-32 mismatch, so the archive is damaged');
+}
+
 async function listArchiveEntries(archive: ZipFile, archivePath: string): Promise<StoredFile[]> {
   const files: StoredFile[] = [];
   for await (const entry of archive.eachEntry()) {
@@ -68,7 +78,7 @@ async function listArchiveEntries(archive: ZipFile, archivePath: string): Promis
       directory: join(archivePath, dirname(entry.fileName)),
       isArchiveEntry: true,
       byteCount: entry.uncompressedSize,
-      openStream: () => archive.openReadStreamPromise(entry),
+      openStream: () => readArchiveEntry(archive, entry),
     });
   }
   return files.toSorted((left, right) => left.name.localeCompare(right.name, 'en', { numeric: true }));

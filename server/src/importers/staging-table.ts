@@ -1,5 +1,7 @@
 import Sqlite from 'better-sqlite3';
 
+const ENTRIES_PER_PROGRESS_REPORT = 1000;
+
 /**
  * A map in a temporary SQLite file, for records that refer to each other in any order and need not fit
  * in memory. SQLite deletes the file on `close`, and also if the process is killed.
@@ -30,12 +32,12 @@ export class StagingTable<Value extends object> {
   /** Yields the entries in the order in which their keys first occurred. */
   *readEntries(onProgress: (ratio: number) => void): Generator<[string, Value]> {
     const entryCount = Number(this.connection.prepare('SELECT count(*) FROM entries').pluck().get());
-    const selectEntries = this.connection.prepare<[], { rowid: number; key: string; value: string }>(
-      'SELECT rowid, key, value FROM entries ORDER BY rowid',
-    );
-    for (const { rowid, key, value } of selectEntries.iterate()) {
+    const selectEntries = this.connection
+      .prepare<[], [number, string, string]>('SELECT rowid, key, value FROM entries ORDER BY rowid')
+      .raw();
+    for (const [rowId, key, value] of selectEntries.iterate()) {
       yield [key, JSON.parse(value) as Value];
-      onProgress(rowid / entryCount);
+      if (rowId % ENTRIES_PER_PROGRESS_REPORT === 0 || rowId === entryCount) onProgress(rowId / entryCount);
     }
   }
 

@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream';
-import { type Options, parse } from 'csv-parse';
+import { type CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { LINE_BREAK } from './normalize-text';
 
@@ -14,6 +14,7 @@ const CSV_OPTIONS: Options = {
   relax_quotes: true,
   ltrim: true,
   max_record_size: MAX_ROW_LENGTH,
+  skip_records_with_error: true,
 };
 
 export type CsvRow = {
@@ -24,6 +25,15 @@ export type CsvRow = {
 
 export type CsvHeader = CsvRow & { delimiter: string };
 
+export class CsvSyntaxError extends Error {
+  readonly lineNumber: number;
+
+  constructor(cause: CsvError, lineNumber: number) {
+    super(`The row has a quotation mark that is not closed, or over ${MAX_ROW_LENGTH} characters`, { cause });
+    this.lineNumber = lineNumber;
+  }
+}
+
 /** Reduces "Article number", "article_number" and "articleNumber" to the same key. */
 export function normalizeColumnName(columnName: string): string {
   return columnName.toLowerCase().replace(/[^\p{L}\d]/gu, '');
@@ -33,7 +43,7 @@ export function normalizeColumnName(columnName: string): string {
 export function findCsvHeader(text: string, isHeader: (cells: string[]) => boolean): CsvHeader | null {
   for (const [lineIndex, line] of text.split(LINE_BREAK, MAX_HEADER_LINE_NUMBER).entries()) {
     for (const delimiter of DELIMITERS) {
-      const [cells] = parseSync(line, { ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
+      const [cells] = parseSync(line, { ...CSV_OPTIONS, delimiter });
       if (cells && isHeader(cells)) return { lineNumber: lineIndex + 1, cells, delimiter };
     }
   }
@@ -44,16 +54,20 @@ function countLineBreaks(cells: string[]): number {
   return cells.reduce((count, cell) => count + (cell.match(LINE_BREAK)?.length ?? 0), 0);
 }
 
-/** Yields the rows below `header` that are not empty. Throws csv-parse's CsvError for invalid syntax. */
+/** Yields the rows below `header` that are not empty. */
 export async function* readCsvRows(
   textChunks: AsyncIterable<string> | Iterable<string>,
   header: Pick<CsvHeader, 'lineNumber' | 'delimiter'>,
 ): AsyncGenerator<CsvRow> {
   const parser = parse({ ...CSV_OPTIONS, delimiter: header.delimiter });
-  // A pipeline error destroys the parser, so the loop below throws it.
-  const parsedRows: AsyncIterable<string[]> = pipeline(textChunks, parser, () => {});
+  // Queued behind the earlier rows, a syntax error reaches the loop at the line on which its row starts.
+  parser.once('skip', (error: CsvError) => parser.push(error));
+  // A read error destroys the parser, so the loop throws it.
+  const parsedRows: AsyncIterable<string[] | CsvError> = pipeline(textChunks, parser, () => {});
+
   let lineNumber = 1;
   for await (const cells of parsedRows) {
+    if (!Array.isArray(cells)) throw new CsvSyntaxError(cells, lineNumber);
     const isEmpty = cells.every((cell) => cell.trim() === '');
     if (lineNumber > header.lineNumber && !isEmpty) yield { lineNumber, cells };
     lineNumber += 1 + countLineBreaks(cells);

@@ -27,6 +27,7 @@ export function detectDecimalSeparator(text: string): DecimalSeparator | null {
  * and only a text that means the same in both conventions is accepted.
  */
 export function parseNumber(text: string, decimalSeparator: DecimalSeparator | null): ParsedNumber {
+  if (/^\d+$/.test(text)) return { value: Number(text) };
   const ownSeparator = detectDecimalSeparator(text);
   const value = readNumber(text, decimalSeparator ?? ownSeparator ?? '.');
   if (value === null) return { problem: ownSeparator ? 'otherSeparator' : 'notANumber' };

@@ -73,7 +73,8 @@ function readOrderTerms(product: XmlElement, context: BmecatContext): Partial<Pr
 
   const unit = findText(orderDetails, 'ORDER_UNIT');
   return {
-    ...price,
+    listPrice: price?.listPrice,
+    netPrice: price?.netPrice,
     unit: unit && getUnitLabel(unit, context.language),
     // Quantities are whole numbers, so an interval such as 0.1 m allows every quantity.
     packSize: Math.max(1, findNumber(orderDetails, 'QUANTITY_INTERVAL') ?? 1),

@@ -19,11 +19,16 @@ type ElementSelection = {
 
 /** Drops the namespace prefix, and spells the names of version 1.2 as version 2005 does. */
 function normalizeElementName(sourceName: string): string {
+  if (!/:|^ART|_AID$/.test(sourceName)) return sourceName;
   return sourceName
     .slice(sourceName.indexOf(':') + 1)
     .replace(/^ARTICLE/, 'PRODUCT')
     .replace(/^ART_ID/, 'PROD_ID')
     .replace(/_AID$/, '_PID');
+}
+
+function formatAsHtml({ name, text }: XmlElement): string {
+  return text === '' ? `<${name}/>` : `<${name}>${text}</${name}>`;
 }
 
 /** Builds the selected elements from text chunks. saxes loads no DTD and expands no declared entity. */
@@ -92,7 +97,7 @@ class ElementParser {
     element.text = element.text.trim();
     if (this.openElements.length === 0) this.finishedElements.push(element);
     // BMEcat names are upper case. Any other element is unescaped HTML, whose text belongs to its parent.
-    if (/^[a-z]/.test(element.name)) this.appendText(`<${element.name}>${element.text}</${element.name}>`);
+    if (/^[a-z]/.test(element.name)) this.appendText(formatAsHtml(element));
   }
 
   private createError(reason: string): ImportError {

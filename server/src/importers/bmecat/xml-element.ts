@@ -19,12 +19,19 @@ export type Languages = {
   fileDefault: string | undefined;
 };
 
+function collectChildren(parents: XmlElement[], name: string): XmlElement[] {
+  const matches: XmlElement[] = [];
+  for (const { children } of parents) {
+    for (const child of children) if (child.name === name) matches.push(child);
+  }
+  return matches;
+}
+
 /** Returns the descendants at `path`, in document order. */
 export function findElements(parent: XmlElement | undefined, ...path: string[]): XmlElement[] {
-  const [name, ...remainingPath] = path;
-  const children = parent?.children.filter((child) => child.name === name) ?? [];
-  if (remainingPath.length === 0) return children;
-  return children.flatMap((child) => findElements(child, ...remainingPath));
+  let elements = parent ? [parent] : [];
+  for (const name of path) elements = collectChildren(elements, name);
+  return elements;
 }
 
 export function findChild(parent: XmlElement | undefined, name: string): XmlElement | undefined {

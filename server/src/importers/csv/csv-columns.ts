@@ -79,7 +79,7 @@ export function parseColumns({ cells, lineNumber }: CsvHeader, fileName: string)
   const columns = cells.map(parseColumn);
   const columnKeys = new Set<string>();
   for (const { kind, name } of columns.filter((column) => column.kind !== 'unknown')) {
-    const columnKey = `${kind}:${name}`;
+    const columnKey = `${kind}:${name.toLowerCase()}`;
     if (columnKeys.has(columnKey)) {
       throw new ImportError('The header has this column twice', { fileName, lineNumber, field: name });
     }

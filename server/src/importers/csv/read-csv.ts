@@ -1,7 +1,7 @@
-import { CsvError } from 'csv-parse';
 import {
   type CsvHeader,
   type CsvRow,
+  CsvSyntaxError,
   findCsvHeader,
   MAX_HEADER_LINE_NUMBER,
   readCsvRows,
@@ -121,7 +121,7 @@ export async function* readCsv(file: SourceFile, context: ReaderContext): AsyncG
   try {
     yield* readRecords(await openTable(file), context);
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw new ImportError(error.message, { fileName: file.name, lineNumber: Number(error.lines) });
+    if (!(error instanceof CsvSyntaxError)) throw error;
+    throw new ImportError(error.message, { fileName: file.name, lineNumber: error.lineNumber });
   }
 }

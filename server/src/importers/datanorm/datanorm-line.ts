@@ -65,11 +65,11 @@ export class DatanormLine {
   }
 }
 
-/** Yields every line, also the empty one after a final line break. */
+/** Yields the lines of each chunk, also the empty one after a final line break. */
 export async function* readLines(
   textChunks: AsyncIterable<string>,
   fileName: string,
-): AsyncGenerator<DatanormLine> {
+): AsyncGenerator<DatanormLine[]> {
   let lineNumber = 1;
   let remainder = '';
 
@@ -87,8 +87,8 @@ export async function* readLines(
     // A final CR stays in the remainder, because the next chunk may start with its LF.
     const texts = (remainder + chunk).split(/\r\n|\r(?!$)|\n/);
     remainder = texts.pop() ?? '';
-    yield* texts.map(createLine);
+    yield texts.map(createLine);
     validateLength(remainder);
   }
-  yield* remainder.split(LINE_BREAK).map(createLine);
+  yield remainder.split(LINE_BREAK).map(createLine);
 }

@@ -49,15 +49,17 @@ async function stageFile(file: SourceFile, delivery: Delivery, context: ReaderCo
     }
   }
 
-  for await (const line of readLines(readTextWithoutMark(), file.name)) {
+  function stageLine(line: DatanormLine): void {
     const isBlank = /^[\s;]*$/.test(line.text);
     hasFinalLineBreak = isBlank;
-    if (isBlank) continue;
+    if (isBlank) return;
     lastRecord = line;
     recordCount += 1;
     if (isHeader(line)) headerVersion = readHeaderVersion(line);
     else stageRecord(line, headerVersion ?? inferVersion(line), delivery);
   }
+
+  for await (const lines of readLines(readTextWithoutMark(), file.name)) lines.forEach(stageLine);
   if (!lastRecord) throw new ImportError('The file is empty', { fileName: file.name });
   return { headerVersion, recordCount, lastRecord, hasFinalLineBreak, hasEndOfFileMark };
 }

@@ -1,0 +1,245 @@
+import { zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { describe, expect, it } from 'vitest';
+import { createImportedCatalog, joinLines, openTestCatalog, readFixture, writeFiles } from './test-catalog';
+
+const VERSION_1_2 = readFixture('bmecat-1.2.xml');
+const VERSION_2005 = readFixture('bmecat-2005.xml');
+const clock = { now: () => new Date('2027-03-15T09:00:00Z') };
+
+function encodeEtimTable(...lines: string[]) {
+  return Buffer.from(joinLines(...lines), 'utf16le');
+}
+
+function writeEtimRelease() {
+  const archive = zipSync({
+    'ETIMARTGROUP.csv': encodeEtimTable('ARTGROUPID;GROUPDESC', 'EG900001;Protection'),
+    'ETIMARTCLASS.csv': encodeEtimTable('ARTCLASSID;ARTGROUPID;ARTCLASSDESC', 'EC900001;EG900001;RCCB'),
+    'ETIMVALUE.csv': encodeEtimTable('VALUEID;VALUEDESC', 'EV900001;DIN rail'),
+    'ETIMUNIT.csv': encodeEtimTable('UNITOFMEASID;UNITDESC', 'EU900001;A', 'EU900002;°C'),
+    'ETIMFEATURE.csv': encodeEtimTable(
+      'FEATUREID;FEATUREGROUPID;FEATUREDESC',
+      'EF900001;;Rated current',
+      'EF900002;;Mounting',
+      'EF900003;;Temperature',
+      'EF900004;;Selective',
+    ),
+    'ETIMARTCLASSFEATUREMAP.csv': encodeEtimTable(
+      'ARTCLASSFEATURENR;ARTCLASSID;FEATUREID;FEATURETYPE;UNITOFMEASID;SORTNR',
+      '1;EC900001;EF900001;N;EU900001;1',
+      '2;EC900001;EF900003;R;EU900002;2',
+    ),
+  });
+  return writeFiles({ 'etim.zip': archive })[0];
+}
+
+function createPrice(type: string, amount: string, otherElements = '') {
+  return `<PRODUCT_PRICE price_type="${type}"><PRICE_AMOUNT>${amount}</PRICE_AMOUNT>${otherElements}</PRODUCT_PRICE>`;
+}
+
+/** Imports the 1.2 fixture, and then a transaction with one product element for its article. */
+async function createUpdatedCatalog(transaction: string, mode: string, productContent: string) {
+  const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_1_2 });
+  const product = `<PRODUCT mode="${mode}"><SUPPLIER_PID>071204</SUPPLIER_PID>${productContent}</PRODUCT>`;
+  await catalog.importFiles(
+    { 'update.xml': `<BMECAT><${transaction}>${product}</${transaction}></BMECAT>` },
+    { clock },
+  );
+  return catalog;
+}
+
+describe('BMEcat 1.2', () => {
+  it('fills the product from an article', async () => {
+    const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_1_2 });
+
+    expect(catalog.findProduct('071204')).toMatchObject({
+      name: 'Bügelschelle 22-28 mm',
+      description: 'Für C-Schienen.\nZinkschicht 50 µm.',
+      manufacturer: 'Haltfest',
+      manufacturerPartNo: 'BS-28',
+      eans: ['9521234500049'],
+      imageNames: ['bs-28.jpg'],
+      attributes: { Breite: '34 mm' },
+      categoryPath: ['Befestigung', 'Bügelschellen'],
+      unit: 'Stk',
+      packSize: 8,
+      listPriceCents: 1459,
+      priceUnit: 10,
+      leadTimeDays: 2,
+    });
+  });
+
+  it('counts what it does not import', async () => {
+    const { report } = await createImportedCatalog({ 'catalog.xml': VERSION_1_2 });
+
+    expect(report.skippedCounts).toEqual({
+      'attachments that are not image files of the product': 1,
+      'features without a name or a value': 1,
+      'further prices of an article': 1,
+      'quantity tiers': 1,
+    });
+  });
+
+  it.each([
+    ['a namespace prefix', VERSION_1_2.replace(/<(\/?)(?=[A-Z])/g, '<$1bme:')],
+    ['ISO-8859-1', iconv.encode(VERSION_1_2.replace('UTF-8', 'ISO-8859-1'), 'iso-8859-1')],
+    ['UTF-16', iconv.encode(VERSION_1_2.replace('UTF-8', 'UTF-16'), 'utf-16')],
+    [
+      'unescaped HTML',
+      VERSION_1_2.replace(/<!\[CDATA.*]]>/, 'Für <b>C-Schienen</b>.<br/>Zinkschicht 50 µm.'),
+    ],
+  ])('gives the result of the clean file with %s', async (_variant, content) => {
+    const cleanCatalog = await createImportedCatalog({ 'catalog.xml': VERSION_1_2 });
+
+    const catalog = await createImportedCatalog({ 'catalog.xml': content });
+
+    expect(catalog.listProducts()).toEqual(cleanCatalog.listProducts());
+  });
+});
+
+describe('BMEcat 2005', () => {
+  it('fills the product from the ETIM extensions', async () => {
+    const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_2005 });
+
+    expect(catalog.findProduct('000640')).toMatchObject({
+      eans: ['09521234500056', '9521234500063'],
+      imageNames: ['fi40.png'],
+      discountGroup: 'S20',
+      listPriceCents: null,
+      isNew: true,
+    });
+  });
+
+  it.each([
+    [undefined, 'Fehlerstromschutzschalter für Wärmepumpen'],
+    ['deu', 'Fehlerstromschutzschalter für Wärmepumpen'],
+    ['en', 'Residual current circuit breaker'],
+    ['fr', 'Residual current circuit breaker'],
+  ])('names the product for the language %s', async (language, expectedName) => {
+    const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_2005 }, { language });
+
+    expect(catalog.findProduct('000640')?.name).toBe(expectedName);
+  });
+
+  it('labels features from the ETIM release', async () => {
+    const options = { etimPath: writeEtimRelease(), language: 'en' };
+
+    const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_2005 }, options);
+
+    expect(catalog.findProduct('000640')?.attributes).toEqual({
+      'Rated current': '40 A',
+      Mounting: 'DIN rail',
+      Temperature: '-25 … 40 °C',
+      Selective: 'No',
+    });
+  });
+
+  it('files a product without a group under its ETIM class', async () => {
+    const catalog = await createImportedCatalog(
+      { 'catalog.xml': VERSION_2005 },
+      { etimPath: writeEtimRelease() },
+    );
+
+    expect(catalog.findProduct('000640')?.categoryPath).toEqual(['Protection', 'RCCB']);
+  });
+
+  it('leaves out and counts ETIM features without the release', async () => {
+    const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_2005 });
+
+    expect(catalog.findProduct('000640')?.attributes).toEqual({});
+    expect(catalog.report.skippedCounts).toMatchObject({ 'ETIM features without a label (see --etim)': 4 });
+  });
+});
+
+describe('T_UPDATE_PRODUCTS', () => {
+  it('changes only the values that an update states', async () => {
+    const details = '<PRODUCT_DETAILS><DESCRIPTION_SHORT>Schelle</DESCRIPTION_SHORT></PRODUCT_DETAILS>';
+
+    const catalog = await createUpdatedCatalog('T_UPDATE_PRODUCTS', 'update', details);
+
+    expect(catalog.findProduct('071204')).toMatchObject({
+      name: 'Schelle',
+      packSize: 8,
+      listPriceCents: 1459,
+      priceUnit: 10,
+    });
+  });
+
+  it('discontinues a deleted product', async () => {
+    const catalog = await createUpdatedCatalog('T_UPDATE_PRODUCTS', 'delete', '');
+
+    expect(catalog.findProduct('071204')?.isDiscontinued).toBe(true);
+  });
+});
+
+describe('T_UPDATE_PRICES', () => {
+  const NEW_PRICE = createPrice('net_list', '1.50');
+
+  async function importPriceBlocks(priceBlocks: string[]) {
+    const content = priceBlocks
+      .map((block) => `<PRODUCT_PRICE_DETAILS>${block}</PRODUCT_PRICE_DETAILS>`)
+      .join('');
+    const catalog = await createUpdatedCatalog('T_UPDATE_PRICES', 'update', content);
+    return catalog.findProduct('071204');
+  }
+
+  it.each([
+    ["a price in the catalog's price unit", [NEW_PRICE]],
+    ['a price times its factor', [createPrice('net_list', '2.00', '<PRICE_FACTOR>0.75</PRICE_FACTOR>')]],
+    [
+      'a recommended price before a net price',
+      [createPrice('net_customer', '1.10') + createPrice('nrp', '1.50')],
+    ],
+    [
+      'a current price before an expired one',
+      [`<VALID_END_DATE>2027-03-14</VALID_END_DATE>${createPrice('net_list', '9')}`, NEW_PRICE],
+    ],
+  ])('takes %s', async (_price, priceBlocks) => {
+    expect(await importPriceBlocks(priceBlocks)).toMatchObject({ listPriceCents: 150, priceUnit: 1 });
+  });
+
+  it.each([
+    ['a net price', createPrice('net_customer', '1.10')],
+    ['a price with VAT', createPrice('gros_list', '1.79')],
+    ['a price in francs', createPrice('net_list', '1.50', '<PRICE_CURRENCY>CHF</PRICE_CURRENCY>')],
+    ['a price that starts tomorrow', `<VALID_START_DATE>2027-03-16</VALID_START_DATE>${NEW_PRICE}`],
+  ])('keeps the stored list price over %s', async (_price, priceBlock) => {
+    expect(await importPriceBlocks([priceBlock])).toMatchObject({ listPriceCents: 1459, priceUnit: 10 });
+  });
+});
+
+describe('an invalid BMEcat file', () => {
+  it.each([
+    [
+      'a missing end',
+      VERSION_1_2.slice(0, VERSION_1_2.indexOf('Haltfest')),
+      'line 26, MANUFACTURER_NAME: The XML is truncated',
+    ],
+    ['an ambiguous price', VERSION_1_2.replace('1.459', '1,459'), 'line 40, PRICE_AMOUNT: Expected a number'],
+    [
+      'a missing article number',
+      VERSION_1_2.replace('071204', ''),
+      'line 19, ARTICLE: SUPPLIER_PID or SUPPLIER_AID is missing',
+    ],
+    ['another root element', '<ORDER/>', 'line 1: Expected the root element BMECAT, found "ORDER"'],
+    ['no transaction', '<BMECAT/>', 'line 1: Expected one of T_NEW_CATALOG'],
+    ['deep nesting', `<BMECAT>${'<A>'.repeat(100)}`, 'line 1: Elements are nested deeper than 64 levels'],
+    ['an overlong element', `<BMECAT>${'x'.repeat(10_100_000)}`, 'line 1: An element is longer than'],
+  ])('is refused for %s', async (_cause, content, expectedMessage) => {
+    const result = openTestCatalog().importFiles({ 'catalog.xml': content });
+
+    await expect(result).rejects.toThrow(`catalog.xml, ${expectedMessage}`);
+  });
+
+  it('is refused for an external entity, which is not loaded', async () => {
+    const [entityPath] = writeFiles({ 'entity.txt': 'Entity text' });
+    const content = VERSION_1_2.replace(
+      /SYSTEM ".*"/,
+      `[<!ENTITY brand SYSTEM "file://${entityPath}">]`,
+    ).replace('Haltfest', '&brand;');
+
+    const result = openTestCatalog().importFiles({ 'catalog.xml': content });
+
+    await expect(result).rejects.toThrow('undefined entity');
+  });
+});
