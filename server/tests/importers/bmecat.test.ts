@@ -48,6 +48,14 @@ async function createUpdatedCatalog(transaction: string, mode: string, productCo
   return catalog;
 }
 
+async function importPriceBlocks(priceBlocks: string[]) {
+  const content = priceBlocks
+    .map((block) => `<PRODUCT_PRICE_DETAILS>${block}</PRODUCT_PRICE_DETAILS>`)
+    .join('');
+  const catalog = await createUpdatedCatalog('T_UPDATE_PRICES', 'update', content);
+  return catalog.findProduct('071204');
+}
+
 describe('BMEcat 1.2', () => {
   it('fills the product from an article', async () => {
     const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_1_2 });
@@ -174,14 +182,6 @@ describe('T_UPDATE_PRODUCTS', () => {
 
 describe('T_UPDATE_PRICES', () => {
   const NEW_PRICE = createPrice('net_list', '1.50');
-
-  async function importPriceBlocks(priceBlocks: string[]) {
-    const content = priceBlocks
-      .map((block) => `<PRODUCT_PRICE_DETAILS>${block}</PRODUCT_PRICE_DETAILS>`)
-      .join('');
-    const catalog = await createUpdatedCatalog('T_UPDATE_PRICES', 'update', content);
-    return catalog.findProduct('071204');
-  }
 
   it.each([
     ["a price in the catalog's price unit", [NEW_PRICE]],

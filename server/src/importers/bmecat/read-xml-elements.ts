@@ -111,7 +111,7 @@ async function readLegacyEncoding(file: SourceFile): Promise<string | undefined>
   for await (const chunk of file.readBytes()) {
     const encoding = /^<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i.exec(chunk.toString('latin1'))?.[1];
     if (encoding === undefined || iconv.encodingExists(encoding)) return encoding;
-    throw new ImportError(`The encoding ${quoteValue(encoding)} is unknown`, {
+    throw new ImportError('The XML declaration names an unknown encoding', {
       fileName: file.name,
       lineNumber: 1,
     });

@@ -12,7 +12,7 @@ function validateCurrency(line: DatanormLine, currency: string): void {
 }
 
 export function isHeader(line: DatanormLine): boolean {
-  return /^V[ ;\d]/.test(line.text);
+  return /^V[\s;\d]/.test(line.text);
 }
 
 /** Returns the version that a V record states, and refuses other versions and currencies. */
