@@ -1,4 +1,30 @@
-// SEAM: its owner replaces this file.
-export default function Route(): null {
-  return null;
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { RegistrationLinks } from '@/components/sign-in/registration-links';
+import { Column, IconTile, ListGroup, ListRow, Screen, Text } from '@/design-system';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+export default function RegistrationScreen(): ReactNode {
+  const { t } = useI18n();
+  const { title, message, benefits } = t.signIn.registration;
+
+  return (
+    <Screen edges={['bottom']} width="form" gap="xl" isScrollable footer={<RegistrationLinks />}>
+      <Stack.Screen options={{ title: t.signIn.becomeCustomer }} />
+      <Column gap="sm">
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+        <Text variant="bodyLarge" tone="secondary">
+          {message}
+        </Text>
+      </Column>
+      <ListGroup>
+        <ListRow leading={<IconTile icon="pricetags-outline" />} {...benefits.prices} />
+        <ListRow leading={<IconTile icon="cube-outline" />} {...benefits.stock} />
+        <ListRow leading={<IconTile icon="people-outline" />} {...benefits.team} />
+      </ListGroup>
+    </Screen>
+  );
 }

@@ -1,7 +1,8 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { OfflinePrefetcher } from '@/components/app/offline-prefetcher';
+import { BiometricOffer } from '@/components/account/biometric-offer';
+import { BackgroundSync } from '@/components/app/background-sync';
 import { TabBar } from '@/components/app/tab-bar';
 import { OrderOutcomeDialog } from '@/components/checkout/order-outcome-dialog';
 
@@ -15,7 +16,8 @@ export default function TabsLayout(): ReactNode {
   return (
     <>
       <Tabs backBehavior="initialRoute" screenOptions={{ headerShown: false }} tabBar={renderTabBar} />
-      <OfflinePrefetcher />
+      <BackgroundSync />
+      <BiometricOffer />
       <OrderOutcomeDialog />
     </>
   );

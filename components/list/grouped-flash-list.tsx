@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactNode, type Ref } from 'react';
 
 import { ListGroupItem, RefreshControl, useContentPadding } from '@/design-system';
 import type { PullToRefresh } from '@/lib/query/use-pull-to-refresh';
@@ -13,9 +13,12 @@ type GroupedFlashListProps<Item> = Pick<
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
+  /** Returns a header if a new group starts with `item`, otherwise null. */
+  renderGroupHeader?: (item: Item, previousItem: Item | undefined) => ReactNode;
   /** The row whose detail is open beside the list. */
   selectedKey?: string;
   pullToRefresh?: PullToRefresh;
+  ref?: Ref<FlashListRef<Item>>;
 };
 
 /** A virtualized list that looks like one `ListGroup`, inside the screen's gutter. */
@@ -23,24 +26,31 @@ export function GroupedFlashList<Item>({
   items,
   getKey,
   renderRow,
+  renderGroupHeader,
   selectedKey,
   pullToRefresh,
   ...listProps
 }: GroupedFlashListProps<Item>): ReactNode {
   const contentPadding = useContentPadding();
-  const lastIndex = items.length - 1;
 
   const renderItem: ListRenderItem<Item> = useCallback(
-    ({ item, index }) => (
-      <ListGroupItem
-        isFirst={index === 0}
-        isLast={index === lastIndex}
-        isSelected={getKey(item) === selectedKey}
-      >
-        {renderRow(item)}
-      </ListGroupItem>
-    ),
-    [getKey, lastIndex, renderRow, selectedKey],
+    ({ item, index }) => {
+      const nextItem = items[index + 1];
+      const groupHeader = renderGroupHeader?.(item, items[index - 1]);
+      return (
+        <>
+          {groupHeader}
+          <ListGroupItem
+            isFirst={index === 0 || Boolean(groupHeader)}
+            isLast={nextItem === undefined || Boolean(renderGroupHeader?.(nextItem, item))}
+            isSelected={getKey(item) === selectedKey}
+          >
+            {renderRow(item)}
+          </ListGroupItem>
+        </>
+      );
+    },
+    [getKey, items, renderGroupHeader, renderRow, selectedKey],
   );
 
   return (

@@ -12,7 +12,14 @@ export type Analytics = {
   discardEvents: () => void;
 };
 
-export function createAnalytics({ clock, device, publicApi, settingsStore }: CoreServices): Analytics {
+type AnalyticsDependencies = Pick<CoreServices, 'clock' | 'device' | 'publicApi' | 'settingsStore'>;
+
+export function createAnalytics({
+  clock,
+  device,
+  publicApi,
+  settingsStore,
+}: AnalyticsDependencies): Analytics {
   let events: Schemas['AnalyticsEvent'][] = [];
   let batchTimer: ReturnType<typeof setTimeout> | undefined;
 

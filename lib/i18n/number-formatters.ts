@@ -1,6 +1,6 @@
 import type { Dictionary } from './dictionaries';
 
-const CENTS_PER_EURO = 100;
+export const CENTS_PER_EURO = 100;
 const HIDDEN_AMOUNT = '•••';
 
 export type NumberFormatters = {

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Clock } from '@/domain/clock';
 
+import type { Analytics } from '../analytics/analytics';
 import type { ApiClient, SendRequest } from '../api/api-client';
 import type { ConnectivityStore } from '../connectivity/connectivity-store';
 import type { DeviceAdapters, KeyValueStorage } from '../device/device-adapters';
@@ -18,6 +19,7 @@ export type CoreServices = {
   queryClient: QueryClient;
   connectivityStore: ConnectivityStore;
   settingsStore: SettingsStore;
+  analytics: Analytics;
 };
 
 /** What a per-user service is built from. */

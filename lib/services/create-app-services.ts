@@ -1,6 +1,6 @@
 import type { Clock } from '@/domain/clock';
 
-import { createAnalytics, type Analytics } from '../analytics/analytics';
+import { createAnalytics } from '../analytics/analytics';
 import { createApiClient } from '../api/api-client';
 import { createRequestSender } from '../api/http-client';
 import { createConnectivityStore } from '../connectivity/connectivity-store';
@@ -11,24 +11,27 @@ import { createSession, type Session } from '../session/session';
 import { createSettingsStore } from '../settings/settings-store';
 import type { CoreServices } from './core-services';
 
-export type AppServices = CoreServices & { session: Session; analytics: Analytics };
+export type AppServices = CoreServices & { session: Session };
 
 type AppDependencies = { deviceAdapters: DeviceAdapters; apiBaseUrl: string; clock: Clock };
 
 export function createAppServices({ deviceAdapters, apiBaseUrl, clock }: AppDependencies): AppServices {
   const connectivityStore = createConnectivityStore();
   const sendRequest = createRequestSender(apiBaseUrl, connectivityStore);
+  const publicApi = createApiClient(sendRequest);
+  const settingsStore = createSettingsStore(deviceAdapters.keyValueStorage);
   const coreServices: CoreServices = {
     device: deviceAdapters,
     clock,
     apiBaseUrl,
     sendRequest,
-    publicApi: createApiClient(sendRequest),
+    publicApi,
     queryClient: createQueryClient(),
     connectivityStore,
-    settingsStore: createSettingsStore(deviceAdapters.keyValueStorage),
+    settingsStore,
+    analytics: createAnalytics({ clock, device: deviceAdapters, publicApi, settingsStore }),
   };
-  return { ...coreServices, session: createSession(coreServices), analytics: createAnalytics(coreServices) };
+  return { ...coreServices, session: createSession(coreServices) };
 }
 
 async function restoreState(services: AppServices): Promise<void> {

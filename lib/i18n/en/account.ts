@@ -1,1 +1,27 @@
-export const account = {};
+export const account = {
+  title: 'Account',
+  identity: (customerNumber: string, username: string): string => `Customer ${customerNumber} · ${username}`,
+  preferences: 'Preferences',
+  defaultBranch: 'Default branch',
+  language: 'Language',
+  deviceLanguage: 'Same as device',
+  hidePrices: 'Hide prices',
+  hidePricesHint: 'For when your customer is looking',
+  security: 'Security and privacy',
+  biometricUnlock: 'Biometric unlock',
+  biometricsUnavailable: 'Set up a face or fingerprint on this device first',
+  changePassword: 'Change password',
+  tracking: 'Share usage data',
+  trackingHint: 'With a random identifier, to improve the app',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your cart stays on this device for your next sign-in.',
+  version: (version: string): string => `Ferrule ${version}`,
+  password: {
+    current: 'Current password',
+    next: 'New password',
+    lengthRule: (length: number): string => `Use at least ${length} characters.`,
+    otherDevices: 'Your other devices will be signed out.',
+    changed: 'Password changed',
+  },
+};

@@ -1,1 +1,15 @@
-export const feedback = {};
+export const feedback = {
+  title: 'Feedback',
+  introduction: 'What would make ordering easier, or what went wrong?',
+  category: 'Category',
+  categories: { idea: 'Idea', bug: 'Bug', other: 'Other' },
+  message: 'Message',
+  tooShort: (length: number): string => `Write at least ${length} characters.`,
+  tooLong: (length: string): string => `Write at most ${length} characters.`,
+  send: 'Send',
+  thankYouTitle: 'Thank you',
+  thankYouMessage: 'Your message has reached us. It helps us make Ferrule better.',
+  discardTitle: 'Discard your message?',
+  discard: 'Discard',
+  keepWriting: 'Keep writing',
+};
