@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { Badge, Button, Column, ListGroup, Row, Sheet, Text } from '@/design-system';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import type { RequestedItem } from '@/lib/product/orderable-product';
 import { useOpenProduct, type ProductPreview } from '@/lib/product/product-preview';
 import { useProduct } from '@/lib/product/use-product';
-import { useSelectedBranchStock } from '@/lib/product/use-stock';
 
 import { ProductImage } from '../product/product-image';
-import { ProductRow } from '../product/product-row';
-import type { RequestedItem } from './use-add-all-to-cart';
+import { SuccessorRow } from '../product/successor-row';
 
 type SkippedItemsSheetProps = { isOpen: boolean; items: RequestedItem[]; onClose: () => void };
 
@@ -73,7 +72,6 @@ type SuccessorProps = { articleNumber: string; qty: number; onPress: (product: P
 function Successor({ articleNumber, qty, onPress }: SuccessorProps): ReactNode {
   const { t } = useI18n();
   const { data: product } = useProduct(articleNumber);
-  const stock = useSelectedBranchStock(articleNumber);
   return (
     <Column>
       <Column paddingHorizontal="md" paddingVertical="sm">
@@ -81,7 +79,7 @@ function Successor({ articleNumber, qty, onPress }: SuccessorProps): ReactNode {
           {t.product.successor} {!product && articleNumber}
         </Text>
       </Column>
-      {product && <ProductRow product={{ ...product, stock }} addQty={qty} onPress={onPress} />}
+      {product && <SuccessorRow product={product} addQty={qty} onPress={onPress} />}
     </Column>
   );
 }

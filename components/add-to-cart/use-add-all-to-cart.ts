@@ -1,17 +1,8 @@
 import { useState } from 'react';
 
-import type { Schemas } from '@/lib/api/api-types';
-import { isOrderable } from '@/lib/product/orderable-product';
+import { isOrderable, type RequestedItem } from '@/lib/product/orderable-product';
 
 import { useAddToCart } from './use-add-to-cart';
-
-export type RequestedItem = {
-  articleNumber: string;
-  name: string;
-  qty: number;
-  /** The article as it is now, or null if the catalog does not have it. */
-  product: Schemas['Product'] | null;
-};
 
 type AddAllToCart = {
   addAllToCart: (items: RequestedItem[]) => void;

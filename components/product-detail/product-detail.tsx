@@ -1,5 +1,103 @@
-// SEAM: its owner replaces this file.
-/** The whole screen. With isEmbedded it is a SplitView's detail pane and draws its own actions. */
-export function ProductDetail(_props: { articleNumber: string; isEmbedded?: boolean }): null {
-  return null;
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroup, Notice, radii, Screen, Section, Skeleton, spacing, useLayout } from '@/design-system';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useOpenProduct } from '@/lib/product/product-preview';
+import { useProductDetail } from '@/lib/product/use-product-detail';
+import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
+
+import { ListSkeleton } from '../list/list-skeleton';
+import { SuccessorRow } from '../product/successor-row';
+import { ConnectionBanner } from '../state/connection-banner';
+import { QueryContent } from '../state/query-content';
+import { Availability } from './availability';
+import { ImageGallery } from './image-gallery';
+import { ProductActions } from './product-actions';
+import { ProductData } from './product-data';
+import { ProductSummary } from './product-summary';
+import { PurchaseBar } from './purchase-bar';
+
+const GALLERY_HEIGHT = 188;
+const WIDE_GALLERY_HEIGHT = 272;
+
+type ProductDetailProps = {
+  articleNumber: string;
+  /** True in the detail pane of a split view, which has no native header. */
+  isEmbedded?: boolean;
+};
+
+export function ProductDetail(props: ProductDetailProps): ReactNode {
+  return <ProductScreen key={props.articleNumber} {...props} />;
 }
+
+function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): ReactNode {
+  const { t } = useI18n();
+  const { isWide } = useLayout();
+  const openProduct = useOpenProduct();
+  const { product, productQuery, stockQuery } = useProductDetail(articleNumber);
+  const pullToRefresh = usePullToRefresh(() => Promise.all([productQuery.refetch(), stockQuery.refetch()]));
+
+  return (
+    <Screen
+      edges={isEmbedded ? ['top'] : []}
+      isScrollable
+      {...pullToRefresh}
+      header={isEmbedded && product && <ProductActions product={product} />}
+      footer={product && !product.isDiscontinued && <PurchaseBar product={product} />}
+    >
+      {!isEmbedded && product && (
+        <Stack.Screen options={{ headerRight: () => <ProductActions product={product} /> }} />
+      )}
+      <ConnectionBanner query={productQuery} />
+      <QueryContent query={{ ...productQuery, data: product }} skeleton={<ProductSkeleton />}>
+        {(loadedProduct) => (
+          <>
+            <View style={styles.overview}>
+              <View style={[styles.gallery, { height: isWide ? WIDE_GALLERY_HEIGHT : GALLERY_HEIGHT }]}>
+                <ImageGallery imageUrls={loadedProduct.imageUrls} />
+              </View>
+              <View style={styles.summary}>
+                <ProductSummary product={loadedProduct} quotation={loadedProduct.metalQuotation} />
+                {loadedProduct.isDiscontinued ? (
+                  <Notice tone="warning" message={t.productDetail.discontinuedNotice} />
+                ) : (
+                  <Availability product={loadedProduct} stockQuery={stockQuery} />
+                )}
+              </View>
+            </View>
+            {loadedProduct.successor && (
+              <Section title={t.product.successor}>
+                <ListGroup>
+                  <SuccessorRow product={loadedProduct.successor} onPress={openProduct} />
+                </ListGroup>
+              </Section>
+            )}
+            <ProductData product={loadedProduct} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function ProductSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={GALLERY_HEIGHT} radius="offer" />
+      <Skeleton width="55%" />
+      <Skeleton width="85%" height={24} />
+      <Skeleton width="40%" height={32} />
+      <ListSkeleton rowCount={2} lineCount={2} imageSize={32} />
+      <ListSkeleton rowCount={4} lineCount={1} />
+    </>
+  );
+}
+
+// Gallery and summary wrap into one column wherever both base widths do not fit.
+const styles = StyleSheet.create({
+  overview: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.md },
+  gallery: { flexBasis: 280, flexGrow: 2, overflow: 'hidden', borderRadius: radii.offer },
+  summary: { flexBasis: 340, flexGrow: 3, flexShrink: 1, gap: spacing.sm },
+});

@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   medium: { width: PRODUCT_IMAGE_SIZES.medium, height: PRODUCT_IMAGE_SIZES.medium },
   large: { width: PRODUCT_IMAGE_SIZES.large, height: PRODUCT_IMAGE_SIZES.large },
   card: { flex: 1 },
-  gallery: { flex: 1, padding: spacing.sm, borderRadius: radii.offer },
+  gallery: { flex: 1, borderRadius: 0 },
   image: { width: '100%', height: '100%' },
 });

@@ -1,7 +1,33 @@
 import type { Schemas } from '../api/api-types';
 
-export type OrderableProduct = Schemas['Product'] & { netPriceCents: number };
+/** The fields of a product that the cart needs. */
+type CartProduct = Pick<
+  Schemas['Product'],
+  | 'articleNumber'
+  | 'name'
+  | 'imageUrls'
+  | 'unit'
+  | 'packSize'
+  | 'netPriceCents'
+  | 'priceUnit'
+  | 'metalSurchargeCents'
+  | 'isDiscontinued'
+  | 'successorArticleNumber'
+>;
 
-export function isOrderable(product: Schemas['Product']): product is OrderableProduct {
+export type OrderableProduct<Product = CartProduct> = Product & { netPriceCents: number };
+
+/** An item of a watch list or a past order that the user wants in the cart. */
+export type RequestedItem = {
+  articleNumber: string;
+  name: string;
+  qty: number;
+  /** The article as it is now, or null if the catalog does not have it. */
+  product: CartProduct | null;
+};
+
+export function isOrderable<Product extends CartProduct>(
+  product: Product,
+): product is OrderableProduct<Product> {
   return product.netPriceCents !== null && !product.isDiscontinued;
 }

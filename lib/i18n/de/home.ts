@@ -1,3 +1,21 @@
 import type * as en from '../en';
 
-export const home: typeof en.home = {};
+export const home: typeof en.home = {
+  yourBranch: 'Niederlassung',
+  changeBranch: (branch) => `Ihre Niederlassung: ${branch}. Niederlassung wechseln`,
+  offers: 'Aktionen',
+  offer: 'Aktion',
+  offerSummary: (articleCount, date) => `${articleCount} Artikel · bis ${date}`,
+  emptyOfferTitle: 'Keine Artikel mehr in dieser Aktion',
+  newProducts: 'Neuheiten',
+  seeAllNewProducts: 'Alle Neuheiten ansehen',
+  buyAgain: 'Nachbestellen',
+  seeAllBuyAgain: 'Alle Artikel zum Nachbestellen ansehen',
+  lastOrdered: (quantity) => `Zuletzt bestellt: ${quantity}`,
+  emptyBuyAgainTitle: 'Noch nichts bestellt',
+  emptyBuyAgainMessage: 'Was Sie bestellen, können Sie hier mit einem Tipp nachbestellen.',
+  emptyTitle: 'Finden Sie Ihren ersten Artikel',
+  emptyMessage:
+    'Suchen Sie nach Artikelnummer oder Begriff, scannen Sie ein Etikett oder stöbern Sie im Sortiment.',
+  browseCatalog: 'Zum Katalog',
+};

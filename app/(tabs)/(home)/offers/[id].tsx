@@ -1,0 +1,56 @@
+import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OfferBanner } from '@/components/home/offer-banner';
+import { GroupedFlashList } from '@/components/list/grouped-flash-list';
+import { ProductListSkeleton } from '@/components/product/product-list-skeleton';
+import { ProductRow } from '@/components/product/product-row';
+import { ConnectionBanner } from '@/components/state/connection-banner';
+import { QueryContent } from '@/components/state/query-content';
+import { EmptyState, Screen, spacing, useLayout } from '@/design-system';
+import { useOffer } from '@/lib/home/use-offer';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useOpenProduct } from '@/lib/product/product-preview';
+import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
+
+export default function OfferScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useI18n();
+  const router = useRouter();
+  const { isWide } = useLayout();
+  const openProduct = useOpenProduct();
+  const offerQuery = useOffer(id);
+  const pullToRefresh = usePullToRefresh(offerQuery.refetch);
+
+  return (
+    <Screen width="form" header={<ConnectionBanner query={offerQuery} />}>
+      <Stack.Screen options={{ title: t.home.offer }} />
+      <QueryContent query={offerQuery} skeleton={<ProductListSkeleton />}>
+        {(offer) =>
+          offer.products.length === 0 ? (
+            <EmptyState
+              icon="pricetag-outline"
+              title={t.home.emptyOfferTitle}
+              action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
+            />
+          ) : (
+            <GroupedFlashList
+              items={offer.products}
+              getKey={(product) => product.articleNumber}
+              renderRow={(product) => <ProductRow product={product} onPress={openProduct} />}
+              pullToRefresh={pullToRefresh}
+              ListHeaderComponent={
+                <View style={[styles.banner, isWide && styles.wideBanner]}>
+                  <OfferBanner offer={offer} />
+                </View>
+              }
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.md }, wideBanner: { minHeight: 280 } });

@@ -1,0 +1,63 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Column, EmptyState, ListGroup, Section, useLayout } from '@/design-system';
+import type { Schemas } from '@/lib/api/api-types';
+import { useSupplierToday } from '@/lib/config/use-supplier-today';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { Grid } from '../list/grid';
+import { ActiveOrders } from './active-orders';
+import { BuyAgainRow } from './buy-again-row';
+import { NewProducts } from './new-products';
+import { OfferCarousel } from './offer-carousel';
+
+const BUY_AGAIN_PREVIEW_COUNT = 4;
+
+export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
+  const { t } = useI18n();
+  const router = useRouter();
+  const { isWide } = useLayout();
+  const today = useSupplierToday();
+  const { activeOrders, newProducts, buyAgain } = home;
+  const offers = home.offers.filter((offer) => offer.validUntil >= today);
+
+  if ([activeOrders, offers, newProducts, buyAgain].every((items) => items.length === 0)) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t.home.emptyTitle}
+        message={t.home.emptyMessage}
+        action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {activeOrders.length > 0 && <ActiveOrders orders={activeOrders} />}
+      {offers.length > 0 && <OfferCarousel offers={offers} />}
+      {newProducts.length > 0 && <NewProducts products={newProducts} />}
+      {buyAgain.length > 0 && (
+        <Section
+          title={t.home.buyAgain}
+          action={{
+            label: t.common.seeAll,
+            'aria-label': t.home.seeAllBuyAgain,
+            onPress: () => router.push('/buy-again'),
+          }}
+        >
+          <Grid columnCount={isWide ? 2 : 1}>
+            {buyAgain.slice(0, BUY_AGAIN_PREVIEW_COUNT).map((item) => (
+              <Column key={item.product.articleNumber} flex={1}>
+                <ListGroup>
+                  <BuyAgainRow item={item} />
+                </ListGroup>
+              </Column>
+            ))}
+          </Grid>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+
+import { Badge, Column, Row, Text } from '@/design-system';
+import type { Schemas } from '@/lib/api/api-types';
+import { getProductLineId } from '@/lib/cart/cart-actions';
+import { useCart } from '@/lib/cart/use-cart';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { isOrderable } from '@/lib/product/orderable-product';
+
+import { MetalSurcharge } from './metal-surcharge';
+
+type ProductSummaryProps = { product: Schemas['Product']; quotation?: Schemas['MetalQuotation'] | null };
+
+export function ProductSummary({ product, quotation }: ProductSummaryProps): ReactNode {
+  const { t, formatQuantity } = useI18n();
+  const { articleNumber, manufacturer, manufacturerPartNo } = product;
+  const lineId = getProductLineId(articleNumber);
+  const cartQty = useCart((cart) => cart.lines.find((line) => line.id === lineId)?.qty);
+
+  return (
+    <Column gap="xs">
+      <Text variant="caption" tone="secondary" selectable>
+        {manufacturer && `${manufacturer} · `}
+        <Text isMonospace>{articleNumber}</Text>
+        {manufacturerPartNo && ` · ${t.productDetail.partNumberShort} `}
+        <Text isMonospace>{manufacturerPartNo}</Text>
+      </Text>
+      <Text role="heading" variant="title" selectable>
+        {product.name}
+      </Text>
+      {!product.isDiscontinued && <NetPrice product={product} />}
+      {isOrderable(product) && product.metalSurchargeCents > 0 && (
+        <MetalSurcharge product={product} quotation={quotation} />
+      )}
+      <Row gap="sm" wrap>
+        {product.isNew && <Badge tone="accent" icon="sparkles" label={t.productDetail.isNew} />}
+        {cartQty !== undefined && (
+          <Badge
+            tone="accent"
+            icon="cart"
+            label={t.productDetail.inCart(formatQuantity(cartQty, product.unit))}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+function NetPrice({ product }: { product: Schemas['Product'] }): ReactNode {
+  const { t, formatMoney, formatPriceUnit, formatQuantity } = useI18n();
+  const { netPriceCents, packSize, priceUnit, unit } = product;
+
+  if (netPriceCents === null)
+    return (
+      <Text variant="title" tone="secondary">
+        {t.product.priceOnRequest}
+      </Text>
+    );
+  return (
+    <Row accessible align="baseline" gap="xs" wrap>
+      <Text variant="display" flex={0}>
+        {formatMoney(netPriceCents)}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {t.productDetail.net} {formatPriceUnit(priceUnit, unit)}
+        {packSize > 1 && ` · ${t.productDetail.packOf(formatQuantity(packSize, unit))}`}
+      </Text>
+    </Row>
+  );
+}

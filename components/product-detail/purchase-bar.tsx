@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button, Column, Notice, Row, Stepper, useLayout } from '@/design-system';
+import { calculateLineTotalCents } from '@/domain/money';
+import type { Schemas } from '@/lib/api/api-types';
+import { useSelectedBranch } from '@/lib/branch/use-branches';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { isOrderable, type OrderableProduct } from '@/lib/product/orderable-product';
+import { useQuantityInput } from '@/lib/product/use-quantity-input';
+
+import { useAddToCart } from '../add-to-cart/use-add-to-cart';
+import { useCallBranch } from '../branch/use-call-branch';
+
+export function PurchaseBar({ product }: { product: Schemas['Product'] }): ReactNode {
+  // The key resets the quantity if fresh data brings another pack size.
+  return isOrderable(product) ? (
+    <AddToCartBar key={product.packSize} product={product} />
+  ) : (
+    <PriceRequestBar />
+  );
+}
+
+function AddToCartBar({ product }: { product: OrderableProduct }): ReactNode {
+  const { t, formatMoney } = useI18n();
+  const { isLargeText } = useLayout();
+  const addToCart = useAddToCart();
+  const [qty, setQty] = useState(product.packSize);
+  const { stepperProps, note } = useQuantityInput({ product, qty, onChange: setQty });
+  const totalCents = calculateLineTotalCents({
+    qty,
+    unitPriceCents: product.netPriceCents,
+    priceUnit: product.priceUnit,
+  });
+  const Container = isLargeText ? Column : Row;
+
+  function addQuantity(): void {
+    Keyboard.dismiss();
+    addToCart([{ product, qty }]);
+  }
+
+  return (
+    <>
+      {note && <Notice variant="plain" message={note} />}
+      <Container gap="sm">
+        <Stepper {...stepperProps} size="large" />
+        <Button
+          label={t.productDetail.addToCart(formatMoney(totalCents))}
+          flex={isLargeText ? undefined : 1}
+          onPress={addQuantity}
+        />
+      </Container>
+    </>
+  );
+}
+
+function PriceRequestBar(): ReactNode {
+  const { t } = useI18n();
+  const branch = useSelectedBranch();
+  const callBranch = useCallBranch();
+  const phone = branch?.phone;
+
+  return (
+    <>
+      <Notice variant="plain" message={t.productDetail.askForPrice(branch?.name ?? t.product.yourBranch)} />
+      {phone && (
+        <Button label={t.productDetail.callNumber(phone)} icon="call" onPress={() => callBranch(phone)} />
+      )}
+    </>
+  );
+}
