@@ -1,5 +1,14 @@
-// SEAM: its owner replaces this file.
 import type { QueryClient } from '@tanstack/react-query';
+
 import type { Schemas } from '../api/api-types';
-/** Stores a new order's detail and invalidates ['orders'], ['quotes'] and ['home']. */
-export function cacheSubmittedOrder(_queryClient: QueryClient, _order: Schemas['Order']): void {}
+import { PERSIST_RECENT } from '../query/cache-policy';
+
+/** Caches a new order and invalidates what it changes. An order can accept a quote. */
+export function cacheSubmittedOrder(queryClient: QueryClient, order: Schemas['Order']): void {
+  const queryKey = ['order', order.id];
+  queryClient.setQueryDefaults(queryKey, PERSIST_RECENT);
+  queryClient.setQueryData(queryKey, order);
+  for (const rootKey of ['orders', 'quotes', 'home']) {
+    void queryClient.invalidateQueries({ queryKey: [rootKey] });
+  }
+}

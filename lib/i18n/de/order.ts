@@ -1,3 +1,37 @@
 import type * as en from '../en';
 
-export const order: typeof en.order = {};
+export const order: typeof en.order = {
+  listTitle: 'Aufträge',
+  title: (number) => `Auftrag ${number}`,
+  searchPlaceholder: 'Nr., Kommission, Artikel',
+  clearSearch: 'Suche löschen',
+  showAll: 'Alle Aufträge zeigen',
+  statuses: {
+    submitted: 'Übermittelt',
+    confirmed: 'Bestätigt',
+    partlyShipped: 'Teilgeliefert',
+    shipped: 'Versendet',
+    readyForPickup: 'Abholbereit',
+    collected: 'Abgeholt',
+    cancelled: 'Storniert',
+  },
+  upcomingStatus: (status) => `${status}, steht noch aus`,
+  reference: 'Kommission',
+  noReference: 'Ohne Kommission',
+  pickupAt: (branch) => `Abholung in ${branch}`,
+  deliveryTo: (name) => `Lieferung an ${name}`,
+  requestedDate: 'Wunschtermin',
+  note: 'Bemerkung',
+  orderedBy: 'Bestellt von',
+  includedSurcharge: 'Darin Metallzuschlag',
+  reorder: 'Erneut bestellen',
+  emptyTitle: 'Noch keine Aufträge',
+  emptyMessage: 'Hier sehen Sie die Aufträge Ihrer Firma mit ihrem Status und können sie erneut bestellen.',
+  noMatchTitle: 'Keine passenden Aufträge',
+  noMatchMessage: 'Suchen Sie nach Auftragsnummer, Kommission, Artikelname oder Artikelnummer.',
+  csv: {
+    share: 'Als CSV teilen',
+    columns: ['Artikelnummer', 'Bezeichnung', 'Menge', 'Einheit'],
+    priceColumns: ['Nettopreis', 'Preiseinheit', 'Nettosumme'],
+  },
+};

@@ -1,1 +1,20 @@
-export const quote = {};
+export const quote = {
+  listTitle: 'Quotes',
+  title: (number: string): string => `Quote ${number}`,
+  statuses: { open: 'Open', accepted: 'Accepted', declined: 'Declined', expired: 'Expired' },
+  statusNotes: {
+    open: 'These prices are final. The items are ordered together, in the quoted quantities.',
+    accepted: 'This quote has been ordered.',
+    declined: 'This quote was declined.',
+    expired: 'This quote has expired. Your branch can send you a new one.',
+  },
+  validUntil: 'Valid until',
+  accept: 'Accept into cart',
+  decline: 'Decline',
+  declineTitle: (number: string): string => `Decline quote ${number}?`,
+  declineMessage: 'We will tell your branch. You cannot accept it afterwards.',
+  confirmDecline: 'Decline quote',
+  declined: 'Quote declined',
+  emptyTitle: 'No quotes yet',
+  emptyMessage: 'Ask your branch for a project price. Its quotes appear here, ready to order.',
+};

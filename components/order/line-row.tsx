@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Column, Row, Text, Touchable } from '@/design-system';
+import type { Schemas } from '@/lib/api/api-types';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { ProductImage } from '../product/product-image';
+
+/** A line of an order or a quote. It opens the product. */
+export function LineRow({ line }: { line: Schemas['OrderLine'] | Schemas['QuoteLine'] }): ReactNode {
+  const { formatMoney, formatPriceUnit, formatQuantity } = useI18n();
+  const router = useRouter();
+  const { articleNumber, unit } = line;
+
+  return (
+    <Touchable
+      feedback="highlight"
+      onPress={() => router.push({ pathname: '/product/[articleNumber]', params: { articleNumber } })}
+    >
+      <Row gap="md" padding="md">
+        <ProductImage imageUrl={line.imageUrl} size="small" />
+        <Column flex={1} gap="xxs">
+          <Text weight="medium" numberOfLines={2}>
+            {line.name}
+          </Text>
+          <Row justify="between" gap="xs" wrap>
+            <Text variant="caption" tone="secondary">
+              {formatQuantity(line.qty, unit)} × {formatMoney(line.unitPriceCents)}{' '}
+              {formatPriceUnit(line.priceUnit, unit)}
+            </Text>
+            <Text weight="semibold" flex={0}>
+              {formatMoney(line.totalCents)}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState, Screen, SplitView } from '@/design-system';
+import type { Schemas } from '@/lib/api/api-types';
+import { useSelectedBranch } from '@/lib/branch/use-branches';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
+import { useQuotes } from '@/lib/quote/use-quotes';
+
+import { useCallBranch } from '../branch/use-call-branch';
+import { GroupedFlashList } from '../list/grouped-flash-list';
+import { useDetailSelection } from '../list/use-detail-selection';
+import { SummaryListSkeleton } from '../order/summary-list-skeleton';
+import { SummaryRow } from '../order/summary-row';
+import { ConnectionBanner } from '../state/connection-banner';
+import { QueryContent } from '../state/query-content';
+import { QuoteDetail } from './quote-detail';
+import { QuoteStatusBadge } from './quote-status-badge';
+
+export function QuoteHistory({ header }: { header: ReactNode }): ReactNode {
+  const { t, formatDate } = useI18n();
+  const quotesQuery = useQuotes();
+  const { selectedId, openDetail } = useDetailSelection(quotesQuery.data, '/quotes/[id]');
+  const pullToRefresh = usePullToRefresh(quotesQuery.refetch);
+
+  function renderQuote(quote: Schemas['QuoteSummary']): ReactNode {
+    return (
+      <SummaryRow
+        title={t.quote.title(quote.number)}
+        subtitle={`${t.quote.validUntil} ${formatDate(quote.validUntil)}`}
+        totalCents={quote.totalCents}
+        badge={<QuoteStatusBadge status={quote.status} />}
+        onPress={() => openDetail(quote.id)}
+      />
+    );
+  }
+
+  const list = (
+    <Screen
+      edges={['top']}
+      header={
+        <>
+          {header}
+          <ConnectionBanner query={quotesQuery} />
+        </>
+      }
+    >
+      <QueryContent query={quotesQuery} skeleton={<SummaryListSkeleton />}>
+        {(quotes) =>
+          quotes.length === 0 ? (
+            <NoQuotes />
+          ) : (
+            <GroupedFlashList
+              items={quotes}
+              getKey={(quote) => quote.id}
+              renderRow={renderQuote}
+              selectedKey={selectedId}
+              pullToRefresh={pullToRefresh}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      detail={selectedId && <QuoteDetail key={selectedId} id={selectedId} isEmbedded />}
+    />
+  );
+}
+
+function NoQuotes(): ReactNode {
+  const { t } = useI18n();
+  const branch = useSelectedBranch();
+  const callBranch = useCallBranch();
+  const phone = branch?.phone;
+
+  return (
+    <EmptyState
+      icon="pricetags-outline"
+      title={t.quote.emptyTitle}
+      message={t.quote.emptyMessage}
+      action={
+        phone
+          ? { label: t.productDetail.callBranch(branch.name), onPress: () => callBranch(phone) }
+          : undefined
+      }
+    />
+  );
+}
