@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { Column, Notice, Row, TextField } from '@/design-system';
+import type { Schemas } from '@/lib/api/api-types';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import {
+  parsePriceRange,
+  toPriceRangeInput,
+  type PriceRangeError,
+  type PriceRangeInput,
+} from '@/lib/search/price-range';
+
+import type { FilterControlProps } from './filter-control-props';
+import { FilterSection } from './filter-section';
+
+/** Longer than the search field's delay, because a half-typed maximum usually matches nothing. */
+const DEBOUNCE_DELAY_MS = 700;
+const MAX_AMOUNT_LENGTH = 10;
+const CURRENCY_SYMBOL = '€';
+
+type PriceRangeSectionProps = FilterControlProps & { availableRange: Schemas['SearchFacets']['priceRange'] };
+
+export function PriceRangeSection({ availableRange, filters, onChange }: PriceRangeSectionProps): ReactNode {
+  const i18n = useI18n();
+  const labels = i18n.t.search.filter;
+  const [input, setInput] = useState(() => toPriceRangeInput(filters.priceRange, i18n));
+  const [error, setError] = useState<PriceRangeError>();
+
+  const commitInput = useDebouncedCallback((typedInput: PriceRangeInput) => {
+    const result = parsePriceRange(typedInput, i18n.language);
+    setError(result.error);
+    if (result.range) onChange({ priceRange: result.range });
+  }, DEBOUNCE_DELAY_MS);
+
+  function changeInput(typedInput: PriceRangeInput): void {
+    setInput(typedInput);
+    commitInput(typedInput);
+  }
+
+  function formatBound(cents: number | undefined): string {
+    return cents === undefined ? CURRENCY_SYMBOL : i18n.formatMoney(cents);
+  }
+
+  const fieldProps = {
+    isLabelHidden: true,
+    inputMode: 'decimal',
+    maxLength: MAX_AMOUNT_LENGTH,
+    onBlur: () => commitInput.flush(),
+  } as const;
+
+  return (
+    <FilterSection title={labels.netPrice}>
+      <Row gap="sm" paddingVertical="xs">
+        <Column flex={1}>
+          <TextField
+            {...fieldProps}
+            label={labels.minPrice}
+            placeholder={labels.fromPrice(formatBound(availableRange?.minCents))}
+            value={input.minText}
+            onChangeText={(minText) => changeInput({ ...input, minText })}
+          />
+        </Column>
+        <Column flex={1}>
+          <TextField
+            {...fieldProps}
+            label={labels.maxPrice}
+            placeholder={labels.toPrice(formatBound(availableRange?.maxCents))}
+            value={input.maxText}
+            onChangeText={(maxText) => changeInput({ ...input, maxText })}
+          />
+        </Column>
+      </Row>
+      {error && <Notice tone="error" variant="plain" message={labels.priceErrors[error]} />}
+    </FilterSection>
+  );
+}
