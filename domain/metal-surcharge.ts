@@ -1,4 +1,4 @@
-import { BASIS_POINTS_PER_WHOLE, divideRoundingHalfUp } from './money';
+import { BASIS_POINTS_PER_WHOLE, calculateTotalCents, divideRoundingHalfUp } from './money';
 
 const MILLIGRAMS_PER_KG = 1_000_000;
 const UNITS_PER_STATED_WEIGHT = 1000;
@@ -31,4 +31,11 @@ export function calculateMetalSurchargeCents(
     BigInt(weightMilligrams) * BigInt(priceUnit) * BigInt(scaledPriceDifference),
     BigInt(MILLIGRAMS_PER_KG * UNITS_PER_STATED_WEIGHT * KG_PER_QUOTATION * BASIS_POINTS_PER_WHOLE),
   );
+}
+
+type SurchargedLine = { qty: number; priceUnit: number; metalSurchargeCents: number };
+
+/** Returns the surcharge's share of the total of a cart or an order. */
+export function calculateMetalSurchargeTotalCents(lines: readonly SurchargedLine[]): number {
+  return calculateTotalCents(lines.map((line) => ({ ...line, unitPriceCents: line.metalSurchargeCents })));
 }

@@ -14,7 +14,12 @@ import type { Client } from '../support/test-server';
 import { fillPath, type Operation, OPERATIONS } from '../support/openapi-operations';
 import { createWatchListEditor } from '../support/watch-list-editor';
 
-const EDIT = { name: 'Site B', qty: 1, editedAt: '2027-03-15T08:30:00Z' };
+const EDIT = {
+  name: 'Site B',
+  qty: 1,
+  items: [{ articleNumber: BREAKER.articleNumber, qty: 1 }],
+  editedAt: '2027-03-15T08:30:00Z',
+};
 
 // Offers are the only resource with an id that all customers share.
 const OWNED_RESOURCE_OPERATIONS = OPERATIONS.filter(

@@ -6,6 +6,7 @@ import {
   createUserClient,
   getBody,
   importProducts,
+  listInvalidFields,
   LOGIN,
   setOrderStatus,
   startSeededServer,
@@ -152,6 +153,18 @@ describe('GET /integration/orders', () => {
     const { items } = await getBody(erp, '/integration/orders', { cursor: nextCursor });
 
     expect(items).toEqual(newOrders);
+  });
+
+  it('refuses a cursor whose order was lost in a restore, instead of skipping a new order', async () => {
+    const original = await startSeededServer();
+    await createOrder(original.client);
+    const { nextCursor } = await getBody(original.erp, '/integration/orders');
+    const restored = await startSeededServer();
+    await createOrder(restored.client);
+
+    const response = await restored.erp.get('/integration/orders').query({ cursor: nextCursor });
+
+    expect(listInvalidFields(response)).toEqual(['cursor']);
   });
 
   it('keeps the cursor while there is no new order', async () => {

@@ -31,6 +31,7 @@ describe('watch lists', () => {
         createdAt: '2027-03-15T08:00:00.000Z',
         updatedAt: '2027-03-15T08:00:02.000Z',
         itemCount: 2,
+        articleNumbers: [BREAKER.articleNumber, CABLE.articleNumber],
         imageUrls: ['/media/breaker.png'],
       },
     ]);
@@ -79,6 +80,44 @@ describe('watch lists', () => {
     const response = await editor.setItem('unknown', 1, 1);
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('a batch of watch list items', () => {
+  const items = [
+    { articleNumber: 'unknown', qty: 1 },
+    { articleNumber: CABLE.articleNumber, qty: 120 },
+    { articleNumber: BREAKER.articleNumber, qty: 3 },
+  ];
+
+  it('names the unknown articles and the parts of packs', async () => {
+    const { editor } = await startServerWithList();
+
+    const response = await editor.setItems(items, 1);
+
+    expect(response.body).toEqual({ refusedArticleNumbers: ['unknown', CABLE.articleNumber] });
+  });
+
+  it('stops at 2,000 items in the list', async () => {
+    const server = await startServerWithList();
+    const newItems = Array.from({ length: 2000 }, (_, index) => ({ articleNumber: `A${index + 1}`, qty: 1 }));
+    await importProducts(
+      server,
+      newItems.map(({ articleNumber }) => ({ articleNumber, name: 'Fuse' })),
+    );
+    await server.editor.setItem(BREAKER.articleNumber, 1, 1);
+
+    const response = await server.editor.setItems(newItems, 2);
+
+    expect(response.body).toEqual({ refusedArticleNumbers: ['A2000'] });
+  });
+
+  it('is saved without its refused items', async () => {
+    const { client, editor } = await startServerWithList();
+
+    await editor.setItems(items, 1);
+
+    expect(await getBody(client, editor.url)).toMatchObject({ items: [{ qty: 3 }] });
   });
 });
 

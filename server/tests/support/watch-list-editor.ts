@@ -11,6 +11,8 @@ export function createWatchListEditor(client: Client, listId = 'list-1') {
     deleteList: (second: number) => client.delete(url).query(getEditTime(second)),
     setItem: (articleNumber: string, qty: number, second: number) =>
       client.put(`${url}/items/${articleNumber}`).send({ qty, ...getEditTime(second) }),
+    setItems: (items: { articleNumber: string; qty: number }[], second: number) =>
+      client.patch(`${url}/items`).send({ items, ...getEditTime(second) }),
     removeItem: (articleNumber: string, second: number) =>
       client.delete(`${url}/items/${articleNumber}`).query(getEditTime(second)),
   };

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Services } from '../../create-services';
-import { createFeedSchema, feedQuerySchema } from '../../http/feed';
+import { createFeedSchema } from '../../http/feed';
 import { defineRoute, type Route } from '../../http/route';
 import { idParamsSchema } from '../../http/schemas';
-import { orderSchema, orderStatusSchema } from './schemas';
+import { orderFeedQuerySchema, orderSchema, orderStatusSchema } from './schemas';
 
 export function createOrderIntegrationRoutes({ orders }: Services): Route[] {
   return [
@@ -13,7 +13,7 @@ export function createOrderIntegrationRoutes({ orders }: Services): Route[] {
       operationId: 'getOrderFeed',
       summary: 'Read orders in submission order',
       authentication: 'apiKey',
-      request: { query: feedQuerySchema },
+      request: { query: orderFeedQuerySchema },
       response: createFeedSchema(orderSchema),
       handle: ({ query }) => orders.getFeed(query.cursor),
     }),

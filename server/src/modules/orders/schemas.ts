@@ -39,6 +39,14 @@ export const orderQuerySchema = z.object({
   idempotencyKey: identifierSchema.optional(),
 });
 
+export const orderFeedQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{0,15}(\.[\w-]+)?$/, 'Expected the nextCursor of an earlier response')
+    .optional()
+    .describe('`nextCursor` of the previous response'),
+});
+
 export const orderSummarySchema = z
   .object({
     id: z.string(),

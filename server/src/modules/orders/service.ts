@@ -1,6 +1,6 @@
 import type { Clock } from '@/domain/clock';
 import { isValidStatusTransition, type OrderStatus } from '@/domain/order-status';
-import { ApiError, NotFoundError } from '../../http/errors';
+import { ApiError, NotFoundError, ValidationError } from '../../http/errors';
 import { type Feed, FEED_PAGE_SIZE } from '../../http/feed';
 import type { OrderRepository } from './repository';
 import type { Order } from './schemas';
@@ -17,11 +17,24 @@ export class OrderService {
     return this.orderRepository.loadDetail(row);
   }
 
-  getFeed(cursor = 0): Feed<Order> {
-    const rows = this.orderRepository.listSubmittedAfter(cursor, FEED_PAGE_SIZE);
+  /**
+   * The cursor is `<sequence>.<order id>`. Sequences are reused after a backup is restored, and the id
+   * exposes a cursor that would silently skip the new orders.
+   */
+  getFeed(cursor = '0'): Feed<Order> {
+    const [sequence, orderId] = cursor.split('.');
+    if (orderId && !this.orderRepository.findById(orderId)) {
+      throw new ValidationError({
+        field: 'cursor',
+        message: `Order ${orderId} does not exist. After a restore, read the feed again without a cursor.`,
+      });
+    }
+
+    const rows = this.orderRepository.listSubmittedAfter(Number(sequence), FEED_PAGE_SIZE);
+    const lastRow = rows.at(-1);
     return {
       items: rows.map((row) => this.orderRepository.loadDetail(row)),
-      nextCursor: String(rows.at(-1)?.sequence ?? cursor),
+      nextCursor: lastRow ? `${lastRow.sequence}.${lastRow.id}` : cursor,
     };
   }
 

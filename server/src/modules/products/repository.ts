@@ -1,10 +1,9 @@
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { hasGtinFormat, normalizeGtin } from '@/domain/barcode-gtin';
 import type { Database } from '../../db/databases';
 import { productGtins, type ProductRow, products } from '../../db/schema/catalog';
 import { isInJsonArray } from '../../db/statements';
 
-const GTIN_PATTERN = /^(\d{8}|\d{12,14})$/;
-const PADDED_GTIN_LENGTH = 14;
 const MAX_BARCODE_MATCH_COUNT = 100;
 
 /** Reads catalog rows, which hold nothing that is specific to a customer. */
@@ -63,9 +62,7 @@ export class ProductRepository {
 
   /** `code` is a GTIN or, from a shelf label, an article number. Eight digits can be either. */
   listByBarcode(code: string): ProductRow[] {
-    const gtinMatches = GTIN_PATTERN.test(code)
-      ? this.selectByGtin.all({ gtin: code.padStart(PADDED_GTIN_LENGTH, '0') })
-      : [];
+    const gtinMatches = hasGtinFormat(code) ? this.selectByGtin.all({ gtin: normalizeGtin(code) }) : [];
     return [...this.listByArticleNumbers([code]), ...gtinMatches.filter((row) => row.articleNumber !== code)];
   }
 

@@ -13,6 +13,7 @@ export class WatchListRepository {
   private readonly selectById;
   private readonly selectByCustomer;
   private readonly selectItems;
+  private readonly upsertItem;
 
   constructor(private readonly database: Database) {
     this.selectById = database
@@ -40,6 +41,22 @@ export class WatchListRepository {
       .from(watchListItems)
       .where(and(isInJsonArray(watchListItems.listId, 'listIds'), isNotNull(watchListItems.qty)))
       .orderBy(watchListItems.createdAt, sql`${watchListItems}.rowid`)
+      .prepare();
+    const editedAt = sql.placeholder('editedAt');
+    this.upsertItem = database
+      .insert(watchListItems)
+      .values({
+        listId: sql.placeholder('listId'),
+        articleNumber: sql.placeholder('articleNumber'),
+        qty: sql.placeholder('qty'),
+        createdAt: editedAt,
+        editedAt,
+      })
+      .onConflictDoUpdate({
+        target: [watchListItems.listId, watchListItems.articleNumber],
+        set: { qty: sql`excluded.qty`, editedAt: sql`excluded.edited_at` },
+        setWhere: lte(watchListItems.editedAt, editedAt),
+      })
       .prepare();
   }
 
@@ -75,18 +92,11 @@ export class WatchListRepository {
   }
 
   /** A `qty` of null removes the item. */
-  writeItem(item: ItemRow, editedAt: string): void {
+  writeItems(listId: string, items: Omit<ItemRow, 'listId'>[], editedAt: string): void {
     runInTransaction(this.database, () => {
-      this.database
-        .insert(watchListItems)
-        .values({ ...item, createdAt: editedAt, editedAt })
-        .onConflictDoUpdate({
-          target: [watchListItems.listId, watchListItems.articleNumber],
-          set: { qty: item.qty, editedAt },
-          setWhere: lte(watchListItems.editedAt, editedAt),
-        })
-        .run();
-      this.writeExistence(item.listId, { isDeleted: false }, editedAt);
+      for (const { articleNumber, qty } of items)
+        this.upsertItem.run({ listId, articleNumber, qty, editedAt });
+      this.writeExistence(listId, { isDeleted: false }, editedAt);
     });
   }
 

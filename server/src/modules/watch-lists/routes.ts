@@ -6,6 +6,8 @@ import {
   itemParamsSchema,
   watchListCreationSchema,
   watchListItemEditSchema,
+  watchListItemsEditSchema,
+  watchListItemsResultSchema,
   watchListRenameSchema,
   watchListSchema,
   watchListSummarySchema,
@@ -65,6 +67,19 @@ export function createWatchListRoutes({ products, watchLists }: Services): Route
       request: { params: idParamsSchema, query: editSchema },
       handle: ({ user, params, query }) =>
         watchLists.deleteWatchList(user.customerNumber, { ...params, ...query }),
+    }),
+    defineRoute({
+      method: 'patch',
+      path: '/watchlists/{id}/items',
+      operationId: 'setWatchListItems',
+      summary: 'Set the quantities of several items, except those that were edited later',
+      authentication: 'user',
+      request: { params: idParamsSchema, body: watchListItemsEditSchema },
+      response: watchListItemsResultSchema,
+      handle: ({ user, params, body }) => {
+        const errors = watchLists.setItems(user.customerNumber, { ...params, ...body });
+        return { refusedArticleNumbers: [...errors.keys()] };
+      },
     }),
     defineRoute({
       method: 'put',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_WATCH_LIST_NAME_LENGTH } from '@/domain/limits';
+import { MAX_ORDER_LINE_COUNT, MAX_WATCH_LIST_NAME_LENGTH } from '@/domain/limits';
 import { identifierSchema, idParamsSchema, quantitySchema, timestampSchema } from '../../http/schemas';
 import { productWithStockSchema } from '../products/schemas';
 
@@ -21,6 +21,23 @@ export const watchListItemEditSchema = editSchema
   .extend({ qty: quantitySchema })
   .meta({ id: 'WatchListItemEdit' });
 
+export const watchListItemsEditSchema = editSchema
+  .extend({
+    items: z
+      .array(z.object({ articleNumber: identifierSchema, qty: quantitySchema }))
+      .min(1)
+      .max(MAX_ORDER_LINE_COUNT),
+  })
+  .meta({ id: 'WatchListItemsEdit' });
+
+export const watchListItemsResultSchema = z
+  .object({
+    refusedArticleNumbers: z
+      .array(z.string())
+      .describe('Items that are unknown, are not whole packs, or exceed the size limit of the list'),
+  })
+  .meta({ id: 'WatchListItemsResult' });
+
 export const watchListSummarySchema = z
   .object({
     id: z.string(),
@@ -28,6 +45,7 @@ export const watchListSummarySchema = z
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
     itemCount: z.int(),
+    articleNumbers: z.array(z.string()),
     imageUrls: z.array(z.string()).describe('Images of the first few items'),
   })
   .meta({ id: 'WatchListSummary' });

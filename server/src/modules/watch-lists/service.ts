@@ -1,21 +1,18 @@
 import type { Clock } from '@/domain/clock';
-import { MAX_ORDER_LINE_COUNT } from '@/domain/limits';
-import { isValidQuantity } from '@/domain/quantity';
 import type { WatchListRow } from '../../db/schema/watch-lists';
 import { groupBy } from '../../group-by';
-import { NotFoundError, ValidationError } from '../../http/errors';
+import { type ApiError, NotFoundError, ValidationError } from '../../http/errors';
 import { getMainImageUrl, PREVIEW_IMAGE_COUNT, selectPreviewImageUrls } from '../media/image-url';
 import type { ProductRepository } from '../products/repository';
 import type { BuyerContext, ProductService } from '../products/service';
 import type { ItemRow, WatchListRepository } from './repository';
 import type { WatchList, WatchListSummary } from './schemas';
+import { type Item, validateItems } from './validate-items';
 
 const MAX_LIST_COUNT = 1000;
-const MAX_ITEM_COUNT = MAX_ORDER_LINE_COUNT;
 
 type ListEdit = { id: string; editedAt: string };
 type NameEdit = ListEdit & { name: string };
-type ItemEdit = ListEdit & { articleNumber: string };
 
 export class WatchListService {
   constructor(
@@ -73,39 +70,30 @@ export class WatchListService {
     this.watchListRepository.writeExistence(id, { isDeleted: true }, this.getWriteTime(edit));
   }
 
-  setItem(customerNumber: string, edit: ItemEdit & { qty: number }): void {
-    const { articleNumber, qty } = edit;
-    const { id: listId } = this.getOwnRow(customerNumber, edit.id);
-    this.assertValidItem(articleNumber, qty);
-    const otherItems = this.watchListRepository
-      .listItems([listId])
-      .filter((item) => item.articleNumber !== articleNumber);
-    if (otherItems.length >= MAX_ITEM_COUNT) {
-      throw new ValidationError({
-        field: 'articleNumber',
-        message: `A watch list has at most ${MAX_ITEM_COUNT} items`,
-      });
-    }
-    this.watchListRepository.writeItem({ listId, articleNumber, qty }, this.getWriteTime(edit));
+  setItem(customerNumber: string, edit: ListEdit & Item): void {
+    const [error] = this.setItems(customerNumber, { ...edit, items: [edit] }).values();
+    if (error) throw error;
   }
 
-  removeItem(customerNumber: string, edit: ItemEdit): void {
-    const { id: listId } = this.getOwnRow(customerNumber, edit.id);
-    this.watchListRepository.writeItem(
-      { listId, articleNumber: edit.articleNumber, qty: null },
-      this.getWriteTime(edit),
+  /** Writes the valid items, and returns the errors of the others by article number. */
+  setItems(customerNumber: string, edit: ListEdit & { items: Item[] }): Map<string, ApiError> {
+    const { id } = this.getOwnRow(customerNumber, edit.id);
+    const products = this.productRepository.indexByArticleNumber(
+      edit.items.map((item) => item.articleNumber),
     );
+    const { validItems, errors } = validateItems(
+      edit.items,
+      products,
+      this.watchListRepository.listItems([id]),
+    );
+    if (validItems.length > 0) this.watchListRepository.writeItems(id, validItems, this.getWriteTime(edit));
+    return errors;
   }
 
-  private assertValidItem(articleNumber: string, qty: number): void {
-    const product = this.productRepository.findByArticleNumber(articleNumber);
-    if (!product) throw new NotFoundError('Product', articleNumber);
-    if (!isValidQuantity(qty, product.packSize)) {
-      throw new ValidationError({
-        field: 'qty',
-        message: `${qty} is not a multiple of packSize ${product.packSize}`,
-      });
-    }
+  removeItem(customerNumber: string, edit: ListEdit & Pick<Item, 'articleNumber'>): void {
+    const { id } = this.getOwnRow(customerNumber, edit.id);
+    const tombstone = { articleNumber: edit.articleNumber, qty: null };
+    this.watchListRepository.writeItems(id, [tombstone], this.getWriteTime(edit));
   }
 
   /** Caps `editedAt`, so that a device whose clock is ahead cannot override later edits. */
@@ -135,6 +123,7 @@ export class WatchListService {
       createdAt,
       updatedAt,
       itemCount: itemRows.length,
+      articleNumbers: itemRows.map((item) => item.articleNumber),
       imageUrls: selectPreviewImageUrls(imageUrls),
     };
   }
