@@ -14,6 +14,11 @@ export function getProductLineId(articleNumber: string): string {
   return `product:${articleNumber}`;
 }
 
+/** Returns the id of the cart line to which a line of a request or response refers. */
+export function getLineId({ articleNumber, quoteLineId }: Omit<Schemas['CartLineInput'], 'qty'>): string {
+  return quoteLineId ? `quote:${quoteLineId}` : getProductLineId(articleNumber);
+}
+
 function createProductLine(product: OrderableProduct, qty: number): CartLine {
   return {
     id: getProductLineId(product.articleNumber),
@@ -25,12 +30,13 @@ function createProductLine(product: OrderableProduct, qty: number): CartLine {
     qty,
     unitPriceCents: product.netPriceCents,
     priceUnit: product.priceUnit,
+    metalSurchargeCents: product.metalSurchargeCents,
   };
 }
 
 function createQuoteLine(quote: Schemas['Quote'], line: Schemas['QuoteLine']): CartLine {
   return {
-    id: `quote:${line.id}`,
+    id: getLineId({ articleNumber: line.articleNumber, quoteLineId: line.id }),
     articleNumber: line.articleNumber,
     name: line.name,
     imageUrl: line.imageUrl,
@@ -39,6 +45,7 @@ function createQuoteLine(quote: Schemas['Quote'], line: Schemas['QuoteLine']): C
     qty: line.qty,
     unitPriceCents: line.unitPriceCents,
     priceUnit: line.priceUnit,
+    metalSurchargeCents: 0,
     quote: { id: quote.id, number: quote.number, lineId: line.id },
   };
 }
@@ -85,4 +92,18 @@ export function removeCartLine(store: CartStore, lineId: string): CartLine[] {
 
   store.setState({ lines: lines.filter((line) => !isRemoved(line)) });
   return lines.filter(isRemoved);
+}
+
+/** Undoes a removal at `index`. A line that was added again in the meantime stays as it is. */
+export function restoreCartLines(store: CartStore, removedLines: CartLine[], index: number): AddOutcome {
+  const { lines } = store.getState();
+  const lineIds = new Set(lines.map((line) => line.id));
+  const missingLines = removedLines.filter((line) => !lineIds.has(line.id));
+  if (lines.length + missingLines.length > MAX_ORDER_LINE_COUNT) return 'cartFull';
+  store.setState({ lines: [...lines.slice(0, index), ...missingLines, ...lines.slice(index)] });
+  return 'added';
+}
+
+export function clearCart(store: CartStore): void {
+  store.setState({ lines: [] });
 }

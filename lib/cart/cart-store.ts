@@ -1,5 +1,9 @@
+import type { Schemas } from '../api/api-types';
 import type { KeyValueStorage } from '../device/device-adapters';
 import { loadPersistedStore, type PersistedStore } from '../storage/persisted-store';
+import type { OrderSubmission } from './order-submission';
+
+export type UnitPrice = { unitPriceCents: number; priceUnit: number };
 
 /** Holds what the cart needs to show a line without a connection. */
 export type CartLine = {
@@ -14,14 +18,25 @@ export type CartLine = {
   /** The price that the user last saw. The server prices the order. */
   unitPriceCents: number;
   priceUnit: number;
+  /** The share of `unitPriceCents`. */
+  metalSurchargeCents: number;
+  /** Set when a preview has changed the price. */
+  previousPrice?: UnitPrice;
+  /** From the last preview. The quantity changes between previews, so `getLineError` checks it. */
+  previewError?: Exclude<Schemas['CartLineError'], 'invalidQuantity'>;
   /** Set on a line from an accepted quote, which keeps its quantity and price. */
   quote?: { id: string; number: string; lineId: string };
 };
 
-export type CartState = { lines: CartLine[] };
+/** Both parts share one storage key, so that one write completes an order and removes its lines. */
+export type CartState = { lines: CartLine[]; submission: OrderSubmission };
 
 export type CartStore = PersistedStore<CartState>;
 
 export function loadCartStore(userStorage: KeyValueStorage): Promise<CartStore> {
-  return loadPersistedStore<CartState>(userStorage, { key: 'cart', version: 1, initialState: { lines: [] } });
+  return loadPersistedStore<CartState>(userStorage, {
+    key: 'cart',
+    version: 1,
+    initialState: { lines: [], submission: { status: 'idle' } },
+  });
 }

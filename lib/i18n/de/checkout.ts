@@ -1,3 +1,64 @@
 import type * as en from '../en';
 
-export const checkout: typeof en.checkout = {};
+export const checkout: typeof en.checkout = {
+  title: 'Bestellung',
+  deliveryAddress: 'Lieferadresse',
+  pickupBranch: 'Abholung in',
+  addAddress: 'Baustelle hinzufügen',
+  addressRequired: 'Bitte geben Sie eine Lieferadresse an oder wählen Sie Abholung.',
+  addressesFailed: 'Ihre Adressen konnten nicht geladen werden.',
+  addressForm: {
+    title: 'Neue Baustellenadresse',
+    name: 'Baustelle oder Empfänger',
+    nameRequired: 'Bitte geben Sie einen Namen ein.',
+    street: 'Straße und Hausnummer',
+    streetRequired: 'Bitte geben Sie die Straße ein.',
+    postcode: 'PLZ',
+    postcodeRequired: 'Bitte geben Sie die PLZ ein.',
+    city: 'Ort',
+    cityRequired: 'Bitte geben Sie den Ort ein.',
+    submit: 'Speichern und verwenden',
+  },
+  shortage: (count) =>
+    `${count === 1 ? '1 Position ist' : `${count} Positionen sind`} nicht vollständig vorrätig. Sie können bestellen, der Rest folgt später.`,
+  reference: 'Kommission',
+  referencePlaceholder: 'Bauvorhaben (optional)',
+  applyReference: (reference) => `Kommission ${reference} übernehmen`,
+  requestedDate: 'Wunschtermin',
+  earliestDate: 'Schnellstmöglich',
+  note: 'Bemerkung',
+  notePlaceholder: 'Für Niederlassung oder Fahrer (optional)',
+  pricesChanged: (count) =>
+    count === 1 ? '1 Preis hat sich geändert.' : `${count} Preise haben sich geändert.`,
+  showPriceChanges: 'Anzeigen',
+  priceChangesTitle: 'Geänderte Preise',
+  priceChangesMessage: 'Noch ist nichts bestellt. Die Summe enthält jetzt die neuen Preise.',
+  previousPrice: (price) => `statt ${price}`,
+  morePriceChanges: (count) => `${count} weitere im Warenkorb markiert`,
+  reviewCart: 'Warenkorb prüfen',
+  offline: 'Sie sind offline. Zum Bestellen brauchen Sie eine Verbindung. Ihr Warenkorb bleibt gespeichert.',
+  refusedTitle: 'Nicht bestellt',
+  submit: 'Verbindlich bestellen',
+  sending: 'Ihr Auftrag wird gesendet.',
+  unknownTitle: 'Auftrag wird geprüft',
+  unknownMessage: 'Noch ist unklar, ob er angekommen ist. Sie erfahren es, sobald der Shop antwortet.',
+  checkNow: 'Jetzt prüfen',
+  placed: {
+    title: 'Auftrag eingegangen',
+    message: (number) => `Wir haben Ihren Auftrag erhalten. Er hat die Nummer ${number}.`,
+  },
+  placedEarlier: {
+    title: 'Ihr erster Auftrag ist doch angekommen',
+    message: (number) =>
+      `Auftrag ${number} wurde ohne Ihre späteren Änderungen angelegt. Was er nicht enthält, liegt weiter im Warenkorb.`,
+  },
+  notReceived: {
+    title: 'Ihr Auftrag ist nicht angekommen',
+    message: 'Ihr Warenkorb ist gespeichert. Sie können ihn erneut senden, es wird nichts doppelt bestellt.',
+  },
+  reviewAndResend: 'Prüfen und senden',
+  later: 'Später',
+  thanks: 'Vielen Dank. Den Status sehen Sie unter „Aufträge“.',
+  orderNumber: 'Auftragsnummer',
+  viewOrder: 'Auftrag ansehen',
+};

@@ -1,0 +1,30 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState, useContentPadding } from '@/design-system';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { UnresolvedScans } from '../scanner/unresolved-scans';
+
+export function EmptyCart(): ReactNode {
+  const { t } = useI18n();
+  const router = useRouter();
+  const contentPadding = useContentPadding();
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
+      <UnresolvedScans />
+      <EmptyState
+        icon="cart-outline"
+        title={t.cart.emptyTitle}
+        message={t.cart.emptyMessage}
+        action={{ label: t.cart.browseCatalog, onPress: () => router.navigate('/catalog') }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

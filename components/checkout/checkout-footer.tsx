@@ -1,0 +1,87 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button, Notice } from '@/design-system';
+import { getErrorBody } from '@/lib/api/api-error';
+import { listLinesWithError, listRepricedLines } from '@/lib/cart/cart-lines';
+import { useCart } from '@/lib/cart/use-cart';
+import { useOrderDetails } from '@/lib/checkout/use-order-details';
+import { useIsOffline } from '@/lib/connectivity/use-is-offline';
+import { getErrorMessage } from '@/lib/i18n/error-message';
+import { useI18n } from '@/lib/i18n/i18n-context';
+import { useUserServices } from '@/lib/services/services-context';
+
+import { CartTotal } from '../cart/cart-total';
+import { PendingOrderNotice } from './pending-order-notice';
+import { PriceChangesSheet } from './price-changes-sheet';
+
+type CheckoutFooterProps = {
+  /** Updates the cart's prices and errors, which then explain a refusal. */
+  refetchPreview: () => Promise<unknown>;
+};
+
+export function CheckoutFooter({ refetchPreview }: CheckoutFooterProps): ReactNode {
+  const { checkout, device } = useUserServices();
+  const { t } = useI18n();
+  const router = useRouter();
+  const isOffline = useIsOffline();
+  const details = useOrderDetails();
+  const { lines, submission } = useCart((cart) => cart);
+  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+  const [isPriceSheetOpen, setIsPriceSheetOpen] = useState(false);
+  const errorCount = listLinesWithError(lines).length;
+  const repricedLines = listRepricedLines(lines);
+
+  async function submitOrder(): Promise<void> {
+    if (!details) return;
+    Keyboard.dismiss();
+    setRefusalMessage(null);
+    try {
+      await checkout.submitOrder(details);
+    } catch (error) {
+      device.playHaptic('error');
+      setRefusalMessage(getErrorMessage(error, t));
+      await refetchPreview();
+      setIsPriceSheetOpen(getErrorBody(error)?.code === 'PRICE_CHANGED');
+    }
+  }
+
+  function renderNotice(): ReactNode {
+    if (isOffline) return <Notice tone="warning" icon="cloud-offline" message={t.checkout.offline} />;
+    if (refusalMessage)
+      return <Notice tone="error" title={t.checkout.refusedTitle} message={refusalMessage} />;
+    if (errorCount > 0) return <Notice tone="error" message={t.cart.linesNeedAttention(errorCount)} />;
+    return !details && <Notice variant="plain" message={t.checkout.addressRequired} />;
+  }
+
+  if (submission.status === 'unknown') return <PendingOrderNotice />;
+  return (
+    <>
+      {renderNotice()}
+      {repricedLines.length > 0 && (
+        <Notice
+          icon="pricetag"
+          message={t.checkout.pricesChanged(repricedLines.length)}
+          action={{ label: t.checkout.showPriceChanges, onPress: () => setIsPriceSheetOpen(true) }}
+        />
+      )}
+      <CartTotal isFinal />
+      {errorCount > 0 ? (
+        <Button label={t.checkout.reviewCart} onPress={() => router.dismissTo('/cart')} />
+      ) : (
+        <Button
+          label={t.checkout.submit}
+          isBusy={submission.status === 'sending'}
+          isDisabled={isOffline || !details}
+          onPress={() => void submitOrder()}
+        />
+      )}
+      <PriceChangesSheet
+        isOpen={isPriceSheetOpen && repricedLines.length > 0}
+        lines={repricedLines}
+        onClose={() => setIsPriceSheetOpen(false)}
+      />
+    </>
+  );
+}
