@@ -80,9 +80,11 @@ export class CatalogWriter {
   private createBase({ fields, previousArticleNumber }: ProductRecord): ProductRow | null {
     const { articleNumber, name } = fields;
     const previous = previousArticleNumber && this.products.findProduct(previousArticleNumber);
-    if (previous)
-      return { ...previous, id: ++this.maxProductId, articleNumber, successorArticleNumber: null };
-    return name === undefined ? null : createDefaultProduct(++this.maxProductId, articleNumber);
+    if (!previous && name === undefined) return null;
+
+    this.maxProductId += 1;
+    if (previous) return { ...previous, id: this.maxProductId, articleNumber, successorArticleNumber: null };
+    return createDefaultProduct(this.maxProductId, articleNumber);
   }
 
   private resolveCategory(base: ProductRow, { fields }: ProductRecord): number | null {
@@ -121,8 +123,9 @@ export class CatalogWriter {
       .find(({ storedId }) => !this.outcomesByProductId.has(storedId));
     if (!duplicate) return;
     throw new ImportError(
-      `The new articleNumber ${quoteValue(duplicate.newArticleNumber)} is the stored ${quoteValue(duplicate.storedArticleNumber)} ` +
-        'without its leading zeros. Format the column as text in the spreadsheet, or add --force if it is another article',
+      `The new articleNumber ${quoteValue(duplicate.newArticleNumber)} is the stored ` +
+        `${quoteValue(duplicate.storedArticleNumber)} without its leading zeros. ` +
+        'Format the column as text in the spreadsheet, or add --force if it is another article',
     );
   }
 

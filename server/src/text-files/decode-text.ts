@@ -4,15 +4,23 @@ import { chardet, detect } from 'jschardet';
 
 const SUPPORTED_ENCODINGS = ['utf-8', 'windows-1252', 'cp850', 'utf-16'];
 
-export type ByteChunks = AsyncIterable<Buffer> | Iterable<Buffer>;
+/** The part of its input by which jschardet tells Windows-1252 from CP850. */
+const SCORED_BYTE_COUNT = 16_384;
+
+type ByteChunks = AsyncIterable<Buffer> | Iterable<Buffer>;
+
+function removeAsciiLines(text: string): string {
+  const lines = text.split(/(?<=\n)/);
+  return lines.filter((line) => /[\x80-\xff]/.test(line)).join('');
+}
 
 /** jschardet reads only the start of its input, so it is given the lines that tell encodings apart. */
-async function readNonAsciiLines(chunks: ByteChunks): Promise<string> {
+async function readSample(chunks: ByteChunks): Promise<string> {
   let sample = '';
   for await (const chunk of chunks) {
     if (isAscii(chunk)) continue;
-    const lines = chunk.toString('latin1').split(/(?<=\n)/);
-    sample += lines.filter((line) => /[\x80-\xff]/.test(line)).join('');
+    const text = chunk.toString('latin1');
+    sample += chunk.length < SCORED_BYTE_COUNT ? text : removeAsciiLines(text);
     if (sample.length > chardet.DEFAULT_MAX_BYTES) break;
   }
   return sample;
@@ -20,7 +28,7 @@ async function readNonAsciiLines(chunks: ByteChunks): Promise<string> {
 
 /** Returns the encoding of a text file, or null for a binary file. */
 export async function detectEncoding(chunks: ByteChunks): Promise<string | null> {
-  return detect(await readNonAsciiLines(chunks), { detectEncodings: SUPPORTED_ENCODINGS }).encoding;
+  return detect(await readSample(chunks), { detectEncodings: SUPPORTED_ENCODINGS }).encoding;
 }
 
 /** Yields the text without its byte order mark. */

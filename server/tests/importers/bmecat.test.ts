@@ -91,6 +91,7 @@ describe('BMEcat 1.2', () => {
   it.each([
     ['a namespace prefix', VERSION_1_2.replace(/<(\/?)(?=[A-Z])/g, '<$1bme:')],
     ['ISO-8859-1', iconv.encode(VERSION_1_2.replace('UTF-8', 'ISO-8859-1'), 'iso-8859-1')],
+    ['UTF-8 under an old declaration', VERSION_1_2.replace('UTF-8', 'ISO-8859-1')],
     ['UTF-16', iconv.encode(VERSION_1_2.replace('UTF-8', 'UTF-16'), 'utf-16')],
     [
       'unescaped HTML',

@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
-import { decodeText } from '../../text-files/decode-text';
+import { decodeText, detectEncoding } from '../../text-files/decode-text';
 import { ImportError, quoteValue } from '../import-error';
 import type { ReaderContext } from '../reader-context';
 import { readText, type SourceFile } from '../source-file';
@@ -125,7 +125,9 @@ export async function* readXmlElements(
   selection: ElementSelection,
   onProgress: ReaderContext['reportProgress'],
 ): AsyncGenerator<XmlElement> {
-  const encoding = await readLegacyEncoding(file);
+  // An editor that saves as UTF-8 leaves the old declaration in place.
+  const isUtf8 = (await detectEncoding(file.readBytes())) === 'utf-8';
+  const encoding = isUtf8 ? 'utf-8' : await readLegacyEncoding(file);
   const chunks = encoding ? decodeText(file.readBytes(onProgress), encoding) : readText(file, onProgress);
   const parser = new ElementParser(file.name, selection);
   for await (const chunk of chunks) yield* parser.parseChunk(chunk);

@@ -1,3 +1,4 @@
+import { MAX_QUANTITY } from '@/domain/quantity';
 import type { DatanormLine } from './datanorm-line';
 import type { Delivery, StagedArticle } from './delivery';
 
@@ -51,6 +52,9 @@ export function readEan(line: DatanormLine, fieldNumber: number): string[] | und
 /** Suppliers write 0 for an article that is sold singly. */
 export function readPackSize(line: DatanormLine, fieldNumber: number): number | undefined {
   const packSize = line.getInteger(fieldNumber, 'pack quantity');
+  if (packSize !== undefined && packSize > MAX_QUANTITY) {
+    throw line.createFieldError(fieldNumber, 'pack quantity', `at most ${MAX_QUANTITY}`);
+  }
   return packSize === 0 ? 1 : packSize;
 }
 
@@ -61,9 +65,11 @@ export function stageArticleValues(line: DatanormLine, delivery: Delivery, value
 
 /** Applies the processing flag of an A record. In a change, an empty field keeps the stored value. */
 export function stageArticleRecord(line: DatanormLine, delivery: Delivery, values: ArticleValues): void {
+  const articleRecordLocation = line.location;
   switch (readProcessingFlag(line)) {
     case 'new':
       return stageArticleValues(line, delivery, {
+        articleRecordLocation,
         ...values,
         name: values.name ?? '',
         discountGroup: values.discountGroup ?? '',
@@ -71,7 +77,7 @@ export function stageArticleRecord(line: DatanormLine, delivery: Delivery, value
         isDiscontinued: false,
       });
     case 'change':
-      return stageArticleValues(line, delivery, values);
+      return stageArticleValues(line, delivery, { articleRecordLocation, ...values });
     case 'delete':
       return stageArticleValues(line, delivery, { isDiscontinued: true });
     case 'renumber':

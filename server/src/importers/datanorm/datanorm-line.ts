@@ -45,8 +45,8 @@ export class DatanormLine {
   getInteger(fieldNumber: number, fieldName: string): number | undefined {
     const text = this.getText(fieldNumber);
     if (text === '') return undefined;
-    if (!/^\d{1,15}$/.test(text)) throw this.createFieldError(fieldNumber, fieldName, 'a whole number');
-    return Number(text);
+    if (/^0*\d{1,9}$/.test(text)) return Number(text);
+    throw this.createFieldError(fieldNumber, fieldName, 'a whole number of up to 9 digits');
   }
 
   /** Returns the meaning of a coded field. The code '' stands for an empty field. */

@@ -18,6 +18,8 @@ export type StagedArticle = Pick<
   'name' | 'unit' | 'priceUnit' | 'packSize' | 'ean' | 'manufacturerPartNo' | 'isDiscontinued'
 > & {
   location: SourceLocation;
+  /** The location of the A record, which an error about the article as a whole names. */
+  articleRecordLocation?: SourceLocation;
   listPrice?: StagedPrice;
   netPrice?: StagedPrice;
   /** '' removes the stored discount group. */
@@ -113,8 +115,12 @@ export class Delivery {
       ...this.getPriceFields(article),
       ...getMetalFields(article),
     };
-    const { location, previousArticleNumber } = article;
-    return { location, fields, previousArticleNumber, keepsStoredPrice: true };
+    return {
+      location: article.articleRecordLocation ?? article.location,
+      fields,
+      previousArticleNumber: article.previousArticleNumber,
+      keepsStoredPrice: true,
+    };
   }
 
   private getPriceFields({
