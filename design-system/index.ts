@@ -32,6 +32,7 @@ export { Banner } from './feedback/banner';
 export { EmptyState } from './feedback/empty-state';
 export { Notice } from './feedback/notice';
 export { Skeleton } from './feedback/skeleton';
+export { useAnnouncement } from './feedback/use-announcement';
 
 export { Card } from './lists/card';
 export { ListGroup, ListGroupItem } from './lists/list-group';

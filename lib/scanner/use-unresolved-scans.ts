@@ -1,2 +1,0 @@
-// SEAM: its owner replaces this file.
-export function useUnresolvedScans(): unknown[] { return []; }
