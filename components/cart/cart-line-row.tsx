@@ -1,17 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Column,
-  IconButton,
-  Notice,
-  Row,
-  spacing,
-  Stepper,
-  SwipeToRemove,
-  Text,
-  useLayout,
-} from '@/design-system';
+import { Column, IconButton, Notice, Row, spacing, Stepper, SwipeToRemove, Text } from '@/design-system';
 import { calculateLineTotalCents } from '@/domain/money';
 import { setCartLineQuantity } from '@/lib/cart/cart-actions';
 import { getLineError } from '@/lib/cart/cart-lines';
@@ -26,11 +16,9 @@ import { PRODUCT_IMAGE_SIZES } from '../product/product-image';
 import { formatLinePrice } from './format-line-price';
 import { LineErrorNotice } from './line-error-notice';
 import { LineHeading } from './line-heading';
+import { useIsCompact } from './use-is-compact';
 import { useLineStock } from './use-line-stock';
 import { useRemoveLine } from './use-remove-line';
-
-/** In a narrower window, the stepper and the total need the space below the image. */
-const INDENTED_LAYOUT_MIN_WIDTH = 360;
 
 type CartLineRowProps = {
   lineId: string;
@@ -52,7 +40,7 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
   const { cartStore } = useUserServices();
   const i18n = useI18n();
   const { t, formatMoney } = i18n;
-  const { isLargeText, width } = useLayout();
+  const isCompact = useIsCompact();
   const article = articles?.get(line.articleNumber);
   const stock = useLineStock(line, article);
   const removeAction = useRemoveLine(line);
@@ -63,7 +51,6 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
   });
   const error = getLineError(line);
   const previousPrice = line.previousPrice && formatLinePrice(line.previousPrice, line.unit, i18n);
-  const isIndented = !isLargeText && width >= INDENTED_LAYOUT_MIN_WIDTH;
 
   return (
     <SwipeToRemove label={t.cart.remove} onRemove={removeAction.onPress}>
@@ -79,7 +66,7 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
             <IconButton icon="close" size="small" tone="secondary" {...removeAction} />
           </View>
         </Row>
-        <View style={isIndented && styles.indented}>
+        <View style={!isCompact && styles.indented}>
           <Row wrap gap="sm" justify="between">
             <Stepper
               {...stepperProps}

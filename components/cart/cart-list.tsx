@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Column, useLayout } from '@/design-system';
@@ -15,6 +14,7 @@ import { useUserServices } from '@/lib/services/services-context';
 import { SkippedItemsSheet } from '../add-to-cart/skipped-items-sheet';
 import { useAddAllToCart } from '../add-to-cart/use-add-all-to-cart';
 import { GroupedFlashList } from '../list/grouped-flash-list';
+import { KeyboardAwareListScrollView } from '../list/keyboard-aware-list-scroll-view';
 import { UnresolvedScans } from '../scanner/unresolved-scans';
 import { CartLineRow } from './cart-line-row';
 import { CartToolbar } from './cart-toolbar';
@@ -58,7 +58,7 @@ export function CartList({ previewQuery }: { previewQuery: UseQueryResult<CartAr
               onRepriceQuote={repriceQuote}
             />
           )}
-          renderScrollComponent={KeyboardAwareScrollView}
+          renderScrollComponent={KeyboardAwareListScrollView}
           pullToRefresh={pullToRefresh}
           ListHeaderComponent={
             <>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Column, Row, Text } from '@/design-system';
 import { calculateMetalSurchargeTotalCents } from '@/domain/metal-surcharge';
-import { calculateCartTotalCents, listOrderableLines } from '@/lib/cart/cart-lines';
+import { calculateTotalCents } from '@/domain/money';
+import { listOrderableLines } from '@/lib/cart/cart-lines';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
@@ -11,30 +12,32 @@ type CartTotalProps = {
   isFinal?: boolean;
 };
 
+/** Leaves out lines with an error, as the server's preview does. */
 export function CartTotal({ isFinal }: CartTotalProps): ReactNode {
   const { t, formatMoney, formatUnmaskedMoney } = useI18n();
-  const lines = useCart((cart) => cart.lines);
-  const totalCents = calculateCartTotalCents(lines);
-  const surchargeCents = calculateMetalSurchargeTotalCents(listOrderableLines(lines));
+  const lines = listOrderableLines(useCart((cart) => cart.lines));
+  const totalCents = calculateTotalCents(lines);
+  const surchargeCents = calculateMetalSurchargeTotalCents(lines);
 
+  if (lines.length === 0) return null;
   return (
-    <Row accessible testID="cart-total" aria-live="polite" wrap justify="between">
-      <Column>
+    <Column accessible testID="cart-total" aria-live="polite">
+      <Row wrap align="baseline" justify="between">
         <Text>
           {t.common.netTotal}{' '}
           <Text variant="caption" tone="secondary">
             {t.cart.excludingVat}
           </Text>
         </Text>
-        {surchargeCents > 0 && (
-          <Text variant="caption" tone="secondary">
-            {t.cart.includesMetalSurcharge(formatMoney(surchargeCents))}
-          </Text>
-        )}
-      </Column>
-      <Text variant="title" weight="bold" flex={0}>
-        {isFinal ? formatUnmaskedMoney(totalCents) : formatMoney(totalCents)}
-      </Text>
-    </Row>
+        <Text variant="title" weight="bold" flex={0}>
+          {isFinal ? formatUnmaskedMoney(totalCents) : formatMoney(totalCents)}
+        </Text>
+      </Row>
+      {surchargeCents > 0 && (
+        <Text variant="caption" tone="secondary">
+          {t.cart.includesMetalSurcharge(formatMoney(surchargeCents))}
+        </Text>
+      )}
+    </Column>
   );
 }

@@ -10,6 +10,7 @@ import { useOpenProduct } from '@/lib/product/product-preview';
 import { ProductImage } from '../product/product-image';
 import type { StockSummary } from '../product/use-stock-summary';
 import { formatLinePrice } from './format-line-price';
+import { useIsCompact } from './use-is-compact';
 
 const BADGE_SKELETON_SIZE = { width: 130, height: 22 };
 
@@ -24,6 +25,7 @@ type LineHeadingProps = {
 export function LineHeading({ line, article, stockBadge, isStockLoading }: LineHeadingProps): ReactNode {
   const i18n = useI18n();
   const { isLargeText } = useLayout();
+  const isCompact = useIsCompact();
   const router = useRouter();
   const openProduct = useOpenProduct();
   const { articleNumber, name, quote } = line;
@@ -44,7 +46,7 @@ export function LineHeading({ line, article, stockBadge, isStockLoading }: LineH
       onPress={openDetail}
     >
       <Row align="start" gap="md">
-        {!isLargeText && <ProductImage imageUrl={line.imageUrl} size="medium" />}
+        {!isLargeText && <ProductImage imageUrl={line.imageUrl} size={isCompact ? 'small' : 'medium'} />}
         <Column flex={1} gap="xxs">
           <Text weight="semibold" numberOfLines={isLargeText ? undefined : 2}>
             {name}

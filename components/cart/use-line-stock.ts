@@ -1,6 +1,6 @@
 import type { Schemas } from '@/lib/api/api-types';
 import { useSelectedBranch } from '@/lib/branch/use-branches';
-import { getAvailableQty, sumQuantitiesByArticle } from '@/lib/cart/cart-stock';
+import { getAvailableQty, getRequiredQty } from '@/lib/cart/cart-stock';
 import type { CartLine } from '@/lib/cart/cart-store';
 import { useCart } from '@/lib/cart/use-cart';
 import type { CartArticle } from '@/lib/cart/use-cart-preview';
@@ -55,7 +55,7 @@ export function useLineStock(line: CartLine, article: CartArticle | undefined): 
   const [fulfilment] = useDraftField('fulfilment');
   const branch = useSelectedBranch();
   const isStale = useIsStockStale(stock?.fetchedAt);
-  const requiredQty = useCart((cart) => sumQuantitiesByArticle(cart.lines).get(line.articleNumber) ?? 0);
+  const requiredQty = useCart((cart) => getRequiredQty(cart.lines, line.articleNumber));
 
   if (!product || !stock) {
     return { badge: { label: t.product.stockUnknown, tone: 'neutral', icon: 'help-circle' }, warning: null };

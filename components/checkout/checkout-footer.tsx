@@ -49,23 +49,21 @@ export function CheckoutFooter({ refetchPreview }: CheckoutFooterProps): ReactNo
 
   function renderNotice(): ReactNode {
     if (isOffline) return <Notice tone="warning" icon="cloud-offline" message={t.checkout.offline} />;
-    if (refusalMessage)
+    if (refusalMessage) {
       return <Notice tone="error" title={t.checkout.refusedTitle} message={refusalMessage} />;
+    }
     if (errorCount > 0) return <Notice tone="error" message={t.cart.linesNeedAttention(errorCount)} />;
-    return !details && <Notice variant="plain" message={t.checkout.addressRequired} />;
+    if (repricedLines.length === 0) return null;
+    const action = { label: t.checkout.showPriceChanges, onPress: () => setIsPriceSheetOpen(true) };
+    return (
+      <Notice icon="pricetag" message={t.checkout.pricesChanged(repricedLines.length)} action={action} />
+    );
   }
 
   if (submission.status === 'unknown') return <PendingOrderNotice />;
   return (
     <>
       {renderNotice()}
-      {repricedLines.length > 0 && (
-        <Notice
-          icon="pricetag"
-          message={t.checkout.pricesChanged(repricedLines.length)}
-          action={{ label: t.checkout.showPriceChanges, onPress: () => setIsPriceSheetOpen(true) }}
-        />
-      )}
       <CartTotal isFinal />
       {errorCount > 0 ? (
         <Button label={t.checkout.reviewCart} onPress={() => router.dismissTo('/cart')} />

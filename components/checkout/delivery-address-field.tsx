@@ -52,6 +52,7 @@ export function DeliveryAddressField(): ReactNode {
           onPress={() => setIsFormOpen(true)}
         />
       </ListGroup>
+      {!selectedAddress && <Notice message={t.checkout.addressRequired} />}
       <Sheet
         isOpen={isListOpen}
         onClose={() => setIsListOpen(false)}

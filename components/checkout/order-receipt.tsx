@@ -12,7 +12,7 @@ export function OrderReceipt({ order }: { order: Schemas['Order'] }): ReactNode 
     <Column flex={1} justify="center" gap="xl" paddingVertical="lg">
       <Column align="center" gap="lg">
         <IconTile icon="checkmark" tone="success" size="large" />
-        <Column gap="xs">
+        <Column gap="xs" paddingHorizontal="xl">
           <Text role="heading" variant="display" align="center">
             {t.checkout.placed.title}
           </Text>
@@ -36,11 +36,7 @@ export function OrderReceipt({ order }: { order: Schemas['Order'] }): ReactNode 
         {requestedDate !== null && (
           <ValueRow label={t.checkout.requestedDate} value={formatDate(requestedDate)} />
         )}
-        <ValueRow
-          isEmphasized
-          label={`${t.common.netTotal}, ${t.common.itemCount(order.lineCount)}`}
-          value={formatMoney(order.totalCents)}
-        />
+        <ValueRow isEmphasized label={t.common.netTotal} value={formatMoney(order.totalCents)} />
       </ListGroup>
     </Column>
   );

@@ -3,7 +3,7 @@ import { normalizeQuantity } from '@/domain/quantity';
 
 import type { Schemas } from '../api/api-types';
 import type { OrderableProduct } from '../product/orderable-product';
-import type { CartLine, CartStore } from './cart-store';
+import type { CartLine, CartState, CartStore } from './cart-store';
 
 export type CartItem = { product: OrderableProduct; qty: number };
 
@@ -50,8 +50,12 @@ function createQuoteLine(quote: Schemas['Quote'], line: Schemas['QuoteLine']): C
   };
 }
 
-/** Merges `items` into the cart in whole packs. */
-export function addCartItems(store: CartStore, items: CartItem[]): AddOutcome {
+/** Merges `items` into the cart in whole packs. `otherChanges` are stored in the same write. */
+export function addCartItems(
+  store: CartStore,
+  items: CartItem[],
+  otherChanges: Partial<CartState> = {},
+): AddOutcome {
   const linesById = new Map(store.getState().lines.map((line) => [line.id, line]));
   let outcome: AddOutcome = 'added';
 
@@ -64,7 +68,7 @@ export function addCartItems(store: CartStore, items: CartItem[]): AddOutcome {
   }
 
   if (linesById.size > MAX_ORDER_LINE_COUNT) return 'cartFull';
-  store.setState({ lines: [...linesById.values()] });
+  store.setState({ ...otherChanges, lines: [...linesById.values()] });
   return outcome;
 }
 

@@ -1,4 +1,3 @@
-import { calculateTotalCents } from '@/domain/money';
 import { isValidQuantity } from '@/domain/quantity';
 
 import type { Schemas } from '../api/api-types';
@@ -27,11 +26,6 @@ export function listLinesWithError(lines: CartLine[]): CartLine[] {
 
 export function listRepricedLines(lines: CartLine[]): RepricedLine[] {
   return lines.filter((line): line is RepricedLine => line.previousPrice !== undefined);
-}
-
-/** Leaves out lines with an error, as the server's preview does. */
-export function calculateCartTotalCents(lines: CartLine[]): number {
-  return calculateTotalCents(listOrderableLines(lines));
 }
 
 /** Keeps whatever the user added to `lines` after the order was sent. */

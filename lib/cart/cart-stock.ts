@@ -7,12 +7,17 @@ export function getAvailableQty(stock: Schemas['StockInfo'], fulfilment: Schemas
 }
 
 /** A quote line and a regular line of one article draw on the same stock. */
-export function sumQuantitiesByArticle(lines: CartLine[]): Map<string, number> {
+function sumQuantitiesByArticle(lines: CartLine[]): Map<string, number> {
   const quantities = new Map<string, number>();
   for (const { articleNumber, qty } of lines) {
     quantities.set(articleNumber, (quantities.get(articleNumber) ?? 0) + qty);
   }
   return quantities;
+}
+
+export function getRequiredQty(lines: CartLine[], articleNumber: string): number {
+  const articleLines = lines.filter((line) => line.articleNumber === articleNumber);
+  return sumQuantitiesByArticle(articleLines).get(articleNumber) ?? 0;
 }
 
 /** Counts the articles with less stock than `lines` require. Unknown stock is no shortage. */

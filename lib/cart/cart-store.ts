@@ -1,5 +1,6 @@
 import type { Schemas } from '../api/api-types';
 import type { KeyValueStorage } from '../device/device-adapters';
+import type { UnresolvedScan } from '../scanner/unresolved-scan';
 import { loadPersistedStore, type PersistedStore } from '../storage/persisted-store';
 import type { OrderSubmission } from './order-submission';
 
@@ -28,8 +29,8 @@ export type CartLine = {
   quote?: { id: string; number: string; lineId: string };
 };
 
-/** Both parts share one storage key, so that one write completes an order and removes its lines. */
-export type CartState = { lines: CartLine[]; submission: OrderSubmission };
+/** The parts share one storage key, so that one write completes an order or moves a scan to `lines`. */
+export type CartState = { lines: CartLine[]; submission: OrderSubmission; scans: UnresolvedScan[] };
 
 export type CartStore = PersistedStore<CartState>;
 
@@ -37,6 +38,6 @@ export function loadCartStore(userStorage: KeyValueStorage): Promise<CartStore> 
   return loadPersistedStore<CartState>(userStorage, {
     key: 'cart',
     version: 1,
-    initialState: { lines: [], submission: { status: 'idle' } },
+    initialState: { lines: [], submission: { status: 'idle' }, scans: [] },
   });
 }

@@ -165,6 +165,18 @@ describe('submitOrder', () => {
 
     expect(checkout.draftStore.getState()).toMatchObject({ fulfilment: 'pickup', reference: '' });
   });
+
+  it('tracks the order after consent', async () => {
+    const { analytics, checkout } = await startCheckout();
+    analytics.setConsent(true);
+
+    await checkout.submitOrder(PICKUP);
+
+    await waitFor(async () => {
+      const { items } = await server.erp.get('/integration/analytics/events');
+      expect(items).toMatchObject([{ name: 'orderSubmitted' }]);
+    });
+  });
 });
 
 describe('reconcileOrder', () => {

@@ -1,6 +1,8 @@
+import { calculateTotalCents } from '@/domain/money';
+
 import type { Schemas } from '../api/api-types';
 import { getLineId } from '../cart/cart-actions';
-import { calculateCartTotalCents, toLineInput } from '../cart/cart-lines';
+import { toLineInput } from '../cart/cart-lines';
 import type { CartLine } from '../cart/cart-store';
 
 type OrderRequest = Schemas['OrderRequest'];
@@ -12,7 +14,7 @@ type OrderContent = Omit<OrderRequest, 'expectedTotalCents'>;
 export type OrderDetails = Required<Omit<OrderContent, 'lines'>>;
 
 export function createOrderRequest(lines: CartLine[], details: OrderDetails): OrderRequest {
-  return { ...details, lines: lines.map(toLineInput), expectedTotalCents: calculateCartTotalCents(lines) };
+  return { ...details, lines: lines.map(toLineInput), expectedTotalCents: calculateTotalCents(lines) };
 }
 
 function serializeContent(content: OrderContent): string {

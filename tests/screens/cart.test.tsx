@@ -3,7 +3,13 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 
 import { getUserServices, launchApp } from '../support/launch-app';
-import { addProductToCart, addQuoteToCart, pressFirstButton, waitUntilIdle } from '../support/ordering';
+import {
+  addProductToCart,
+  addQuoteToCart,
+  pressFirstButton,
+  setArticlePrices,
+  waitUntilIdle,
+} from '../support/ordering';
 import { server } from '../support/test-server';
 import { enterText, pressButton, pressControl, setTabletWindow } from '../support/user-actions';
 
@@ -13,7 +19,7 @@ const CART = [
   { ...breaker, qty: 24 },
 ];
 
-async function waitUntilTotalIs(amount: string) {
+async function expectTotal(amount: string) {
   await waitFor(() => expect(within(screen.getByTestId('cart-total')).getByText(amount)).toBeVisible());
 }
 
@@ -44,7 +50,7 @@ describe('Cart', () => {
 
     await pressButton(`Increase quantity of ${breaker.name}`);
 
-    await waitUntilTotalIs('€173.60');
+    await expectTotal('€173.60');
   });
 
   it('renders no other line when a quantity changes in a cart of 200 lines', async () => {
@@ -74,14 +80,15 @@ describe('Cart', () => {
   });
 
   it('restores a removed line at its index', async () => {
-    await launchApp({ url: '/cart', cart: CART });
+    const app = await launchApp({ url: '/cart', cart: CART });
     await pressButton(`Remove ${cable.name}`);
-    await waitUntilTotalIs('€68.16');
+    await expectTotal('€68.16');
 
     await pressButton('Undo');
 
-    await waitUntilTotalIs('€170.76');
-    expect(screen.getAllByTestId('cart-line')[0]).toHaveTextContent(/NYM-J/);
+    // FlashList recycles rows, so the rendered tree is not in list order.
+    const { lines } = getUserServices(app.services).cartStore.getState();
+    expect(lines.map((line) => line.articleNumber)).toEqual(['10231150', '10410016']);
   });
 
   it('empties after a confirmation', async () => {
@@ -141,6 +148,18 @@ describe('Cart preview', () => {
     expect(await screen.findByText(/deliverable, as of .*\d\d:\d\d$/)).toBeVisible();
   });
 
+  it('is fetched again when the cart regains focus', async () => {
+    const login = await server.createCustomer();
+    await launchApp({ url: '/cart', cart: [{ ...breaker, qty: 10 }], login });
+    await screen.findByText(/deliverable$/);
+    await pressControl('tab', 'Lists');
+    await setArticlePrices(login, [{ articleNumber: breaker.articleNumber, priceCents: 350, priceUnit: 1 }]);
+
+    await pressControl('tab', /^Cart/);
+
+    await expectTotal('€35.00');
+  });
+
   it('marks a changed price', async () => {
     const app = await launchApp({ url: '/cart' });
 
@@ -164,7 +183,7 @@ describe('Cart preview', () => {
 
     await pressButton('Change to 150 m');
 
-    await waitUntilTotalIs('€102.60');
+    await expectTotal('€102.60');
   });
 
   it('blocks the checkout while a line has an error', async () => {

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 
 import { launchApp } from '../support/launch-app';
 import {
+  addProductToCart,
   addQuoteToCart,
   listOrders,
   pressFirstButton,
@@ -99,29 +100,41 @@ describe('Checkout', () => {
     expect(await screen.findByText('Your cart is empty')).toBeVisible();
   });
 
+  it('opens the cart in place of the confirmation once the cart is filled again', async () => {
+    const app = await launchApp({ url: '/cart/checkout', cart: CART });
+    await pressButton('Place order');
+    await screen.findByText('Order placed');
+    await pressControl('tab', 'Lists');
+    await addProductToCart(app.services, cable, 50);
+
+    await pressControl('tab', /^Cart/);
+
+    expect(await screen.findByRole('button', { name: 'Continue to checkout' })).toBeVisible();
+  });
+
   it('shows the same line totals, rounded half up, in the cart and in the order', async () => {
     const login = await server.createCustomer();
     await setArticlePrices(login, [
-      { articleNumber: cable.articleNumber, priceCents: 1235, priceUnit: 100 },
+      { articleNumber: breaker.articleNumber, priceCents: 1235, priceUnit: 100 },
       { articleNumber: connector.articleNumber, priceCents: 3205, priceUnit: 100 },
     ]);
     await launchApp({
       url: '/cart',
       login,
       cart: [
-        { ...cable, qty: 150 },
+        { ...breaker, qty: 150 },
         { ...connector, qty: 50 },
       ],
     });
-    const expectedAmounts = /^€(18\.53|16\.03|34\.56)$/;
-    expect((await screen.findAllByText(expectedAmounts)).length).toBe(3);
+    const countAmounts = () => screen.queryAllByText(/^€(18\.53|16\.03|34\.56)$/).length;
+    await waitFor(() => expect(countAmounts()).toBe(3));
 
     await openPickupCheckout();
     await pressButton('Place order');
     await pressButton('View order');
 
-    await screen.findByText('€18.53');
-    expect(screen.getAllByText(expectedAmounts).length).toBe(3);
+    await screen.findByRole('button', { name: 'Reorder' });
+    await waitFor(() => expect(countAmounts()).toBe(3));
   });
 });
 

@@ -1,14 +1,13 @@
 import type * as en from '../en';
 
 export const cart: typeof en.cart = {
-  quickOrder: 'Schnellerfassung',
+  quickOrder: 'Erfassen',
   fulfilment: 'Lieferung oder Abholung',
   delivery: 'Lieferung',
   pickup: 'Abholung',
   pickupIn: (branch) => `Abholung ${branch}`,
   emptyTitle: 'Ihr Warenkorb ist leer',
-  emptyMessage:
-    'Suchen oder scannen Sie Artikel, oder fügen Sie Ihre Materialliste in die Schnellerfassung ein.',
+  emptyMessage: 'Suchen oder scannen Sie Artikel, oder fügen Sie Ihre Materialliste unter „Erfassen“ ein.',
   browseCatalog: 'Zum Katalog',
   saveAsList: 'Merken',
   clear: 'Leeren',

@@ -1,11 +1,11 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CartList } from '@/components/cart/cart-list';
 import { CartSummary } from '@/components/cart/cart-summary';
 import { PreviewBanner } from '@/components/cart/preview-banner';
+import { QuickOrderButton } from '@/components/cart/quick-order-button';
 import { SummaryPane } from '@/components/cart/summary-pane';
-import { Button, Row, Screen, ScreenTitle, useLayout } from '@/design-system';
+import { Row, Screen, ScreenTitle, useLayout } from '@/design-system';
 import { useCart } from '@/lib/cart/use-cart';
 import { useCartPreview } from '@/lib/cart/use-cart-preview';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -13,20 +13,13 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 export default function CartScreen(): ReactNode {
   const { t } = useI18n();
   const { isWide } = useLayout();
-  const router = useRouter();
   const hasLines = useCart((cart) => cart.lines.length > 0);
   const previewQuery = useCartPreview();
 
   const header = (
     <>
       <ScreenTitle title={t.common.tabs.cart}>
-        <Button
-          label={t.cart.quickOrder}
-          icon="flash-outline"
-          variant="outline"
-          size="medium"
-          onPress={() => router.navigate('/cart/quick-order')}
-        />
+        <QuickOrderButton />
       </ScreenTitle>
       <PreviewBanner previewQuery={previewQuery} />
     </>

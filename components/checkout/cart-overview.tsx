@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Card, Row, Text, useLayout } from '@/design-system';
+import { useCart } from '@/lib/cart/use-cart';
+import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { ProductImage } from '../product/product-image';
+
+const MAX_IMAGE_COUNT = 3;
+
+export function CartOverview(): ReactNode {
+  const { t } = useI18n();
+  const { isLargeText } = useLayout();
+  const router = useRouter();
+  const lines = useCart((cart) => cart.lines);
+  const itemCount = t.common.itemCount(lines.length);
+
+  return (
+    <Card
+      padding="md"
+      aria-label={`${itemCount}, ${t.product.viewCart}`}
+      onPress={() => router.dismissTo('/cart')}
+    >
+      <Row gap="xs">
+        {!isLargeText &&
+          lines
+            .slice(0, MAX_IMAGE_COUNT)
+            .map((line) => <ProductImage key={line.id} imageUrl={line.imageUrl} size="small" />)}
+        <Text weight="semibold" tone="accent" align="right" flex={1}>
+          {itemCount}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
