@@ -1,4 +1,83 @@
-// SEAM: its owner replaces this file.
+import { startBackgroundTask } from '../connectivity/background-task';
 import type { UserContext } from '../services/core-services';
-export type WatchListService = object;
-export async function startWatchListService(_context: UserContext): Promise<WatchListService> { return {}; }
+import {
+  appendEdit,
+  completeEdit,
+  loadEditQueueStore,
+  type EditQueue,
+  type EditQueueStore,
+} from './edit-queue';
+import { createRefetchScheduler } from './refetch-scheduler';
+import { sendEdit } from './send-edit';
+import type { WatchListChange, WatchListEdit } from './watch-list-edit';
+import {
+  createWatchListQueries,
+  findCachedSummary,
+  isEditInStoredCache,
+  type WatchListQueries,
+} from './watch-list-queries';
+
+/** At up to 3 UTF-8 bytes a character, this stays under Android's 2 MB limit for one entry. */
+const MAX_QUEUE_CHARACTER_COUNT = 650_000;
+
+export type WatchListService = WatchListQueries & {
+  queueStore: EditQueueStore;
+  /** The only write path, online and offline. Returns false, and changes nothing, if the queue is full. */
+  enqueueEdit: (change: WatchListChange) => boolean;
+  dismissRefusal: (edit: WatchListEdit) => void;
+};
+
+/** Loads the user's edit queue and replays it in the background until the session ends. */
+export async function startWatchListService(context: UserContext): Promise<WatchListService> {
+  const { api, clock, queryClient, sessionSignal } = context;
+  const queueStore = await loadEditQueueStore(context.userStorage);
+  const scheduleRefetch = createRefetchScheduler(context);
+
+  function getNextEdit(): WatchListEdit | undefined {
+    return queueStore.getState().pendingEdits[0];
+  }
+
+  async function replayEdits(): Promise<void> {
+    for (let edit = getNextEdit(); edit; edit = getNextEdit()) {
+      const result = await sendEdit(api, edit);
+      if (sessionSignal.aborted) return;
+      queueStore.setState(completeEdit(queueStore.getState(), edit, result));
+      scheduleRefetch(edit.list.id);
+    }
+  }
+
+  function pruneQueue(queue: EditQueue): EditQueue {
+    const acknowledgedEdits = queue.acknowledgedEdits.filter(
+      (entry) => !isEditInStoredCache(queryClient, entry),
+    );
+    return { ...queue, acknowledgedEdits };
+  }
+
+  queueStore.setState(pruneQueue);
+  const scheduleReplay = startBackgroundTask(context, replayEdits);
+
+  /** On a device whose clock is behind, an edit must not lose to a write that the user has already seen. */
+  function getEditTime(listId: string): string {
+    const currentTime = clock.now().toISOString();
+    const lastWriteTime = findCachedSummary(queryClient, listId)?.updatedAt ?? currentTime;
+    return lastWriteTime > currentTime ? lastWriteTime : currentTime;
+  }
+
+  function enqueueEdit(change: WatchListChange): boolean {
+    const list = { id: change.list.id, name: change.list.name };
+    const edit = { ...change, list, editedAt: getEditTime(list.id) };
+    const queue = appendEdit(pruneQueue(queueStore.getState()), edit);
+    if (JSON.stringify(queue).length > MAX_QUEUE_CHARACTER_COUNT) return false;
+
+    queueStore.setState(queue);
+    void scheduleReplay();
+    return true;
+  }
+
+  function dismissRefusal(edit: WatchListEdit): void {
+    const { refusedEdits } = queueStore.getState();
+    queueStore.setState({ refusedEdits: refusedEdits.filter((refusedEdit) => refusedEdit !== edit) });
+  }
+
+  return { ...createWatchListQueries(context, queueStore), queueStore, enqueueEdit, dismissRefusal };
+}

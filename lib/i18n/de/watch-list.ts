@@ -1,3 +1,53 @@
 import type * as en from '../en';
 
-export const watchList: typeof en.watchList = {};
+export const watchList: typeof en.watchList = {
+  title: 'Merklisten',
+  emptyTitle: 'Noch keine Merklisten',
+  emptyMessage:
+    'Sammeln Sie das Material für eine Baustelle oder wiederkehrende Arbeiten und bestellen Sie alles auf einmal.',
+  createFirstList: 'Liste anlegen',
+  newList: 'Neue Liste',
+  listName: 'Name der Liste',
+  listNamePlaceholder: 'Baustelle, Projekt oder Fahrzeug',
+  listNameRequired: 'Geben Sie der Liste einen Namen.',
+  create: 'Anlegen',
+  editList: 'Liste bearbeiten',
+  deleteList: 'Liste löschen',
+  deleteTitle: (list) => `„${list}“ löschen?`,
+  deleteMessage: 'Die Liste wird für alle in Ihrem Betrieb gelöscht. Das lässt sich nicht rückgängig machen.',
+  delete: 'Löschen',
+  deletedTitle: 'Diese Liste gibt es nicht mehr',
+  deletedMessage: 'Vielleicht hat sie jemand aus Ihrem Betrieb gelöscht.',
+  showAllLists: 'Alle Listen anzeigen',
+  emptyListTitle: 'Diese Liste ist leer',
+  emptyListMessage:
+    'Tippen Sie bei einem Artikel auf das Lesezeichen oder speichern Sie Ihren Warenkorb als Merkliste.',
+  findProducts: 'Artikel suchen',
+  addAllToCart: 'Alles in den Warenkorb',
+  excludedFromTotal: (items) => `${items} nicht bestellbar und nicht enthalten`,
+  waitingForDetails: 'Preis und Bestand folgen nach dem Abgleich.',
+  quantity: (qty) => `Menge ${qty}`,
+  remove: 'Entfernen',
+  removeNamed: (name) => `${name} von der Liste entfernen`,
+  removed: (name) => `${name} entfernt`,
+  waitingToSync: 'Abgleich ausstehend',
+  addToList: 'Auf die Merkliste',
+  createAndAdd: 'Anlegen und hinzufügen',
+  alreadyOnList: 'Schon auf dieser Liste',
+  quantityIsReplaced: 'Steht ein Artikel schon auf der Liste, gilt die neue Menge.',
+  addedToList: (list) => `Zu „${list}“ hinzugefügt`,
+  itemsAddedToList: (items, list) => `${items} zu „${list}“ hinzugefügt`,
+  queueFull:
+    'Nicht gespeichert: Zu viele Änderungen warten auf den Abgleich. Versuchen Sie es erneut, sobald Sie online sind.',
+  refusal: {
+    title: (list) => `In „${list}“ nicht gespeichert`,
+    createList: 'Die Liste konnte nicht angelegt werden. Vielleicht hat Ihr Betrieb zu viele Listen.',
+    renameList: 'Die Liste konnte nicht umbenannt werden.',
+    deleteList: 'Die Liste konnte nicht gelöscht werden.',
+    removeItem: 'Eine Position konnte nicht entfernt werden.',
+    setItems: (names) =>
+      `${names}: nicht mehr im Sortiment, andere Verpackungseinheit oder die Liste ist voll.`,
+    andMore: (names, count) => `${names} und ${count} weitere`,
+    dismiss: 'OK',
+  },
+};

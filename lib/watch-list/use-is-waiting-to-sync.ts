@@ -1,0 +1,14 @@
+import { useDebounce } from 'use-debounce';
+
+import { useIsOffline } from '../connectivity/use-is-offline';
+import { useEditQueue } from './use-watch-lists';
+
+const SLOW_SYNC_THRESHOLD_MS = 1500;
+
+/** True while a list has unsent edits, except for the moment that they take on a good connection. */
+export function useIsWaitingToSync(listId: string): boolean {
+  const isOffline = useIsOffline();
+  const hasPendingEdits = useEditQueue((queue) => queue.pendingEdits.some((edit) => edit.list.id === listId));
+  const [isSyncSlow] = useDebounce(hasPendingEdits, SLOW_SYNC_THRESHOLD_MS);
+  return hasPendingEdits && (isOffline || isSyncSlow);
+}
