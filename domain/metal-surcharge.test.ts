@@ -1,4 +1,4 @@
-import { calculateMetalSurchargeCents } from './metal-surcharge';
+import { calculateMetalSurchargeCents, calculateMetalSurchargeTotalCents } from './metal-surcharge';
 
 const METAL = { weightKgPer1000Units: 25.7, basePriceCentsPer100Kg: 15_000 };
 
@@ -17,5 +17,16 @@ describe('calculateMetalSurchargeCents', () => {
     const quotation = { priceCentsPer100Kg: 10_000, procurementBasisPoints: 100 };
 
     expect(calculateMetalSurchargeCents(METAL, quotation, 100)).toBe(0);
+  });
+});
+
+describe('calculateMetalSurchargeTotalCents', () => {
+  it('sums the surcharge of the ordered quantities', () => {
+    const lines = [
+      { qty: 150, priceUnit: 100, metalSurchargeCents: 977 },
+      { qty: 10, priceUnit: 1, metalSurchargeCents: 0 },
+    ];
+
+    expect(calculateMetalSurchargeTotalCents(lines)).toBe(1466);
   });
 });

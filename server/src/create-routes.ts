@@ -20,6 +20,7 @@ import { createOrderIntegrationRoutes } from './modules/orders/integration-route
 import { createOrderRoutes } from './modules/orders/routes';
 import { createPricingIntegrationRoutes } from './modules/pricing/integration-routes';
 import { createProductRoutes } from './modules/products/routes';
+import { createQuickOrderRoutes } from './modules/quick-order/routes';
 import { createQuoteIntegrationRoutes } from './modules/quotes/integration-routes';
 import { createQuoteRoutes } from './modules/quotes/routes';
 import { createSearchRoutes } from './modules/search/routes';
@@ -44,6 +45,7 @@ export function createRoutes(services: Services, { config, databases }: AppDepen
     ...createBranchRoutes(services),
     ...createAddressRoutes(services),
     ...createCartRoutes(services),
+    ...createQuickOrderRoutes(services),
     ...createOrderRoutes(services),
     ...createQuoteRoutes(services),
     ...createWatchListRoutes(services),

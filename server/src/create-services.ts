@@ -22,6 +22,8 @@ import { OrderService } from './modules/orders/service';
 import { PricingService } from './modules/pricing/service';
 import { ProductRepository } from './modules/products/repository';
 import { ProductService } from './modules/products/service';
+import { ItemMatcher } from './modules/quick-order/item-matcher';
+import { QuickOrderService } from './modules/quick-order/service';
 import { QuoteRepository } from './modules/quotes/repository';
 import { QuoteService } from './modules/quotes/service';
 import { SearchService } from './modules/search/service';
@@ -57,6 +59,7 @@ export type Services = {
   pricing: PricingService;
   productRepository: ProductRepository;
   products: ProductService;
+  quickOrder: QuickOrderService;
   quotes: QuoteService;
   search: SearchService;
   sessions: SessionService;
@@ -83,6 +86,7 @@ export function createServices(dependencies: AppDependencies): Services {
   const users = new UserService(commerce, branches);
   const stock = new StockService(commerce, clock, branches);
   const products = new ProductService(productRepository, categories, pricing, stock, branches);
+  const search = new SearchService(dependencies.databases, productRepository, products, stock);
   const offers = new OfferService(commerce, clock, products);
   const cart = new CartService(clock, productRepository, quoteRepository, stock);
 
@@ -113,8 +117,9 @@ export function createServices(dependencies: AppDependencies): Services {
     pricing,
     productRepository,
     products,
+    quickOrder: new QuickOrderService(new ItemMatcher(productRepository, search), products),
     quotes: new QuoteService(clock, quoteRepository, productRepository),
-    search: new SearchService(dependencies.databases, productRepository, products, stock),
+    search,
     sessions,
     stock,
     users,

@@ -9,11 +9,15 @@ import { createLogger } from './logger';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
+// Longer than a reverse proxy's idle timeout, or the proxy would reuse a socket that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
+
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = createLogger(config);
   const databases = openDatabases(config.dataDirectory);
-  const server = createServer(createApp({ config, databases, clock: systemClock, logger }));
+  const app = createApp({ config, databases, clock: systemClock, logger });
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 
   await once(server.listen(config.port, config.host), 'listening');
@@ -28,6 +32,8 @@ async function runServer(): Promise<void> {
 /** Stops accepting connections and gives running requests `SHUTDOWN_TIMEOUT_MS` to finish. */
 async function closeServer(server: Server): Promise<void> {
   const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // close() ends idle connections only. This ends the others soon after their response.
+  server.keepAliveTimeout = 1;
   await once(server.close(), 'close');
   clearTimeout(timeout);
 }

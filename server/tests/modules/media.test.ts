@@ -60,6 +60,15 @@ describe('GET /media/{name}', () => {
     expect(response.status).toBe(200);
   });
 
+  it('finds an image that was stored with a decomposed umlaut in its name', async () => {
+    const { guest, erp } = await startTestServer();
+    await saveImage(erp, await createPng(8), 'gru%CC%88n.png');
+
+    const response = await guest.get('/media/gr%C3%BCn.png');
+
+    expect(response.status).toBe(200);
+  });
+
   it('refuses a width outside the fixed set', async () => {
     const { guest } = await startTestServer();
 

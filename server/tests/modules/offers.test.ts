@@ -17,14 +17,17 @@ describe('offers', () => {
     { validity: { validFrom: '2027-03-15', validUntil: '2027-03-15' }, expected: 1 },
     { validity: { validFrom: '2027-03-16' }, expected: 0 },
     { validity: { validUntil: '2027-03-14' }, expected: 0 },
-  ])('number $expected on the home screen of 15 March for $validity', async ({ validity, expected }) => {
-    const { client, erp } = await startSeededServer();
-    await saveOffer(erp, validity).expect(204);
+  ])(
+    'with $validity appear $expected times on the home screen of 15 March',
+    async ({ validity, expected }) => {
+      const { client, erp } = await startSeededServer();
+      await saveOffer(erp, validity).expect(204);
 
-    const { offers } = await getBody(client, '/home');
+      const { offers } = await getBody(client, '/home');
 
-    expect(offers).toHaveLength(expected);
-  });
+      expect(offers).toHaveLength(expected);
+    },
+  );
 
   it("list their known products in the ERP's order", async () => {
     const { client, erp } = await startSeededServer();

@@ -17,7 +17,7 @@ export const imageNameSchema = z
     'Expected the extension avif, gif, jpg, jpeg, png or webp',
   )
   .refine(
-    (name) => Buffer.byteLength(name) <= MAX_FILE_NAME_BYTES,
+    (name) => Buffer.byteLength(name.normalize()) <= MAX_FILE_NAME_BYTES,
     `Expected at most ${MAX_FILE_NAME_BYTES} bytes`,
   );
 

@@ -25,22 +25,32 @@ export class MediaService {
   /** Stores `bytes` unchanged. `name` has to satisfy `imageNameSchema`. */
   async saveImage(name: string, bytes: Buffer): Promise<void> {
     await assertDecodable(bytes);
-    await writeFileAtomically(path.join(this.paths.mediaDirectory, name), bytes);
-    await rm(path.join(this.paths.thumbnailDirectory, name), { recursive: true, force: true });
+    const { originalPath, thumbnailDirectory } = this.getStoragePaths(name);
+    await writeFileAtomically(originalPath, bytes);
+    await rm(thumbnailDirectory, { recursive: true, force: true });
   }
 
   /** Returns the path of the original or, with `width`, of a thumbnail that is rendered on first use. */
   async getImagePath(name: string, width?: number): Promise<string> {
-    const originalPath = path.join(this.paths.mediaDirectory, name);
+    const { originalPath, thumbnailDirectory } = this.getStoragePaths(name);
     const stats =
       imageNameSchema.safeParse(name).success && statSync(originalPath, { throwIfNoEntry: false });
     if (!stats) throw new NotFoundError('Image', name);
     if (width === undefined) return originalPath;
 
     // With the modification time in the path, a replaced original never gets an old thumbnail.
-    const thumbnailPath = path.join(this.paths.thumbnailDirectory, name, `${stats.mtimeMs}-${width}.webp`);
+    const thumbnailPath = path.join(thumbnailDirectory, `${stats.mtimeMs}-${width}.webp`);
     if (!existsSync(thumbnailPath)) await this.createThumbnailOnce(originalPath, thumbnailPath, width);
     return thumbnailPath;
+  }
+
+  private getStoragePaths(name: string): { originalPath: string; thumbnailDirectory: string } {
+    // File names from macOS have decomposed umlauts, and catalogs have composed ones.
+    const fileName = name.normalize();
+    return {
+      originalPath: path.join(this.paths.mediaDirectory, fileName),
+      thumbnailDirectory: path.join(this.paths.thumbnailDirectory, fileName),
+    };
   }
 
   private createThumbnailOnce(originalPath: string, thumbnailPath: string, width: number): Promise<void> {
