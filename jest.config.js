@@ -1,7 +1,12 @@
 const appProject = {
   resolver: 'react-native-worklets/jest/resolver.js',
-  // The React Native export condition selects axios's XMLHttpRequest build, which Jest cannot run.
-  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  moduleNameMapper: {
+    // The React Native export condition selects axios's XMLHttpRequest build, which Jest cannot run.
+    '^axios$': require.resolve('axios'),
+    // Metro takes this module from its source, where Babel marks the gesture callbacks as worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFilesAfterEnv: ['<rootDir>/tests/support/library-mocks.js', '<rootDir>/tests/support/setup.ts'],
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.data/'],
 };

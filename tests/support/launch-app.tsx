@@ -5,11 +5,15 @@ import { AppProviders } from '@/components/app/app-providers';
 import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from '@/dev/fakes/create-fake-device';
 import { TEST_LOGINS } from '@/dev/test-logins';
 import type { Schemas } from '@/lib/api/api-types';
-import { addCartItems } from '@/lib/cart/cart-actions';
-import { isOrderable } from '@/lib/product/orderable-product';
-import { createAppServices, type AppServices } from '@/lib/services/create-app-services';
 
 import { server } from './test-server';
+import {
+  addArticleToCart,
+  createTestServices,
+  getUserServices,
+  startSession,
+  waitUntilCached,
+} from './test-services';
 
 type LaunchOptions = {
   url?: string;
@@ -21,37 +25,19 @@ type LaunchOptions = {
   isFirstLaunch?: boolean;
 };
 
-export function createTestServices(device: FakeDevice) {
-  return createAppServices({
-    deviceAdapters: device.adapters,
-    apiBaseUrl: server.baseUrl,
-    clock: server.clock,
-  });
-}
-
-export function getUserServices(services: AppServices) {
-  const { userServices } = services.session.store.getState();
-  if (!userServices) throw new Error('getUserServices requires a signed-in user');
-  return userServices;
-}
+export { createTestServices, getUserServices };
 
 /** Leaves the device as an earlier launch would have. */
 async function prepareDevice(
   device: FakeDevice,
   { login = TEST_LOGINS.established, cart = [] }: LaunchOptions,
 ) {
-  const services = createTestServices(device);
-  services.analytics.setConsent(false);
+  createTestServices(device).analytics.setConsent(false);
   if (!login) return;
 
-  await services.session.signIn(login);
-  const { api, cartStore, userAtSignIn } = getUserServices(services);
-  services.session.accountStore.setState({ biometricOfferUserIds: [userAtSignIn.id] });
-  for (const { articleNumber, qty } of cart) {
-    const product = await api.get('/products/{articleNumber}', { path: { articleNumber } });
-    if (!isOrderable(product)) throw new Error(`Product is not orderable: articleNumber=${articleNumber}`);
-    addCartItems(cartStore, [{ product, qty }]);
-  }
+  const services = await startSession(device, login);
+  services.session.accountStore.setState({ biometricOfferUserIds: [services.userAtSignIn.id] });
+  for (const { articleNumber, qty } of cart) await addArticleToCart(services, articleNumber, qty);
   services.session.stopUserServices();
 }
 
@@ -98,10 +84,6 @@ export async function launchApp(options: LaunchOptions = {}) {
       act(() => device.controls.setNetworkConnected(true));
     },
 
-    /** Cache writes are throttled. Call this before a relaunch that relies on cached data. */
-    async waitUntilCached(text: string) {
-      const { userStorage } = getUserServices(services);
-      await waitFor(async () => expect(await userStorage.getItem('response-cache')).toContain(text));
-    },
+    waitUntilCached: (text: string) => waitUntilCached(getUserServices(services), text),
   };
 }

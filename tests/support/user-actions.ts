@@ -35,3 +35,9 @@ export async function submitSignIn(login: { customerNumber: string; username: st
   await enterText('Password', login.password);
   await pressButton('Sign in');
 }
+
+/** Starts on the Account screen. */
+export async function enableBiometricUnlock() {
+  await pressControl('switch', /^Unlock with/);
+  await screen.findByRole('switch', { name: /^Unlock with/, checked: true });
+}

@@ -2,6 +2,8 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { FakeDeviceState } from '@/dev/fakes/fake-device-state';
 import type { Faults } from '@/dev/server/faults';
+import { TEST_LOGINS, type TestLogin } from '@/dev/test-logins';
+import { DICTIONARIES, selectLanguage, type Dictionary } from '@/lib/i18n/dictionaries';
 
 import { API_URL } from './addresses';
 
@@ -23,6 +25,10 @@ function createDeviceDriver(page: Page) {
 
 type Fixtures = {
   openApp: (path?: string) => Promise<void>;
+  /** Goes through a first launch up to Home. */
+  signIn: (login?: TestLogin) => Promise<void>;
+  /** The dictionary of the browser's locale. */
+  t: Dictionary;
   device: ReturnType<typeof createDeviceDriver>;
   /** Replaces the server's faults until the test ends. */
   setFaults: (faults: Partial<Faults>) => Promise<void>;
@@ -35,6 +41,19 @@ export const test = baseTest.extend<Fixtures>({
       const url = new URL(path, baseURL);
       url.searchParams.set('controls', 'off');
       await page.goto(url.href);
+    });
+  },
+
+  t: ({ locale = 'en' }, provide) => provide(DICTIONARIES[selectLanguage(locale.split('-'))]),
+
+  async signIn({ page, t }, provide) {
+    await provide(async (login = TEST_LOGINS.established) => {
+      await page.getByRole('button', { name: t.signIn.consent.decline }).click();
+      await page.getByLabel(t.signIn.customerNumber).fill(login.customerNumber);
+      await page.getByLabel(t.signIn.username).fill(login.username);
+      await page.getByLabel(t.signIn.password, { exact: true }).fill(login.password);
+      await page.getByRole('button', { name: t.signIn.submit }).click();
+      await page.getByRole('tab', { name: t.common.tabs.home }).waitFor();
     });
   },
 

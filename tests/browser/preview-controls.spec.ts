@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { API_URL } from './addresses';
-import { test } from './fixtures';
+import { API_URL } from './support/addresses';
+import { test } from './support/fixtures';
 
 test.use({ viewport: { width: 1440, height: 900 } });
 
