@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SwitchRow } from '@/design-system';
+import { ListRow, SwitchRow } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useAppServices } from '@/lib/services/services-context';
 import { disableBiometricUnlock } from '@/lib/session/biometric-unlock';
@@ -19,13 +19,20 @@ export function BiometricRow(): ReactNode {
   const biometricType = useBiometricType();
   const enableBiometrics = useEnableBiometrics();
 
+  if (biometricType === null && !isEnabled) {
+    return (
+      <ListRow
+        icon="finger-print"
+        title={t.account.biometricUnlock}
+        subtitle={t.account.biometricsUnavailable}
+      />
+    );
+  }
   return (
     <SwitchRow
       icon={BIOMETRIC_ICONS[biometricType ?? 'fingerprint']}
       title={biometricType ? t.signIn.unlock.buttons[biometricType] : t.account.biometricUnlock}
-      subtitle={biometricType === null ? t.account.biometricsUnavailable : undefined}
       value={isEnabled}
-      isDisabled={!biometricType && !isEnabled}
       isBusy={enableBiometrics.isPending}
       onValueChange={(value) => (value ? enableBiometrics.mutate() : void disableBiometricUnlock(services))}
     />

@@ -5,7 +5,8 @@ import { isOrderable, type RequestedItem } from '@/lib/product/orderable-product
 import { useAddToCart } from './use-add-to-cart';
 
 type AddAllToCart = {
-  addAllToCart: (items: RequestedItem[]) => void;
+  /** Returns the items that it skipped. */
+  addAllToCart: (items: RequestedItem[]) => RequestedItem[];
   /** Props for `SkippedItemsSheet`. */
   skippedItemsSheetProps: { isOpen: boolean; items: RequestedItem[]; onClose: () => void };
 };
@@ -18,13 +19,14 @@ export function useAddAllToCart(): AddAllToCart {
     items: [],
   });
 
-  function addAllToCart(items: RequestedItem[]): void {
+  function addAllToCart(items: RequestedItem[]): RequestedItem[] {
     const cartItems = items.flatMap(({ product, qty }) =>
       product && isOrderable(product) ? [{ product, qty }] : [],
     );
     const skippedItems = items.filter(({ product }) => !product || !isOrderable(product));
     if (cartItems.length > 0) addToCart(cartItems);
     if (skippedItems.length > 0) setSheet({ isOpen: true, items: skippedItems });
+    return skippedItems;
   }
 
   return {

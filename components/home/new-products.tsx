@@ -14,7 +14,6 @@ import { Carousel } from './carousel';
 
 const CARD_WIDTH = 152;
 const LARGE_TEXT_CARD_WIDTH = 240;
-const GRID_ROW_COUNT = 2;
 
 export function NewProducts({ products }: { products: Schemas['ProductWithStock'][] }): ReactNode {
   const { t } = useI18n();
@@ -34,7 +33,7 @@ export function NewProducts({ products }: { products: Schemas['ProductWithStock'
       }}
     >
       {isWide ? (
-        <Grid columnCount={columnCount}>{cards.slice(0, columnCount * GRID_ROW_COUNT)}</Grid>
+        <Grid columnCount={columnCount}>{cards.slice(0, columnCount)}</Grid>
       ) : (
         <Carousel label={t.home.newProducts} itemWidth={cardWidth}>
           {cards}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Column } from '@/design-system';
-import { calculateTotalCents } from '@/domain/money';
-import type { Schemas } from '@/lib/api/api-types';
+import { calculateMetalSurchargeTotalCents } from '@/domain/metal-surcharge';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useOrder } from '@/lib/order/use-orders';
 import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
@@ -19,10 +18,6 @@ import { OrderStatusBadge } from './order-status-badge';
 import { ReorderButton } from './reorder-button';
 import { StatusTimeline } from './status-timeline';
 import { Totals } from './totals';
-
-function calculateSurchargeCents(lines: Schemas['OrderLine'][]): number {
-  return calculateTotalCents(lines.map((line) => ({ ...line, unitPriceCents: line.metalSurchargeCents })));
-}
 
 export function OrderDetail({ id, isEmbedded }: { id: string; isEmbedded?: boolean }): ReactNode {
   const { t } = useI18n();
@@ -57,7 +52,10 @@ export function OrderDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
             }
             ListFooterComponent={
               <Column gap="md" paddingVertical="md">
-                <Totals totalCents={order.totalCents} surchargeCents={calculateSurchargeCents(order.lines)} />
+                <Totals
+                  totalCents={order.totalCents}
+                  surchargeCents={calculateMetalSurchargeTotalCents(order.lines)}
+                />
                 <OrderInformation order={order} />
               </Column>
             }

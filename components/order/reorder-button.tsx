@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, useToast } from '@/design-system';
@@ -14,11 +15,15 @@ import { useAddAllToCart } from '../add-to-cart/use-add-all-to-cart';
 export function ReorderButton({ order }: { order: Schemas['Order'] }): ReactNode {
   const services = useUserServices();
   const { t } = useI18n();
+  const router = useRouter();
   const { showToast } = useToast();
   const { addAllToCart, skippedItemsSheetProps } = useAddAllToCart();
   const reorder = useMutation({
     mutationFn: () => listReorderItems(services, order),
-    onSuccess: addAllToCart,
+    onSuccess: (items) => {
+      const skippedItems = addAllToCart(items);
+      if (skippedItems.length === 0) router.navigate('/cart');
+    },
     onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error, t) }),
   });
 

@@ -58,7 +58,7 @@ export const ProductRow = memo(function ProductRow({
               <Text isMonospace>{articleNumber}</Text>
             </Text>
             {detail?.content}
-            <View style={styles.besideButton}>
+            <View style={[styles.priceAndStock, addQty !== null && styles.besideButton]}>
               <Price product={product} />
               <Badge {...stockSummary} />
             </View>
@@ -82,6 +82,7 @@ export const ProductRow = memo(function ProductRow({
 
 // The button overlays the row as a sibling, because screen readers cannot reach a nested button.
 const styles = StyleSheet.create({
-  besideButton: { gap: spacing.xxs, paddingRight: sizes.touchTarget + spacing.xs },
+  priceAndStock: { gap: spacing.xxs },
+  besideButton: { paddingRight: sizes.touchTarget + spacing.xs },
   button: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

@@ -8,6 +8,8 @@ import { parseNumber } from '../i18n/parse-number';
 type QuantityInputOptions = {
   product: { name: string; unit: string; packSize: number };
   qty: number;
+  /** The quantity from which `qty` was derived, for the first note. */
+  requestedQty?: number | null;
   /** Receives a valid quantity on every keystroke, so a tap on another button needs no blur first. */
   onChange: (qty: number) => void;
 };
@@ -30,11 +32,16 @@ export type QuantityInput = {
 };
 
 /** Holds state, so a recycled list row that calls it needs a `key`. */
-export function useQuantityInput({ product, qty, onChange }: QuantityInputOptions): QuantityInput {
+export function useQuantityInput({
+  product,
+  qty,
+  requestedQty = null,
+  onChange,
+}: QuantityInputOptions): QuantityInput {
   const { name, unit, packSize } = product;
   const { t, language, formatNumber, formatQuantity } = useI18n();
   const [draft, setDraft] = useState<{ text: string; qtyBeforeEdit: number } | null>(null);
-  const [typedQty, setTypedQty] = useState<number | null>(null);
+  const [typedQty, setTypedQty] = useState(requestedQty);
 
   function changeText(text: string): void {
     const qtyBeforeEdit = draft?.qtyBeforeEdit ?? qty;

@@ -3,6 +3,7 @@ import { loadBranchStore, type BranchStore } from '../branch/branch-store';
 import { loadCartStore, type CartStore } from '../cart/cart-store';
 import { startCheckoutService, type CheckoutService } from '../checkout/checkout-service';
 import { startCachePersistence } from '../query/cache-persistence';
+import { loadQuickOrderStores, type QuickOrderStores } from '../quick-order/quick-order-stores';
 import { startScanService, type ScanService } from '../scanner/scan-service';
 import { loadRecentSearchStore, type RecentSearchStore } from '../search/recent-search-store';
 import { startWatchListService, type WatchListService } from '../watch-list/watch-list-service';
@@ -14,6 +15,7 @@ export type UserServices = UserContext & {
   cartStore: CartStore;
   recentSearchStore: RecentSearchStore;
   checkout: CheckoutService;
+  quickOrder: QuickOrderStores;
   scans: ScanService;
   watchLists: WatchListService;
 };
@@ -23,16 +25,27 @@ export async function startUserServices(
   context: UserContext,
   userAtSignIn: Schemas['User'],
 ): Promise<UserServices> {
-  const [branchStore, cartStore, recentSearchStore] = await Promise.all([
+  const [branchStore, cartStore, recentSearchStore, quickOrder] = await Promise.all([
     loadBranchStore(context.userStorage),
     loadCartStore(context.userStorage),
     loadRecentSearchStore(context.userStorage),
+    loadQuickOrderStores(context.userStorage),
     startCachePersistence(context),
   ]);
-  const [checkout, scans, watchLists] = await Promise.all([
+  const [checkout, watchLists] = await Promise.all([
     startCheckoutService(context, cartStore),
-    startScanService(context, cartStore),
     startWatchListService(context),
   ]);
-  return { ...context, userAtSignIn, branchStore, cartStore, recentSearchStore, checkout, scans, watchLists };
+  const scans = startScanService(context, cartStore);
+  return {
+    ...context,
+    userAtSignIn,
+    branchStore,
+    cartStore,
+    recentSearchStore,
+    checkout,
+    quickOrder,
+    scans,
+    watchLists,
+  };
 }

@@ -14,7 +14,7 @@ export const account: typeof en.account = {
   biometricsUnavailable: 'Richten Sie zuerst Gesicht oder Fingerabdruck auf dem Gerät ein',
   changePassword: 'Passwort ändern',
   tracking: 'Nutzungsdaten teilen',
-  trackingHint: 'Mit zufälliger Kennung, um die App zu verbessern',
+  trackingHint: 'Hilft uns, die App zu verbessern',
   signOut: 'Abmelden',
   signOutTitle: 'Abmelden?',
   signOutMessage: 'Ihr Warenkorb bleibt für die nächste Anmeldung auf diesem Gerät.',

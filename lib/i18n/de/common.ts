@@ -16,7 +16,7 @@ export const common: typeof en.common = {
   undo: 'Rückgängig',
   loading: 'Wird geladen',
   netTotal: 'Nettosumme',
-  itemCount: (count) => (count === 1 ? '1 Position' : `${count} Positionen`),
+  itemCount: (count) => (count === 1 ? '1 Position' : `${count.toLocaleString('de-DE')} Positionen`),
   offline: 'Sie sind offline.',
   offlineWithData: (time) => `Sie sind offline. Stand: ${time}.`,
   refreshFailed: (time) => `Aktualisieren fehlgeschlagen. Stand: ${time}.`,

@@ -12,7 +12,7 @@ export const account = {
   biometricsUnavailable: 'Set up a face or fingerprint on this device first',
   changePassword: 'Change password',
   tracking: 'Share usage data',
-  trackingHint: 'With a random identifier, to improve the app',
+  trackingHint: 'Helps us improve the app',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your cart stays on this device for your next sign-in.',

@@ -14,7 +14,7 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading',
   netTotal: 'Net total',
-  itemCount: (count: number): string => (count === 1 ? '1 item' : `${count} items`),
+  itemCount: (count: number): string => (count === 1 ? '1 item' : `${count.toLocaleString('en-GB')} items`),
   offline: 'You are offline.',
   offlineWithData: (time: string): string => `You are offline. Showing data as of ${time}.`,
   refreshFailed: (time: string): string => `Could not refresh. Showing data as of ${time}.`,
