@@ -12,9 +12,11 @@ import {
   sql,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
+import { normalizeGtin } from '@/domain/barcode-gtin';
 import type { Database } from '../db/databases';
-import { padGtin } from '../db/pad-gtin';
 import { productGtins, type ProductRow, products } from '../db/schema/catalog';
+
+const UPC_LENGTH = 12;
 
 export type MetalUsage = { metalCode: string | null; productCount: number };
 
@@ -30,6 +32,11 @@ export type ProductStore = {
   /** Pairs each product above `maxStoredId` with an older one whose number only adds leading zeros. */
   listZeroPaddedDuplicates: (maxStoredId: number) => ZeroPaddedDuplicate[];
 };
+
+/** Restores leading zeros that a spreadsheet has dropped, so that the scanned barcode finds `ean`. */
+function getGtin(ean: string): string {
+  return normalizeGtin(ean.padStart(UPC_LENGTH, '0'));
+}
 
 /** Bypasses Drizzle's placeholders, which for a row this wide cost more than SQLite's own work. */
 function prepareUpsert(database: Database): (product: ProductRow) => void {
@@ -89,8 +96,8 @@ export function createProductStore(database: Database): ProductStore {
     saveProduct(product, previousEans) {
       upsertProduct(product);
       if (product.eans.join() === previousEans.join()) return;
-      for (const ean of previousEans) deleteGtin.run({ gtin: padGtin(ean), productId: product.id });
-      for (const ean of product.eans) insertGtin.run({ gtin: padGtin(ean), productId: product.id });
+      for (const ean of previousEans) deleteGtin.run({ gtin: getGtin(ean), productId: product.id });
+      for (const ean of product.eans) insertGtin.run({ gtin: getGtin(ean), productId: product.id });
     },
     discontinueProduct(id) {
       markDiscontinued.run({ productId: id });
