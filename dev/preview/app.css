@@ -24,3 +24,9 @@ div[style*='back-icon.'] {
 [aria-modal='true']:not([role]) > div {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its layout, as on a phone. With rows of height 0, a list renders all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
