@@ -1,0 +1,26 @@
+const DATE = String.raw`\d{1,4}[./-]\d{1,2}(?:[./-]\d{2,4}|\.)?`;
+const TIME = String.raw`\d{1,2}:\d{2}(?::\d{2})?(?: ?[ap]m| uhr)?`;
+const TIMESTAMP = `(?:${DATE},? ${TIME}|${TIME}(?:,? ${DATE})?)`;
+const SENDER = String.raw`(?:[^:\d]{1,40}|\+[\d -]{6,20}):(?: |$)`;
+
+/** Text around an item, in the order in which it is removed. */
+const DECORATIONS = {
+  chatPrefix: new RegExp(String.raw`^(?:\[${TIMESTAMP}\]|${TIMESTAMP}(?: [-–])?) (?:${SENDER})?`, 'i'),
+  checkbox: /^(?:[-*] )?\[[ x]?\] ?/i,
+  bullet: /^(?:[-–—*+>•·◦‣●○■□☐✓→ ]|\p{Extended_Pictographic}|\uFE0F)+/u,
+  numbering: /^(?:pos(?:ition|\.)? ?\d+(?:\.\d+)*[.:)]? |\(?\d{1,4}\.?\) ?|(?:\d{1,4}\.)+(?: |(?=\p{L})))/iu,
+  openingWords: /^(?:(?:bitte|und|noch|dazu|außerdem|ich|wir|brauchen?|please|and|also|we|need|ca\.?),? )+/i,
+  closingWords: /(?:,? (?:bitte|danke|bestellen|mitbringen|please|thanks)){0,3}[!?.,;]{0,3}$/i,
+  identifierLabel:
+    /(?<=^| )(?:art(?:ikel|icle)?[. -]{0,2}(?:nummer|number|nr|no)?|ean|gtin)[.: ]{1,3}(?=\d{5})/i,
+};
+
+/** A spreadsheet quotes the cells of a single column if they hold a comma or an inch mark. */
+function removeQuotes(line: string): string {
+  return /^"(.*)"$/.exec(line)?.[1]?.replaceAll('""', '"') ?? line;
+}
+
+/** Reduces a line from a chat or a note to the item and its quantity. */
+export function cleanLine(line: string): string {
+  return Object.values(DECORATIONS).reduce((text, pattern) => text.replace(pattern, ''), removeQuotes(line));
+}

@@ -1,0 +1,40 @@
+import { mapInTimeSlices } from '../map-in-time-slices';
+import { findHeader, hasColumnName } from './columns';
+import type { ListItem, ListRow } from './list-item';
+import { createNamedColumnParser } from './named-columns';
+import { parseLine } from './parse-line';
+import type { Table, TableRow } from './table';
+import { createUnnamedColumnParser } from './unnamed-columns';
+
+const TOTAL_ROW = /^\W*(?:(?:gesamt|zwischen|netto)?summe|gesamt|(?:sub|grand |net )?total)(?:\P{L}|EUR)*$/iu;
+
+function toListRow({ rowNumber, rawText }: TableRow, item: ListItem): ListRow {
+  return { rowNumber, rawText, ...item };
+}
+
+function parseRows(rows: TableRow[], parseCells: (cells: string[]) => ListItem): Promise<ListRow[]> {
+  const itemRows = rows.filter((row) => !TOTAL_ROW.test(row.rawText));
+  return mapInTimeSlices(itemRows, (row) => toListRow(row, parseCells(row.cells)));
+}
+
+/** A row above the header is a title, unless it has a quantity with a unit. */
+function parseRowsAboveHeader(rows: TableRow[]): ListRow[] {
+  return rows
+    .map((row) => toListRow(row, parseLine(row.cells.filter(Boolean).join(' '))))
+    .filter((row) => row.quantity.unit !== null);
+}
+
+/** Returns every row of `table` but its titles, headers and totals. */
+export async function parseTable({ source, rows }: Table): Promise<ListRow[]> {
+  const header = findHeader(rows);
+  if (!header) {
+    const bodyRows = rows.filter((row, index) => index > 0 || !hasColumnName(row.cells));
+    return parseRows(bodyRows, createUnnamedColumnParser({ source, rows: bodyRows }));
+  }
+
+  const headerIndex = rows.indexOf(header);
+  // A list that was laid out for print repeats its header on each page.
+  const bodyRows = rows.slice(headerIndex).filter((row) => row.rawText !== header.rawText);
+  const parseCells = createNamedColumnParser({ source, rows: bodyRows }, header.cells);
+  return [...parseRowsAboveHeader(rows.slice(0, headerIndex)), ...(await parseRows(bodyRows, parseCells))];
+}

@@ -1,0 +1,57 @@
+import { type DecimalSeparator, detectDecimalSeparator } from '../text-files/decimal-number';
+import { normalizeLine } from '../text-files/normalize-text';
+import { unwrapIdentifier } from '../text-files/spreadsheet-identifier';
+
+/** Counts empty lines too. */
+export const MAX_LINE_COUNT = 10_000;
+export const MAX_COLUMN_COUNT = 100;
+const MAX_TEXT_LENGTH = 500;
+
+export const CURRENCY = /[€$£]|\b(?:EUR|CHF)\b/;
+
+/** Chat apps and web pages leave direction marks and zero-width spaces in copied text. */
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
+const FULLWIDTH_CHARACTERS = /[\uFF01-\uFF5E]+/g;
+
+/** Excel's delimiter hint, or the fence of a Markdown code block. */
+const MARKUP_LINE = /^(?:sep=.?|```\w*)$/i;
+
+export type TableRow = { rowNumber: number; rawText: string; cells: string[] };
+
+/** A sheet, a CSV file, or plain text with one cell per row. */
+export type Table = { source: 'text' | 'workbook'; rows: TableRow[] };
+
+function cleanCell(cell: string): string {
+  const text = cell
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(FORMAT_CHARACTERS, '')
+    .replace(FULLWIDTH_CHARACTERS, (characters) => characters.normalize('NFKC'));
+  return unwrapIdentifier(normalizeLine(text));
+}
+
+export function createTableRow(rowNumber: number, rawCells: string[], delimiter = ''): TableRow {
+  const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+  return { rowNumber, rawText: cells.join(delimiter).slice(0, MAX_TEXT_LENGTH).trim(), cells };
+}
+
+/** False for an empty row, a rule such as "-----", and markup. */
+export function hasContent({ rawText }: TableRow): boolean {
+  return /[\p{L}\p{N}]/u.test(rawText) && !MARKUP_LINE.test(rawText);
+}
+
+/**
+ * Returns the separator that all prices and quantities agree on. Other columns prove nothing, because
+ * "1.2" may be a position. Nor do a workbook's numbers, which are stored without a convention.
+ */
+export function findDecimalSeparator(
+  { source, rows }: Table,
+  isNumericColumn: (columnIndex: number) => boolean,
+): DecimalSeparator | null {
+  const numberCells = rows.flatMap(({ cells }) =>
+    cells.filter((cell, index) => CURRENCY.test(cell) || (source === 'text' && isNumericColumn(index))),
+  );
+  const [separator = null, otherSeparator] = new Set(
+    numberCells.flatMap((cell) => detectDecimalSeparator(cell.replace(CURRENCY, '').trim()) ?? []),
+  );
+  return otherSeparator ? null : separator;
+}
