@@ -9,7 +9,7 @@ import type { PullToRefresh } from '@/lib/query/use-pull-to-refresh';
 import { CategoryCard, CategoryCardSkeleton } from './category-card';
 
 const MIN_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 230;
+const MIN_COLUMN_WIDTH = 250;
 const CELL_PADDING = spacing.md / 2;
 const SKELETON_ROW_COUNT = 3;
 

@@ -3,12 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { Chip, ChipGroup, TextLink } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { FacetOption } from '@/lib/search/facets';
-import { hasFacetFilter, toggleFacetFilter } from '@/lib/search/search-filters';
+import { collapseOptions, hasFacetFilter, toggleFacetFilter } from '@/lib/search/search-filters';
 
 import type { FilterControlProps } from './filter-control-props';
 import { FilterSection } from './filter-section';
-
-const COLLAPSED_OPTION_COUNT = 6;
 
 /** The count of such a name needs parentheses: "3 5" reads as one number. */
 const ENDS_WITH_DIGIT = /\d$/;
@@ -21,9 +19,7 @@ export function FacetSection({ title, options, filters, onChange }: FacetSection
   if (options.length === 0) return null;
 
   const { facetFilters } = filters;
-  const collapsedOptions = options.filter(
-    (option, index) => index < COLLAPSED_OPTION_COUNT || hasFacetFilter(facetFilters, option.filter),
-  );
+  const collapsedOptions = collapseOptions(options, facetFilters);
   const toggleLabel = isExpanded ? t.search.filter.showFewer : t.search.filter.showMore;
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Card, Column, EmptyState, IconTile, Row, Text, Button, type Action } from '@/design-system';
+import { Card, Chip, ChipGroup, Column, EmptyState, IconTile, Row, Text, type Action } from '@/design-system';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { isScoped, type SearchCriteria } from '@/lib/search/search-criteria';
@@ -66,8 +66,10 @@ export function NoResults(props: NoResultsProps): ReactNode {
           </Text>
         </Column>
       </Row>
-      {action && <Button variant="tonal" size="medium" {...action} />}
-      <Button variant={action ? 'plain' : 'tonal'} size="medium" {...browseAction} />
+      <ChipGroup>
+        {action && <Chip {...action} />}
+        <Chip {...browseAction} />
+      </ChipGroup>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { Column, Notice, Row, TextField } from '@/design-system';
+import { Column, Notice, Row, Text, TextField } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import {
@@ -42,36 +42,39 @@ export function PriceRangeSection({ availableRange, filters, onChange }: PriceRa
     return cents === undefined ? CURRENCY_SYMBOL : i18n.formatMoney(cents);
   }
 
-  const fieldProps = {
-    isLabelHidden: true,
-    inputMode: 'decimal',
-    maxLength: MAX_AMOUNT_LENGTH,
-    onBlur: () => commitInput.flush(),
-  } as const;
-
   return (
     <FilterSection title={labels.netPrice}>
       <Row gap="sm" paddingVertical="xs">
-        <Column flex={1}>
-          <TextField
-            {...fieldProps}
-            label={labels.minPrice}
-            placeholder={labels.fromPrice(formatBound(availableRange?.minCents))}
-            value={input.minText}
-            onChangeText={(minText) => changeInput({ ...input, minText })}
-          />
-        </Column>
-        <Column flex={1}>
-          <TextField
-            {...fieldProps}
-            label={labels.maxPrice}
-            placeholder={labels.toPrice(formatBound(availableRange?.maxCents))}
-            value={input.maxText}
-            onChangeText={(maxText) => changeInput({ ...input, maxText })}
-          />
-        </Column>
+        <AmountField
+          label={labels.minPrice}
+          placeholder={labels.fromPrice(formatBound(availableRange?.minCents))}
+          value={input.minText}
+          onChangeText={(minText) => changeInput({ ...input, minText })}
+          onBlur={commitInput.flush}
+        />
+        <AmountField
+          label={labels.maxPrice}
+          placeholder={labels.toPrice(formatBound(availableRange?.maxCents))}
+          value={input.maxText}
+          onChangeText={(maxText) => changeInput({ ...input, maxText })}
+          onBlur={commitInput.flush}
+        />
       </Row>
       {error && <Notice tone="error" variant="plain" message={labels.priceErrors[error]} />}
     </FilterSection>
+  );
+}
+
+function AmountField(props: ComponentProps<typeof TextField>): ReactNode {
+  return (
+    <Column flex={1}>
+      <TextField
+        {...props}
+        isLabelHidden
+        inputMode="decimal"
+        maxLength={MAX_AMOUNT_LENGTH}
+        trailing={props.value !== '' && <Text tone="secondary">{CURRENCY_SYMBOL}</Text>}
+      />
+    </Column>
   );
 }

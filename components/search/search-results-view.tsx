@@ -8,10 +8,10 @@ import type { SearchCriteria, SortOrder } from '@/lib/search/search-criteria';
 import type { SearchResults } from '@/lib/search/search-results';
 import type { SearchResultsQuery } from '@/lib/search/use-search-results';
 
-import { ProductListSkeleton } from '../product/product-list-skeleton';
 import { QueryContent } from '../state/query-content';
 import { HitList } from './hit-list';
 import { NoResults } from './no-results';
+import { ResultsSkeleton } from './results-skeleton';
 import { ResultsSummary } from './results-summary';
 import { ScrollableContent } from './scrollable-content';
 import { SortPicker } from './sort-picker';
@@ -45,7 +45,7 @@ export function SearchResultsView(props: SearchResultsViewProps): ReactNode {
     return <OfflineState isRetrying={resultsQuery.isFetching} onRetry={() => void refetch()} />;
   }
   return (
-    <QueryContent query={resultsQuery} skeleton={<ProductListSkeleton />}>
+    <QueryContent query={resultsQuery} skeleton={<ResultsSkeleton />}>
       {(results) => (
         <Animated.View style={isPlaceholderData ? OUTDATED_STYLE : CURRENT_STYLE}>
           <LoadedResults {...props} results={results} />

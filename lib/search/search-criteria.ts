@@ -12,6 +12,8 @@ export type SortOrder = NonNullable<SearchParameters['sort']>;
 export type SearchScope = { categoryId?: string; isNew: boolean };
 
 export type SearchCriteria = {
+  /** Stays the same while one search is refined, and changes when the field is emptied. */
+  searchId: number;
   text: string;
   scope: SearchScope;
   filters: SearchFilters;

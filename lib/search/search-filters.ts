@@ -1,6 +1,8 @@
 import type { FacetFilter, FacetOption } from './facets';
 import { hasPriceBound, type PriceRange } from './price-range';
 
+const COLLAPSED_OPTION_COUNT = 6;
+
 export type SearchFilters = {
   inStockAtBranch: boolean;
   deliverable: boolean;
@@ -38,6 +40,15 @@ export function hasEffectiveOption(
 ): boolean {
   return options.some(
     ({ count, filter }) => count < totalCount || hasFacetFilter(filters.facetFilters, filter),
+  );
+}
+
+/** Returns the most frequent and the selected options, in their original order. */
+export function collapseOptions(options: FacetOption[], activeFilters: FacetFilter[]): FacetOption[] {
+  const optionsByCount = [...options].sort((first, second) => second.count - first.count);
+  const frequentOptions = new Set(optionsByCount.slice(0, COLLAPSED_OPTION_COUNT));
+  return options.filter(
+    (option) => frequentOptions.has(option) || hasFacetFilter(activeFilters, option.filter),
   );
 }
 

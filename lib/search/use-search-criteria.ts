@@ -15,12 +15,17 @@ type SearchCriteriaState = {
 function applyText(criteria: SearchCriteria, text: string): SearchCriteria {
   const nextCriteria = { ...criteria, text };
   if (isSearchable(nextCriteria)) return nextCriteria;
-  return { ...nextCriteria, filters: { ...criteria.filters, facetFilters: [], priceRange: {} } };
+  return {
+    ...nextCriteria,
+    searchId: criteria.searchId + 1,
+    filters: { ...criteria.filters, facetFilters: [], priceRange: {} },
+  };
 }
 
 export function useSearchCriteria(initialText: string, scope: SearchScope): SearchCriteriaState {
   const { device } = useAppServices();
   const [criteria, setCriteria] = useState<SearchCriteria>({
+    searchId: 0,
     text: initialText,
     scope,
     filters: NO_FILTERS,

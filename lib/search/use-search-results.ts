@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { SEARCH_PAGE_SIZE } from '@/domain/limits';
 
@@ -10,12 +10,12 @@ import { listPageHits, mergeSearchPages, type SearchResults } from './search-res
 
 export type SearchResultsQuery = UseInfiniteQueryResult<SearchResults>;
 
-/** A change of `criteria` cancels the pending request, and keeps the previous results as placeholder data. */
+/** A change of `criteria` cancels the pending request. Within one search, the previous results stay meanwhile. */
 export function useSearchResults(criteria: SearchCriteria): SearchResultsQuery {
   const { api, queryClient } = useUserServices();
   const branchId = useSelectedBranchId();
   const parameters = { ...toSearchParameters(criteria), branchId, size: SEARCH_PAGE_SIZE };
-  const isEnabled = isSearchable(criteria);
+  const { searchId } = criteria;
 
   return useInfiniteQuery({
     queryKey: ['search', parameters],
@@ -29,7 +29,9 @@ export function useSearchResults(criteria: SearchCriteria): SearchResultsQuery {
     initialPageParam: 1,
     getNextPageParam: (lastPage) => lastPage.nextPage,
     select: mergeSearchPages,
-    enabled: isEnabled,
-    placeholderData: isEnabled ? keepPreviousData : undefined,
+    enabled: isSearchable(criteria),
+    meta: { searchId },
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.meta?.searchId === searchId ? previousData : undefined,
   });
 }

@@ -21,8 +21,7 @@ export const search: typeof en.search = {
   missingTerms: 'Es fehlt:',
   noResults: 'Keine Treffer',
   noResultsHint: 'Prüfen Sie die Schreibweise, lassen Sie Wörter weg oder suchen Sie über die Kategorien.',
-  noResultsWithFiltersHint:
-    'Mit diesen Filtern passt kein Artikel. Entfernen Sie sie oder suchen Sie über die Kategorien.',
+  noResultsWithFiltersHint: 'Mit diesen Filtern passt kein Artikel.',
   noResultsInScopeHint: 'In diesem Teil des Sortiments passt kein Artikel.',
   removeFilters: 'Filter entfernen',
   searchWholeRange: 'Überall suchen',

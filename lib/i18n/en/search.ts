@@ -18,7 +18,7 @@ export const search = {
   missingTerms: 'Missing:',
   noResults: 'No results',
   noResultsHint: 'Check the spelling, try fewer words or browse the categories.',
-  noResultsWithFiltersHint: 'Nothing matches with these filters. Remove them or browse the categories.',
+  noResultsWithFiltersHint: 'Nothing matches with these filters.',
   noResultsInScopeHint: 'Nothing matches in this part of the range.',
   removeFilters: 'Remove filters',
   searchWholeRange: 'Search the whole range',
