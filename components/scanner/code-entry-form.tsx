@@ -37,7 +37,7 @@ export function CodeEntryForm({
         name="code"
         rules={requireText(t.scanner.codeRequired)}
         label={t.scanner.codeLabel}
-        isMonospace
+        placeholder={t.scanner.codePlaceholder}
         autoFocus={autoFocus}
         autoCapitalize="characters"
         autoComplete="off"

@@ -1,16 +1,6 @@
 import type { ReactNode } from 'react';
 
-import {
-  Column,
-  IconButton,
-  IconTile,
-  Notice,
-  Row,
-  Stepper,
-  Text,
-  useAnnouncement,
-  useLayout,
-} from '@/design-system';
+import { Column, IconTile, Notice, Row, Stepper, Text, TextLink, useAnnouncement } from '@/design-system';
 import { calculateLineTotalCents } from '@/domain/money';
 import { getProductLineId, setCartLineQuantity } from '@/lib/cart/cart-actions';
 import type { CartLine } from '@/lib/cart/cart-store';
@@ -21,6 +11,7 @@ import type { AddedResult, Capture } from '@/lib/scanner/scan-result';
 import { useUserServices } from '@/lib/services/services-context';
 
 import { ProductImage } from '../product/product-image';
+import { useIsPanelCompact } from './use-is-panel-compact';
 
 type UndoProps = { onUndo: () => void };
 
@@ -55,7 +46,7 @@ function AddedLine({
   onUndo,
 }: UndoProps & { line: CartLine; addition: AddedResult }): ReactNode {
   const { cartStore } = useUserServices();
-  const { isLargeText } = useLayout();
+  const isCompact = useIsPanelCompact();
   const i18n = useI18n();
   const { stepperProps, note } = useQuantityInput({
     product: line,
@@ -67,7 +58,7 @@ function AddedLine({
 
   return (
     <Row align="start" gap="md">
-      {!isLargeText && <ProductImage imageUrl={line.imageUrl} size="medium" />}
+      {!isCompact && <ProductImage imageUrl={line.imageUrl} size="medium" />}
       <Column flex={1} gap="xs">
         <CaptureHeading
           title={line.name}
@@ -88,12 +79,13 @@ function AddedLine({
 
 function PendingCode({ code, onUndo }: UndoProps & { code: string }): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsPanelCompact();
   const packCount = useCart((cart) => cart.scans.find((scan) => scan.code === code)?.packCount);
 
   if (packCount === undefined) return null;
   return (
     <Row align="start" gap="md">
-      <IconTile icon="time-outline" />
+      {!isCompact && <IconTile icon="time-outline" />}
       <Column flex={1}>
         <CaptureHeading
           title={code}
@@ -123,14 +115,7 @@ function CaptureHeading({
           {subtitle}
         </Text>
       </Column>
-      <IconButton
-        icon="arrow-undo"
-        label={t.common.undo}
-        variant="tonal"
-        shape="square"
-        size="small"
-        onPress={onUndo}
-      />
+      <TextLink label={t.common.undo} onPress={onUndo} />
     </Row>
   );
 }

@@ -9,6 +9,7 @@ import type { Scanner } from '@/lib/scanner/use-scanner';
 import { CodeEntryForm } from './code-entry-form';
 import { FailureNotice } from './failure-notice';
 import { LastCapture } from './last-capture';
+import { useIsPanelCompact } from './use-is-panel-compact';
 
 type ScannerPanelProps = {
   scanner: Scanner;
@@ -24,6 +25,7 @@ export function ScannerPanel({
   onOpenProduct,
 }: ScannerPanelProps): ReactNode {
   const { t } = useI18n();
+  const isCompact = useIsPanelCompact();
   const cartLineCount = useCart((cart) => cart.lines.length);
   const [isEntryRequested, setIsEntryRequested] = useState(false);
   const { failure, lastCapture } = scanner;
@@ -58,6 +60,7 @@ export function ScannerPanel({
       ) : (
         <Row wrap gap="sm">
           <Button
+            flex={isCompact ? undefined : 1}
             variant="tonal"
             icon="keypad"
             label={t.scanner.enterCode}

@@ -85,7 +85,7 @@ export function UnresolvedScanRow({ scan, onChooseProduct, onRemove }: Unresolve
         </Row>
       </Touchable>
       <IconButton
-        icon="trash-outline"
+        icon="close"
         label={t.scanner.removeScan(title)}
         size="small"
         tone="secondary"

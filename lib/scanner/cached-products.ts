@@ -7,32 +7,34 @@ import type { ProductPreview } from '../product/product-preview';
 import type { ListSnapshot } from '../watch-list/watch-list-queries';
 import { getBarcodeKey } from './barcode-query';
 
-type CachedResponse = { products: ProductPreview[]; updatedAt: number };
+/** The query cache is untyped. The root of a query's key determines the type of its `data`. */
+function selectProducts(rootKey: unknown, data: unknown): ProductPreview[] {
+  switch (rootKey) {
+    case 'home': {
+      const { newProducts, buyAgain } = data as Schemas['Home'];
+      return [...newProducts, ...buyAgain.map((item) => item.product)];
+    }
+    case 'offer':
+      return (data as Schemas['OfferDetail']).products;
+    case 'watchList':
+      return (data as ListSnapshot).list?.items.map((item) => item.product) ?? [];
+    case 'product':
+      return [data as Schemas['ProductDetail']];
+    case 'barcode':
+      return data as Schemas['ProductWithStock'][];
+    default:
+      return [];
+  }
+}
 
 /** Returns the most recently fetched copy of every cached product. */
 function listCachedProducts(queryClient: QueryClient): ProductPreview[] {
-  function readResponses<Data>(
-    rootKey: string,
-    selectProducts: (data: Data) => ProductPreview[],
-  ): CachedResponse[] {
-    return queryClient.getQueriesData<Data>({ queryKey: [rootKey] }).map(([queryKey, data]) => ({
-      products: data === undefined ? [] : selectProducts(data),
-      updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
-    }));
-  }
-
-  const responses = [
-    ...readResponses('home', (home: Schemas['Home']) => home.newProducts),
-    ...readResponses('home', (home: Schemas['Home']) => home.buyAgain.map((item) => item.product)),
-    ...readResponses('offer', (offer: Schemas['OfferDetail']) => offer.products),
-    ...readResponses('watchList', ({ list }: ListSnapshot) => list?.items.map((item) => item.product) ?? []),
-    ...readResponses('product', (product: Schemas['ProductDetail']) => [product]),
-    ...readResponses('barcode', (products: ProductPreview[]) => products),
-  ];
-  const oldestFirst = responses
-    .sort((first, second) => first.updatedAt - second.updatedAt)
-    .flatMap((response) => response.products);
-  return [...new Map(oldestFirst.map((product) => [product.articleNumber, product])).values()];
+  const productsByAge = queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => query.state.data !== undefined })
+    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
+    .flatMap((query) => selectProducts(query.queryKey[0], query.state.data));
+  return [...new Map(productsByAge.map((product) => [product.articleNumber, product])).values()];
 }
 
 /** Returns undefined without a match. The catalog may hold further products with the same EAN. */

@@ -13,7 +13,7 @@ export const scanner: typeof en.scanner = {
     busy: 'Wird gesucht …',
     added: 'Erfasst. Nächsten Code scannen.',
     pending: 'Vorgemerkt. Nächsten Code scannen.',
-    failure: 'Versuchen Sie einen anderen Code.',
+    failure: 'Erneut oder anderen Code scannen.',
   },
 
   cameraRequestTitle: 'Kamera zum Scannen erlauben',
@@ -24,7 +24,8 @@ export const scanner: typeof en.scanner = {
 
   enterCode: 'Eingeben',
   codeLabel: 'EAN oder Artikelnummer',
-  codeRequired: 'Geben Sie die Nummer unter dem Barcode ein.',
+  codePlaceholder: 'Nummer unter dem Barcode',
+  codeRequired: 'Geben Sie eine EAN oder Artikelnummer ein.',
   submitCode: { lookup: 'Suchen', capture: 'Erfassen' },
   cartButton: (lineCount) => (lineCount === 0 ? 'Warenkorb' : `Warenkorb · ${lineCount}`),
 
@@ -40,7 +41,7 @@ export const scanner: typeof en.scanner = {
   rejections: {
     notFound: {
       title: 'Code nicht gefunden',
-      message: 'Versuchen Sie die Artikelnummer oder einen anderen Barcode auf der Packung.',
+      message: 'Versuchen Sie die Artikelnummer oder einen anderen Barcode.',
     },
     invalidCheckDigit: {
       title: 'Falsche Prüfziffer',

@@ -11,7 +11,7 @@ export const scanner = {
     busy: 'Looking it up…',
     added: 'Added. Scan the next code.',
     pending: 'Saved. Scan the next code.',
-    failure: 'Try another code.',
+    failure: 'Try again or scan another code.',
   },
 
   cameraRequestTitle: 'Allow the camera to scan',
@@ -22,7 +22,8 @@ export const scanner = {
 
   enterCode: 'Enter code',
   codeLabel: 'EAN or article number',
-  codeRequired: 'Type the number below the barcode.',
+  codePlaceholder: 'The number below the barcode',
+  codeRequired: 'Enter an EAN or article number.',
   submitCode: { lookup: 'Find product', capture: 'Add one pack' },
   cartButton: (lineCount: number): string => (lineCount === 0 ? 'Cart' : `Cart · ${lineCount}`),
 
@@ -36,7 +37,7 @@ export const scanner = {
   pickMessage: (code: string): string => `The code ${code} belongs to several products.`,
 
   rejections: {
-    notFound: { title: 'Code not found', message: 'Try the article number or another barcode on the pack.' },
+    notFound: { title: 'Code not found', message: 'Try the article number or another barcode.' },
     invalidCheckDigit: {
       title: 'Wrong check digit',
       message: 'A digit was misread or mistyped. Scan again or check the number.',
