@@ -1,9 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { AcknowledgedEdit } from './edit-queue';
-import { getListKey, isEditInStoredCache, SUMMARIES_KEY } from './watch-list-queries';
+import { getEditTime, getListKey, isEditInStoredCache, SUMMARIES_KEY } from './watch-list-queries';
 
-const list = { id: 'list-1', name: 'Site A' };
+const list = { id: 'list-1', name: 'Site A', updatedAt: '2027-03-15T08:00:00.000Z' };
 const acknowledgedEdit: AcknowledgedEdit = {
   revision: 2,
   edit: { type: 'renameList', list, editedAt: '2027-03-15T08:00:00.000Z' },
@@ -31,5 +31,19 @@ describe('isEditInStoredCache', () => {
     ['the responses may not have been written to storage yet', { ageMs: 0 }],
   ])('is false if %s', (_description, cache) => {
     expect(isEditInStoredCache(createCache(cache), acknowledgedEdit)).toBe(false);
+  });
+});
+
+describe('getEditTime', () => {
+  it("is the device's time", () => {
+    const now = new Date('2027-03-15T08:05:00Z');
+
+    expect(getEditTime(createCache({}), list.id, now)).toBe('2027-03-15T08:05:00.000Z');
+  });
+
+  it("is the time of the list's last write if the device's clock is behind it", () => {
+    const now = new Date('2027-03-15T07:55:00Z');
+
+    expect(getEditTime(createCache({}), list.id, now)).toBe('2027-03-15T08:00:00.000Z');
   });
 });

@@ -62,13 +62,20 @@ export function createWatchListQueries(
   };
 }
 
-export function findCachedSummary(
+function findCachedSummary(
   queryClient: QueryClient,
   listId: string,
 ): Schemas['WatchListSummary'] | undefined {
   return queryClient
     .getQueryData<SummariesSnapshot>(SUMMARIES_KEY)
     ?.summaries.find(({ id }) => id === listId);
+}
+
+/** On a device whose clock is behind, an edit must not lose to a write that the user has already seen. */
+export function getEditTime(queryClient: QueryClient, listId: string, now: Date): string {
+  const currentTime = now.toISOString();
+  const lastWriteTime = findCachedSummary(queryClient, listId)?.updatedAt ?? currentTime;
+  return lastWriteTime > currentTime ? lastWriteTime : currentTime;
 }
 
 function isRevisionStored(queryClient: QueryClient, queryKey: QueryKey, revision: number): boolean {

@@ -12,7 +12,7 @@ import { sendEdit } from './send-edit';
 import type { WatchListChange, WatchListEdit } from './watch-list-edit';
 import {
   createWatchListQueries,
-  findCachedSummary,
+  getEditTime,
   isEditInStoredCache,
   type WatchListQueries,
 } from './watch-list-queries';
@@ -53,19 +53,12 @@ export async function startWatchListService(context: UserContext): Promise<Watch
     return { ...queue, acknowledgedEdits };
   }
 
-  queueStore.setState(pruneQueue);
+  if (queueStore.getState().acknowledgedEdits.length > 0) queueStore.setState(pruneQueue);
   const scheduleReplay = startBackgroundTask(context, replayEdits);
-
-  /** On a device whose clock is behind, an edit must not lose to a write that the user has already seen. */
-  function getEditTime(listId: string): string {
-    const currentTime = clock.now().toISOString();
-    const lastWriteTime = findCachedSummary(queryClient, listId)?.updatedAt ?? currentTime;
-    return lastWriteTime > currentTime ? lastWriteTime : currentTime;
-  }
 
   function enqueueEdit(change: WatchListChange): boolean {
     const list = { id: change.list.id, name: change.list.name };
-    const edit = { ...change, list, editedAt: getEditTime(list.id) };
+    const edit = { ...change, list, editedAt: getEditTime(queryClient, list.id, clock.now()) };
     const queue = appendEdit(pruneQueue(queueStore.getState()), edit);
     if (JSON.stringify(queue).length > MAX_QUEUE_CHARACTER_COUNT) return false;
 
