@@ -6,7 +6,8 @@ import { BackgroundSync } from '@/components/app/background-sync';
 import { TabBar } from '@/components/app/tab-bar';
 import { OrderOutcomeDialog } from '@/components/checkout/order-outcome-dialog';
 
-export const unstable_settings = { anchor: '(home)' };
+// A deep link to a shared route opens in the group that sorts first. The underscore makes that Home.
+export const unstable_settings = { anchor: '(_home)' };
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
   return <TabBar {...props} />;

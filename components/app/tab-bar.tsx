@@ -9,7 +9,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { TabBarItem } from './tab-bar-item';
 
 const TABS = [
-  { routeName: '(home)', labelKey: 'home', icon: 'home' },
+  { routeName: '(_home)', labelKey: 'home', icon: 'home' },
   { routeName: '(catalog)', labelKey: 'catalog', icon: 'grid' },
   { routeName: '(watch-lists)', labelKey: 'watchLists', icon: 'bookmark' },
   { routeName: '(orders)', labelKey: 'orders', icon: 'receipt' },

@@ -9,7 +9,7 @@ type PricedProduct = Pick<Schemas['Product'], 'netPriceCents' | 'priceUnit' | 'u
 /** Returns "€68.40 / 100 m" or "Price on request". */
 export function formatPrice({ netPriceCents, priceUnit, unit }: PricedProduct, i18n: I18n): string {
   if (netPriceCents === null) return i18n.t.product.priceOnRequest;
-  return `${i18n.formatMoney(netPriceCents)} ${i18n.formatPriceUnit(priceUnit, unit)}`;
+  return `${i18n.formatMoney(netPriceCents)}\u00A0${i18n.formatPriceUnit(priceUnit, unit)}`;
 }
 
 export function Price({ product }: { product: PricedProduct }): ReactNode {

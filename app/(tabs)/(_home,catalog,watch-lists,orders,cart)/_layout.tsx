@@ -5,7 +5,7 @@ import { useStackOptions } from '@/design-system';
 
 /** The first screen of each tab. It lies below a deep-linked screen, so that Back has a target. */
 export const unstable_settings = {
-  home: { anchor: 'index' },
+  _home: { anchor: 'index' },
   catalog: { anchor: 'catalog/index' },
   'watch-lists': { anchor: 'watch-lists/index' },
   orders: { anchor: 'orders/index' },
