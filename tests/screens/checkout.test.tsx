@@ -126,15 +126,15 @@ describe('Checkout', () => {
         { ...connector, qty: 50 },
       ],
     });
-    const countAmounts = () => screen.queryAllByText(/^€(18\.53|16\.03|34\.56)$/).length;
-    await waitFor(() => expect(countAmounts()).toBe(3));
+    const expectedAmounts = /^€(18\.53|16\.03|34\.56)$/;
+    await waitFor(() => expect(screen.queryAllByText(expectedAmounts).length).toBe(3));
 
     await openPickupCheckout();
     await pressButton('Place order');
     await pressButton('View order');
 
     await screen.findByRole('button', { name: 'Reorder' });
-    await waitFor(() => expect(countAmounts()).toBe(3));
+    await waitFor(() => expect(screen.queryAllByText(expectedAmounts).length).toBe(3));
   });
 });
 
@@ -196,9 +196,11 @@ describe('An order without a response', () => {
     await server.setFaults({ mode: 'offline' });
     await pressButton('Place order');
     await screen.findByText('Checking your order');
+    await app.goOffline();
     await pressControl('tab', 'Lists');
 
     await app.goOnline();
+    await screen.findByText('Your order has not reached us');
     await pressButton('Review and send again');
     await pressButton('Place order');
 

@@ -10,13 +10,13 @@ export const checkout: typeof en.checkout = {
   addressForm: {
     title: 'Neue Baustellenadresse',
     name: 'Baustelle oder Empfänger',
-    nameRequired: 'Bitte geben Sie einen Namen ein.',
+    nameRequired: 'Name fehlt.',
     street: 'Straße und Hausnummer',
-    streetRequired: 'Bitte geben Sie die Straße ein.',
+    streetRequired: 'Straße fehlt.',
     postcode: 'PLZ',
-    postcodeRequired: 'Bitte geben Sie die PLZ ein.',
+    postcodeRequired: 'PLZ fehlt.',
     city: 'Ort',
-    cityRequired: 'Bitte geben Sie den Ort ein.',
+    cityRequired: 'Ort fehlt.',
     submit: 'Speichern und verwenden',
   },
   shortage: (count) =>
