@@ -17,7 +17,7 @@ export function useScannerNavigation(): ScannerNavigation {
 
   function getSelectedTabName(): string {
     const tabsState = navigation.getState()?.routes.find((route) => route.name === '(tabs)')?.state;
-    return tabsState?.routes[tabsState.index ?? 0]?.name ?? '(home)';
+    return tabsState?.routes[tabsState.index ?? 0]?.name ?? '(_home)';
   }
 
   function openProduct(product: ProductPreview): void {
