@@ -50,9 +50,13 @@ export function locateTokens(text: string): LocatedToken[] {
   }));
 }
 
-/** Reduces a part number to its letters and digits, so that it compares equal however it is punctuated. */
+/** Drops case and separators, but not a decimal point: "H07V-K 2,5" and "H07V-K 25" stay different. */
 export function normalizePartNumber(partNumber: string): string {
-  return foldLetters(partNumber.toLowerCase()).replaceAll(/[^\p{L}\d]/gu, '');
+  return tokenize(partNumber).join('');
+}
+
+export function removePunctuation(text: string): string {
+  return foldLetters(text.toLowerCase()).replaceAll(/[^\p{L}\d]/gu, '');
 }
 
 export function findWordsWithUmlauts(text: string): string[] {

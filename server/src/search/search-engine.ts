@@ -1,90 +1,89 @@
 import { selectTop } from './collections/select-top';
 import type { SearchIndex } from './indexing/search-index';
-import { expandTerms } from './query/expand-terms';
-import { findByPartNumber, findExactMatches } from './query/find-identifiers';
-import { parseQuery } from './query/parse-query';
+import { type CachedIndex, type ExpandedQuery, expandNearMisses, expandQuery } from './query/expand-query';
+import { findByPartNumber } from './query/find-identifiers';
+import { limitTermCount, parseQuery } from './query/parse-query';
 import { formatCorrectedQuery, repairTerms } from './query/repair-terms';
 import type { Term } from './query/term';
-import { buildFacets, type Facets } from './results/build-facets';
+import { VariantCache } from './query/variant-cache';
 import { listBrowsedProducts } from './results/browse';
-import { Matcher, MAX_TERM_COUNT } from './results/matcher';
+import { buildFacets, type Facets } from './results/build-facets';
+import { Matcher } from './results/matcher';
 import { ProductFilter } from './results/product-filter';
 import { createSortKey, type SortKey } from './results/rank';
 import type { Buyer, SearchRequest } from './search-request';
 
 /** Partial matches fill up the first page to this many rows. */
 const MIN_ROW_COUNT = 30;
+/** The best partial matches are looked for among this share of the catalog, taken from the rarest terms. */
+const CANDIDATE_SHARE = 0.012;
+const MIN_CANDIDATE_LIMIT = 2000;
 
 export type RankedProduct = { productId: number; unmatchedTerms: string[] };
 
 type ResultPage = { totalCount: number; productIds: number[]; facets: Facets };
-
-export type SearchResult = ResultPage & { partialMatches: RankedProduct[]; correctedQuery: string | null };
+type SearchResult = ResultPage & { partialMatches: RankedProduct[]; correctedQuery: string | null };
+type MatchedQuery = { terms: Term[]; expandedQuery: ExpandedQuery };
 
 /** Runs the stages of a search on one index. docs/search.md describes them. */
 export class SearchEngine {
+  private readonly index: CachedIndex;
   private readonly matcher: Matcher;
 
-  constructor(private readonly index: SearchIndex) {
-    this.matcher = new Matcher(index.products.ids.length);
+  constructor(index: SearchIndex) {
+    this.index = { ...index, variants: new VariantCache(index.text) };
+    this.matcher = new Matcher(index.products);
   }
 
   search(request: SearchRequest, buyer: Buyer): SearchResult {
     const { query, filters, page, size } = request;
     const filter = new ProductFilter(this.index, filters, buyer);
-    if (query === undefined) {
-      const products = listBrowsedProducts(this.index, filters);
-      return {
-        ...this.createPage(products, request, filter, this.getPenalty),
-        partialMatches: [],
-        correctedQuery: null,
-      };
-    }
+    if (query === undefined) return this.browse(request, filter);
 
-    const terms = this.matchQuery(query);
-    const resultPage = this.createPage(
-      this.matcher.getFullMatches(terms.length),
-      request,
-      filter,
-      this.getRelevanceKey,
-    );
-    const rowCount = Math.min(size, MIN_ROW_COUNT);
-    const needsPartialMatches = page === 1 && resultPage.totalCount < rowCount;
+    const matchedQuery = this.matchQuery(query);
+    const resultPage = this.createPage(this.matcher.listFullMatches(), request, filter, this.getRelevanceKey);
+    const missingRowCount = page === 1 ? Math.min(size, MIN_ROW_COUNT) - resultPage.totalCount : 0;
     return {
       ...resultPage,
-      partialMatches: needsPartialMatches
-        ? this.rankPartialMatches(terms, rowCount - resultPage.totalCount, filter)
-        : [],
-      correctedQuery: formatCorrectedQuery(this.index.text, query, terms),
+      partialMatches: this.findPartialMatches(matchedQuery, missingRowCount, filter),
+      correctedQuery: formatCorrectedQuery(this.index.text, query, matchedQuery.terms),
     };
   }
 
   /** Returns the best `limit` products for free text: full matches first, without filters or facets. */
   findCandidates(query: string, limit: number): RankedProduct[] {
-    const terms = this.matchQuery(query);
-    const fullMatches = selectTop(this.matcher.getFullMatches(terms.length), {
+    const matchedQuery = this.matchQuery(query);
+    const fullMatches = selectTop(this.matcher.listFullMatches(), {
       limit,
       getSortKey: this.getRelevanceKey,
     });
-    const partialMatches =
-      fullMatches.length < limit ? this.rankPartialMatches(terms, limit - fullMatches.length) : [];
     return [
-      ...fullMatches.map((productIndex) => this.toRankedProduct(productIndex, terms)),
-      ...partialMatches,
+      ...fullMatches.map((productIndex) => this.toRankedProduct(productIndex, matchedQuery.terms)),
+      ...this.findPartialMatches(matchedQuery, limit - fullMatches.length),
     ];
   }
 
-  /** Returns the ids of the products with this manufacturer part number, ignoring case and separators. */
   findIdsByPartNumber(partNumber: string): number[] {
     return findByPartNumber(this.index.products, partNumber).map(this.getProductId);
   }
 
-  /** Leaves the matches in `this.matcher`, and returns the terms that they refer to. */
-  private matchQuery(query: string): Term[] {
-    const terms = repairTerms(this.index, parseQuery(query));
-    const expandedQuery = expandTerms(this.index, terms.slice(0, MAX_TERM_COUNT));
-    this.matcher.match(expandedQuery, findExactMatches(this.index.products, query));
-    return terms;
+  private browse(request: SearchRequest, filter: ProductFilter): SearchResult {
+    const getRelevanceKey: SortKey = (productIndex) => -(this.index.products.baseScores[productIndex] ?? 0);
+    const products = listBrowsedProducts(this.index, request.filters);
+    return {
+      ...this.createPage(products, request, filter, getRelevanceKey),
+      partialMatches: [],
+      correctedQuery: null,
+    };
+  }
+
+  /** Leaves the matches in `this.matcher`. */
+  private matchQuery(query: string): MatchedQuery {
+    const terms = limitTermCount(repairTerms(this.index, parseQuery(query)), query);
+    const expandedQuery = expandQuery(this.index, query, terms);
+    const candidateLimit = Math.max(MIN_CANDIDATE_LIMIT, CANDIDATE_SHARE * this.index.products.ids.length);
+    this.matcher.match(expandedQuery, candidateLimit);
+    return { terms, expandedQuery };
   }
 
   private createPage(
@@ -103,14 +102,27 @@ export class SearchEngine {
     };
   }
 
+  private findPartialMatches(
+    { terms, expandedQuery }: MatchedQuery,
+    limit: number,
+    filter?: ProductFilter,
+  ): RankedProduct[] {
+    if (limit <= 0 || terms.length < 2) return [];
+    const partialMatches = this.rankPartialMatches(terms, limit, filter);
+    if (partialMatches.length === limit || !this.matcher.isTruncated) return partialMatches;
+
+    // The filters rejected nearly all candidates, so the products beyond the limit are needed too.
+    this.matcher.match(expandedQuery, Infinity);
+    return this.rankPartialMatches(terms, limit, filter);
+  }
+
   private rankPartialMatches(terms: readonly Term[], limit: number, filter?: ProductFilter): RankedProduct[] {
-    const isEligible = (productIndex: number): boolean =>
-      !this.matcher.isFullMatch(productIndex, terms.length) && (filter?.accepts(productIndex) ?? true);
-    const productIndexes = selectTop(this.matcher.getCandidates(), {
+    for (const [termIndex, term] of terms.entries())
+      this.matcher.addNearMisses(expandNearMisses(this.index, term), termIndex);
+    const productIndexes = this.matcher.selectBestPartialMatches(
       limit,
-      getSortKey: this.getRelevanceKey,
-      isEligible,
-    });
+      (productIndex) => filter?.accepts(productIndex) ?? true,
+    );
     return productIndexes.map((productIndex) => this.toRankedProduct(productIndex, terms));
   }
 
@@ -125,9 +137,5 @@ export class SearchEngine {
   private readonly getProductId = (productIndex: number): number =>
     this.index.products.ids[productIndex] ?? 0;
 
-  private readonly getPenalty: SortKey = (productIndex) =>
-    this.index.products.scorePenalties[productIndex] ?? 0;
-
-  private readonly getRelevanceKey: SortKey = (productIndex) =>
-    this.getPenalty(productIndex) - this.matcher.getScore(productIndex);
+  private readonly getRelevanceKey: SortKey = (productIndex) => -this.matcher.getScore(productIndex);
 }

@@ -28,12 +28,13 @@ const SPELLINGS_BY_UNIT: Record<string, string[]> = {
   te: ['ple'],
   p: ['po', 'pol', 'poli', 'polig', 'polige', 'poliger', 'poliges', 'pole', 'poles', 'plg'],
   fach: ['gang'],
-  leiter: [],
+  leiter: ['way'],
   adrig: ['adr', 'core'],
   phasig: ['phase'],
   reihig: ['rhg', 'reih', 'row'],
   teilig: ['tlg'],
   port: ['ports'],
+  stk: ['stck', 'stueck', 'pcs'],
 };
 
 const UNITS_BY_SPELLING = new Map(

@@ -7,7 +7,9 @@ import { Availability } from '../../search/results/availability';
 import { CustomerPrices } from '../../search/results/customer-prices';
 import { SearchEngine } from '../../search/search-engine';
 import type { PriceList } from '../pricing/calculate-price';
+import type { ProductRepository } from '../products/repository';
 import type { StockService } from '../stock/service';
+import { ProductRowCache } from './product-row-cache';
 import { readAvailability, toAvailability } from './read-availability';
 
 const MAX_CACHED_PRICE_LIST_COUNT = 100;
@@ -17,6 +19,7 @@ type LoadedIndex = {
   buildId: string | undefined;
   engine: SearchEngine;
   availability: Availability;
+  rows: ProductRowCache;
   /** A price update replaces the customer's `PriceList`, so no entry can be stale. */
   customerPrices: LRUCache<PriceList, CustomerPrices>;
 };
@@ -28,6 +31,7 @@ export class LiveIndex {
 
   constructor(
     private readonly databases: Databases,
+    private readonly productRepository: ProductRepository,
     stock: StockService,
   ) {
     this.storage = new IndexStorage(databases.catalog.$client);
@@ -52,7 +56,13 @@ export class LiveIndex {
       max: MAX_CACHED_PRICE_LIST_COUNT,
       memoMethod: (priceList) => new CustomerPrices(index, priceList),
     });
-    return { buildId, engine: new SearchEngine(index), availability, customerPrices };
+    return {
+      buildId,
+      engine: new SearchEngine(index),
+      availability,
+      rows: new ProductRowCache(this.productRepository),
+      customerPrices,
+    };
   }
 
   /** Before the first import, and after an upgrade that changed the format, the index is built in memory. */

@@ -5,7 +5,7 @@ import { SORT_ORDERS } from '../../search/search-request';
 import { categoryReferenceSchema } from '../categories/schemas';
 import { productWithStockSchema } from '../products/schemas';
 
-export const MAX_PAGE = 100;
+export const MAX_RESULT_DEPTH = 3000;
 const MAX_PAGE_SIZE = 100;
 const MAX_FILTER_VALUE_COUNT = 50;
 
@@ -20,7 +20,7 @@ export const searchQuerySchema = z
       .max(MAX_SEARCH_QUERY_LENGTH)
       .optional()
       .describe('May be absent with categoryId or isNew'),
-    page: integerSchema.min(1).max(MAX_PAGE).default(1),
+    page: integerSchema.min(1).default(1),
     size: integerSchema.min(1).max(MAX_PAGE_SIZE).default(SEARCH_PAGE_SIZE),
     sort: z.enum(SORT_ORDERS).default('relevance'),
     ...branchQuerySchema.shape,
@@ -43,7 +43,11 @@ export const searchQuerySchema = z
       path: ['q'],
       error: `Expected at least ${MIN_SEARCH_QUERY_LENGTH} characters, or no q with categoryId or isNew`,
     },
-  );
+  )
+  .refine(({ page, size }) => page * size <= MAX_RESULT_DEPTH, {
+    path: ['page'],
+    error: `Expected page × size of at most ${MAX_RESULT_DEPTH}`,
+  });
 
 const facetValueSchema = z.object({ value: z.string(), count: z.int() }).meta({ id: 'FacetValue' });
 
@@ -69,7 +73,7 @@ export const searchResultSchema = z
   .object({
     totalCount: z.int().describe('Number of products that match every term and filter'),
     items: z.array(productWithStockSchema),
-    nextPage: z.int().nullable().describe(`Null after the last hit, and after page ${MAX_PAGE}`),
+    nextPage: z.int().nullable().describe(`Null after the last hit, and after ${MAX_RESULT_DEPTH} hits`),
     facets: facetsSchema,
     partialMatches: z.array(partialMatchSchema).describe('Fills up a short first page'),
     correctedQuery: z.string().nullable().describe('The query that was searched, if q had a typo'),

@@ -6,22 +6,22 @@ import type { ProductRepository } from '../products/repository';
 import type { BuyerContext, ProductService } from '../products/service';
 import type { StockService } from '../stock/service';
 import { LiveIndex } from './live-index';
-import { MAX_PAGE, type SearchQuery, type SearchResponse } from './schemas';
+import { MAX_RESULT_DEPTH, type SearchQuery, type SearchResponse } from './schemas';
 
 export class SearchService {
   private readonly liveIndex: LiveIndex;
 
   constructor(
     databases: Databases,
-    private readonly productRepository: ProductRepository,
+    productRepository: ProductRepository,
     private readonly products: ProductService,
     stock: StockService,
   ) {
-    this.liveIndex = new LiveIndex(databases, stock);
+    this.liveIndex = new LiveIndex(databases, productRepository, stock);
   }
 
   searchProducts(query: SearchQuery, buyer: BuyerContext): SearchResponse {
-    const { engine, availability, customerPrices } = this.liveIndex.getCurrent();
+    const { engine, availability, rows: rowCache, customerPrices } = this.liveIndex.getCurrent();
     const { totalCount, productIds, facets, partialMatches, correctedQuery } = engine.search(
       toSearchRequest(query),
       {
@@ -32,12 +32,10 @@ export class SearchService {
     );
 
     // Products are never deleted, so there is a row for every id.
-    const rows = this.productRepository.listByIds([
-      ...productIds,
-      ...partialMatches.map((match) => match.productId),
-    ]);
+    const rows = rowCache.listByIds([...productIds, ...partialMatches.map((match) => match.productId)]);
     const products = this.products.addPricesAndStock(rows, buyer);
-    const hasNextPage = query.page < MAX_PAGE && query.page * query.size < totalCount;
+    const hasNextPage =
+      (query.page + 1) * query.size <= MAX_RESULT_DEPTH && query.page * query.size < totalCount;
     return {
       totalCount,
       items: products.slice(0, productIds.length),

@@ -12,6 +12,10 @@ export class Bitset {
     return ((this.bytes[getByteIndex(value)] ?? 0) & getBit(value)) !== 0;
   }
 
+  clear(): void {
+    this.bytes.fill(0);
+  }
+
   set(value: number, isMember: boolean): void {
     const byte = this.bytes[getByteIndex(value)] ?? 0;
     this.bytes[getByteIndex(value)] = isMember ? byte | getBit(value) : byte & ~getBit(value);
@@ -23,5 +27,5 @@ function getByteIndex(value: number): number {
 }
 
 function getBit(value: number): number {
-  return 1 << (value % BITS_PER_BYTE);
+  return 1 << (value & (BITS_PER_BYTE - 1));
 }

@@ -2,7 +2,7 @@ type Entry = { value: number; sortKey: number };
 
 type Selection = {
   limit: number;
-  getSortKey: (value: number) => number;
+  getSortKey: (value: number, index: number) => number;
   /** Called only for values that would enter the result, so it may be expensive. */
   isEligible?: (value: number) => boolean;
 };
@@ -13,7 +13,7 @@ export function selectTop(values: Uint32Array, { limit, getSortKey, isEligible }
   let cutoff: Entry | undefined;
   for (let index = 0; index < values.length; index += 1) {
     const value = values[index] ?? 0;
-    const sortKey = getSortKey(value);
+    const sortKey = getSortKey(value, index);
     if (cutoff && isAfter(sortKey, value, cutoff)) continue;
     if (isEligible && !isEligible(value)) continue;
 

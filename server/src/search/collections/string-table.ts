@@ -21,25 +21,41 @@ export function getStringLength(table: StringTable, index: number): number {
   return (table.offsets[index + 1] ?? 0) - (table.offsets[index] ?? 0);
 }
 
+export function getFullRange(table: StringTable): IndexRange {
+  return { start: 0, end: table.offsets.length - 1 };
+}
+
 export function findEqualRange(table: StringTable, value: string): IndexRange {
-  const start = findLowerBound(table, value);
+  const { end: count } = getFullRange(table);
+  const start = findPartitionPoint(0, count, (index) => comparePrefix(table, index, value) < 0);
   let end = start;
-  while (end < getStringCount(table) && getString(table, end) === value) end += 1;
+  while (
+    end < count &&
+    getStringLength(table, end) === value.length &&
+    comparePrefix(table, end, value) === 0
+  )
+    end += 1;
   return { start, end };
 }
 
-/** Returns the range of the strings that start with `prefix`, those equal to it included. */
-export function findPrefixRange(table: StringTable, prefix: string): IndexRange {
-  const hasPrefix = (index: number): boolean => getString(table, index).startsWith(prefix);
-  const start = findLowerBound(table, prefix);
-  const end = hasPrefix(start) ? findPartitionPoint(start, getStringCount(table), hasPrefix) : start;
-  return { start, end };
+/** Returns the part of `range` whose strings start with `prefix`, those equal to it included. */
+export function findPrefixRange(table: StringTable, prefix: string, range = getFullRange(table)): IndexRange {
+  const hasPrefix = (index: number): boolean => comparePrefix(table, index, prefix) === 0;
+  const start = findPartitionPoint(
+    range.start,
+    range.end,
+    (index) => comparePrefix(table, index, prefix) < 0,
+  );
+  return { start, end: hasPrefix(start) ? findPartitionPoint(start, range.end, hasPrefix) : start };
 }
 
-function findLowerBound(table: StringTable, value: string): number {
-  return findPartitionPoint(0, getStringCount(table), (index) => getString(table, index) < value);
-}
-
-function getStringCount(table: StringTable): number {
-  return table.offsets.length - 1;
+/** Compares the beginning of the string at `index` with `prefix`, without copying it out of the table. */
+function comparePrefix(table: StringTable, index: number, prefix: string): number {
+  const offset = table.offsets[index] ?? 0;
+  const length = Math.min(getStringLength(table, index), prefix.length);
+  for (let position = 0; position < length; position += 1) {
+    const difference = table.text.charCodeAt(offset + position) - prefix.charCodeAt(position);
+    if (difference !== 0) return difference;
+  }
+  return length - prefix.length;
 }

@@ -1,5 +1,6 @@
 import { Interner } from '../collections/interner';
 import { type PackedLists, PackedListsBuilder } from '../collections/packed-lists';
+import { tokenize } from '../normalize';
 import type { IndexedCategory, IndexedProduct } from './read-catalog';
 
 export const MANUFACTURER_FACET_ID = 0;
@@ -29,6 +30,8 @@ export type FacetIndex = {
   combinations: PackedLists;
   /** By product index. */
   combinationIds: Uint32Array;
+  /** By the first token of a manufacturer's name. */
+  productCountsByManufacturerWord: Map<string, number>;
 };
 
 export function findValueId(index: FacetIndex, facetId: number, value: string): number | undefined {
@@ -40,6 +43,7 @@ export class FacetIndexBuilder {
   private readonly values = new Interner<FacetIndex['values'][number]>();
   private readonly combinations = new Interner<number[]>();
   private readonly combinationIds: number[] = [];
+  private readonly productCountsByManufacturerWord = new Map<string, number>();
   private readonly productsByCategoryId: Map<number | null, number[]>;
 
   constructor(private readonly categories: readonly IndexedCategory[]) {
@@ -50,6 +54,9 @@ export class FacetIndexBuilder {
     const valueIds = this.internValues(product);
     this.combinationIds.push(this.combinations.intern(valueIds.join(), valueIds));
     if (!product.isDiscontinued) this.productsByCategoryId.get(product.categoryId)?.push(productIndex);
+
+    const [word = ''] = tokenize(product.manufacturer);
+    this.productCountsByManufacturerWord.set(word, (this.productCountsByManufacturerWord.get(word) ?? 0) + 1);
   }
 
   build(): FacetIndex {
@@ -61,6 +68,7 @@ export class FacetIndexBuilder {
       values: this.values.values,
       valueIdsByKey: this.values.idsByKey,
       combinations: combinations.build(),
+      productCountsByManufacturerWord: this.productCountsByManufacturerWord,
       combinationIds: new Uint32Array(this.combinationIds),
     };
   }

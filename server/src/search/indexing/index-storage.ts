@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { deserialize, serialize } from 'node:v8';
+import { Deserializer, Serializer } from 'node:v8';
 import type Sqlite from 'better-sqlite3';
 import { eq } from 'drizzle-orm';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
@@ -7,7 +7,7 @@ import { searchIndexSections as sections } from '../../db/schema/search-index';
 import type { SearchIndex } from './search-index';
 
 /** Increase it whenever the normalizer or a type within `SearchIndex` changes. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 4;
 
 export class IndexStorage {
   private readonly database: BetterSQLite3Database;
@@ -31,7 +31,7 @@ export class IndexStorage {
     const buildId = randomUUID();
     this.database.delete(sections).run();
     for (const [name, section] of Object.entries(index)) {
-      const row = { name, buildId, formatVersion: FORMAT_VERSION, data: serialize(section) };
+      const row = { name, buildId, formatVersion: FORMAT_VERSION, data: serializeSection(section) };
       this.database.insert(sections).values(row).run();
     }
   }
@@ -39,8 +39,8 @@ export class IndexStorage {
   /** Call it within a transaction, so that all sections come from one import. */
   readIndex(): SearchIndex {
     return {
-      products: this.readSection('products'),
       text: this.readSection('text'),
+      products: this.readSection('products'),
       facets: this.readSection('facets'),
       prices: this.readSection('prices'),
     };
@@ -53,6 +53,16 @@ export class IndexStorage {
       .where(eq(sections.name, name))
       .get();
     if (!row) throw new Error(`Search index section is missing: name=${name}`);
-    return deserialize(row.data);
+    const deserializer = new Deserializer(row.data);
+    deserializer.readHeader();
+    return deserializer.readValue();
   }
+}
+
+/** Not `v8.serialize`: it yields arrays that point into the BLOB, which would stay in memory beside its copies. */
+function serializeSection(section: unknown): Buffer {
+  const serializer = new Serializer();
+  serializer.writeHeader();
+  serializer.writeValue(section);
+  return serializer.releaseBuffer();
 }

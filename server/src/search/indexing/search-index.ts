@@ -2,7 +2,8 @@ import { type FacetIndex, FacetIndexBuilder } from './facet-index';
 import { type PriceIndex, PriceIndexBuilder } from './price-index';
 import { type ProductColumns, ProductColumnsBuilder } from './product-columns';
 import type { IndexedCategory, IndexedProduct } from './read-catalog';
-import { type TextIndex, TextIndexBuilder } from './text-index';
+import type { TextIndex } from './text-index';
+import { TextIndexBuilder } from './text-index-builder';
 
 export type SearchIndex = {
   products: ProductColumns;
@@ -24,21 +25,10 @@ export function buildSearchIndex(
   let productIndex = 0;
   for (const product of products) {
     columns.addProduct(product, productIndex);
-    text.addProduct(getSearchableFields(product));
+    text.addProduct(product);
     facets.addProduct(product, productIndex);
     prices.addProduct(product);
     productIndex += 1;
   }
   return { products: columns.build(), text: text.build(), facets: facets.build(), prices: prices.build() };
-}
-
-/** Descriptions and category names stay out, because they name other products and sizes too. */
-function getSearchableFields(product: IndexedProduct): string[] {
-  if (product.isDiscontinued) return [];
-  const details = [product.manufacturer, product.manufacturerPartNo, ...Object.values(product.attributes)];
-  return [product.name, ...details.filter((detail) => !containsWords(product.name, detail))];
-}
-
-function containsWords(text: string, words: string): boolean {
-  return words === '' || ` ${text} `.includes(` ${words} `);
 }

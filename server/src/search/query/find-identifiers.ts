@@ -3,8 +3,9 @@ import { findPrefixRange } from '../collections/string-table';
 import { findByArticleNumber, getGtinKey, type ProductColumns } from '../indexing/product-columns';
 import { encodeOccurrence } from '../indexing/text-index';
 import { normalizePartNumber } from '../normalize';
-import { createVariant, QUALITY, type Variant } from './find-variants';
+import { isPartNumber } from './quantities';
 import type { Term } from './term';
+import { createVariant, QUALITY, type Variant } from './variant';
 
 /** Within a longer query, a shorter number is a size or a rating rather than an article number. */
 const MIN_IDENTIFIER_TERM_LENGTH = 5;
@@ -19,11 +20,27 @@ export function findExactMatches(columns: ProductColumns, query: string): number
 }
 
 export function findByPartNumber(columns: ProductColumns, partNumber: string): number[] {
-  return [...findValues(columns.partNumbers, normalizePartNumber(partNumber))];
+  const matches = findValues(columns.partNumbers, normalizePartNumber(partNumber));
+  return [
+    ...(matches.length > 0 ? matches : findValues(columns.unpunctuatedPartNumbers, partNumber.toLowerCase())),
+  ];
 }
 
-/** Lets one term of a query be an article number, the beginning of one, or an EAN. */
-export function findIdentifierVariants(columns: ProductColumns, { text, isPrefix }: Term): Variant[] {
+/** Finds the products that one term of a query identifies. */
+export function findIdentifierVariants(columns: ProductColumns, term: Term): Variant[] {
+  return [...findCompletePartNumber(columns, term), ...findArticleNumberOrEan(columns, term)];
+}
+
+/** Ranks 221-413 itself above 221-413/995 and above a set that contains it. */
+function findCompletePartNumber(columns: ProductColumns, { tokens }: Term): Variant[] {
+  if (!isPartNumber(tokens)) return [];
+  const occurrenceLists = [columns.partNumbers, columns.typeDesignations].map((multimap) =>
+    findValues(multimap, tokens.join('')).map((productIndex) => encodeOccurrence(productIndex)),
+  );
+  return createVariant(QUALITY.completePartNumber, occurrenceLists);
+}
+
+function findArticleNumberOrEan(columns: ProductColumns, { text, isPrefix }: Term): Variant[] {
   if (text.length < MIN_IDENTIFIER_TERM_LENGTH || !/\d/.test(text)) return [];
   const exactMatches = [...findByTypedArticleNumber(columns, text), ...findByEan(columns, text)];
   const prefixMatches = isPrefix ? findByArticleNumberPrefix(columns, text) : [];
@@ -51,5 +68,5 @@ function findByEan(columns: ProductColumns, text: string): number[] {
 
 function toOccurrences(columns: ProductColumns, productIndexes: readonly number[]): Uint32Array {
   const currentProducts = productIndexes.filter((productIndex) => columns.isDiscontinued[productIndex] === 0);
-  return new Uint32Array(currentProducts.map((productIndex) => encodeOccurrence(productIndex, 0)));
+  return new Uint32Array(currentProducts.map((productIndex) => encodeOccurrence(productIndex)));
 }

@@ -1,14 +1,25 @@
 import { findPartitionPoint, type IndexRange } from '../collections/binary-search';
 import { getAdjacentLists, getListCount } from '../collections/packed-lists';
-import { findEqualRange, findPrefixRange, getStringLength } from '../collections/string-table';
-import { getFollowingTokenId, SORTED_PHRASE_LENGTH, type TextIndex } from '../indexing/text-index';
+import { findEqualRange, findPrefixRange, getFullRange, getStringLength } from '../collections/string-table';
+import {
+  FIELD_END_ID,
+  getFollowingTokenId,
+  SORTED_PHRASE_LENGTH,
+  type TextIndex,
+} from '../indexing/text-index';
 
 /** The occurrences of a phrase of `length` tokens. */
 type PhraseMatch = { occurrences: Uint32Array; length: number };
 
-/** The occurrences of a text itself, and those in which its last token continues. */
-export type LiteralMatches = { whole: Uint32Array[]; continued: Uint32Array[] };
+export type LiteralMatches = {
+  whole: Uint32Array[];
+  /** The last token goes on, as "3x1" does in "3x1,5". */
+  continued: Uint32Array[];
+  /** Those of `whole` that end a name or another field. Only part numbers have them. */
+  final?: Uint32Array[];
+};
 
+const FIELD_END: IndexRange = { start: FIELD_END_ID, end: FIELD_END_ID + 1 };
 const EMPTY_PHRASE: PhraseMatch = { occurrences: new Uint32Array(), length: 0 };
 
 export function findPhrase(index: TextIndex, tokens: readonly string[]): LiteralMatches {
@@ -35,18 +46,22 @@ export function findPhraseNotFollowedBy(
 }
 
 /** Finds every run of tokens that spells `text`, so that "221413" finds "221-413" and the other way round. */
-export function findIgnoringSeparators(index: TextIndex, text: string): LiteralMatches {
-  const matches: LiteralMatches = { whole: [], continued: [] };
+export function findIgnoringSeparators(index: TextIndex, text: string, minTokenLength = 1): LiteralMatches {
+  const matches: Required<LiteralMatches> = { whole: [], continued: [], final: [] };
 
   function matchRemainder(phrase: PhraseMatch, remainder: string): void {
-    for (let length = 1; length < remainder.length; length += 1) {
-      const { equal, longer } = findTokenIds(index, remainder.slice(0, length));
+    let tokenIds = getFullRange(index.tokens);
+    for (let length = minTokenLength; length < remainder.length; length += 1) {
+      const { equal, longer } = findTokenIds(index, remainder.slice(0, length), tokenIds);
       const extendedPhrase = extendPhrase(index, phrase, equal);
       if (extendedPhrase.occurrences.length > 0) matchRemainder(extendedPhrase, remainder.slice(length));
       if (longer.start === longer.end) return;
+      tokenIds = longer;
     }
-    const { equal, longer } = findTokenIds(index, remainder);
-    matches.whole.push(extendPhrase(index, phrase, equal).occurrences);
+    const { equal, longer } = findTokenIds(index, remainder, tokenIds);
+    const wholePhrase = extendPhrase(index, phrase, equal);
+    matches.whole.push(wholePhrase.occurrences);
+    matches.final.push(selectFollowedBy(index, wholePhrase, FIELD_END));
     matches.continued.push(extendPhrase(index, phrase, longer).occurrences);
   }
 
@@ -55,8 +70,12 @@ export function findIgnoringSeparators(index: TextIndex, text: string): LiteralM
 }
 
 /** Returns the id of the token `text`, and the ids of the longer tokens that start with it. */
-function findTokenIds(index: TextIndex, text: string): { equal: IndexRange; longer: IndexRange } {
-  const { start, end } = findPrefixRange(index.tokens, text);
+function findTokenIds(
+  index: TextIndex,
+  text: string,
+  searchedIds?: IndexRange,
+): { equal: IndexRange; longer: IndexRange } {
+  const { start, end } = findPrefixRange(index.tokens, text, searchedIds);
   const isToken = start < end && getStringLength(index.tokens, start) === text.length;
   const boundary = isToken ? start + 1 : start;
   return { equal: { start, end: boundary }, longer: { start: boundary, end } };

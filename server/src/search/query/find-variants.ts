@@ -1,5 +1,6 @@
 import { MIN_SUFFIX_LENGTH, type TextIndex } from '../indexing/text-index';
 import { isNumber } from '../normalize';
+import { findCommonSpelling } from './correct-typo';
 import {
   findIgnoringSeparators,
   findPhrase,
@@ -7,32 +8,17 @@ import {
   type LiteralMatches,
 } from './find-phrases';
 import { findCompoundsAround, findCompoundsEndingIn, findInflections } from './find-words';
-import { isBreakerRating, isQuantity, listNotations } from './quantities';
-import { getWord } from './term';
+import { isBreakerRating, isPartNumber, listNotations } from './quantities';
+import { getWord, isLongWord } from './term';
+import { createVariant, QUALITY, type Variant } from './variant';
 import { findSynonyms } from './vocabulary';
 
-/** One way in which a term occurs in the catalog. `quality` runs from 0 to 1 for the term itself. */
-export type Variant = { quality: number; occurrenceLists: Uint32Array[] };
-
-export const QUALITY = {
-  whole: 1,
-  inflection: 0.95,
-  notation: 0.9,
-  synonym: 0.9,
-  /** The last part of a German compound says what the thing is. */
-  compoundEnd: 0.8,
-  prefix: 0.6,
-  compoundMiddle: 0.5,
-};
-
 /** In shorter texts, separators matter: "1-6" is not "16". */
-const MIN_PART_NUMBER_LENGTH = 5;
+const MIN_UNSEPARATED_LENGTH = 5;
+/** Longer runs of letters are words, which only split into other words. */
+const MAX_DESIGNATION_LENGTH = 7;
 
-/** Finds the occurrences of `tokens` as typed, in other notations and through synonyms. */
-export function findVariants(index: TextIndex, tokens: readonly string[], isPrefix: boolean): Variant[] {
-  return [...findLiteralVariants(index, tokens, isPrefix), ...findEquivalentVariants(index, tokens)];
-}
-
+/** Finds `tokens` as they were typed: whole, within compounds and, if `isPrefix`, as a prefix. */
 export function findLiteralVariants(
   index: TextIndex,
   tokens: readonly string[],
@@ -41,33 +27,66 @@ export function findLiteralVariants(
   return listVariants(index, tokens, findLiteralMatches(index, tokens), isPrefix);
 }
 
+/** Finds `tokens` in other notations and through synonyms. */
 export function findEquivalentVariants(index: TextIndex, tokens: readonly string[]): Variant[] {
   const notationLists = listNotations(tokens).flatMap((notation) => findNotation(index, notation));
-  const synonymVariants = findSynonyms(tokens).flatMap((synonym) =>
-    listVariants(index, synonym, findPhrase(index, synonym), false),
-  );
+  const synonymVariants = listSynonyms(index, tokens).flatMap((synonym) => findSynonym(index, synonym));
   return [
     ...createVariant(QUALITY.notation, notationLists),
-    ...synonymVariants.map((variant) => ({ ...variant, quality: variant.quality * QUALITY.synonym })),
+    ...synonymVariants.map(({ quality, occurrences }) => ({
+      quality: quality * QUALITY.synonym,
+      occurrences,
+    })),
   ];
 }
 
-/** Returns no variant if all `occurrenceLists` are empty. */
-export function createVariant(quality: number, occurrenceLists: Uint32Array[]): Variant[] {
-  const filledLists = occurrenceLists.filter((occurrences) => occurrences.length > 0);
-  return filledLists.length > 0 ? [{ quality, occurrenceLists: filledLists }] : [];
+/** An abbreviation such as "REG" or "vio" is not looked for within other words. */
+function findSynonym(index: TextIndex, synonym: readonly string[]): Variant[] {
+  if (isLongWord(getWord(synonym) ?? ''))
+    return listVariants(index, synonym, findPhrase(index, synonym), false);
+  return createVariant(QUALITY.whole, findNotation(index, synonym));
+}
+
+function listSynonyms(index: TextIndex, tokens: readonly string[]): string[][] {
+  const commonSpelling = findCommonSpelling(index, getWord(tokens) ?? '');
+  if (commonSpelling === undefined) return findSynonyms(tokens);
+  return [[commonSpelling], ...findSynonyms([commonSpelling]), ...findSynonyms(tokens)];
 }
 
 function findLiteralMatches(index: TextIndex, tokens: readonly string[]): LiteralMatches {
-  const text = tokens.join('');
-  const isPartNumber = text.length >= MIN_PART_NUMBER_LENGTH && !isQuantity(tokens);
-  const isTypeDesignation = !tokens.some(isNumber) && (tokens.length > 1 || text.length > MIN_SUFFIX_LENGTH);
-  if (isPartNumber || isTypeDesignation) return findIgnoringSeparators(index, text);
+  // "Typ A" and "Typ AC" are different safety devices, so the one is no prefix of the other.
+  if (/^type? a$/.test(tokens.join(' '))) return { whole: findPhrase(index, tokens).whole, continued: [] };
+  if (isBreakerRating(tokens)) return findBreakerRating(index, tokens);
+  if (tokens.some((token) => token.length > MAX_DESIGNATION_LENGTH && !isNumber(token)))
+    return findWords(index, tokens);
 
-  const matches = findPhrase(index, tokens);
-  if (!isBreakerRating(tokens)) return matches;
-  // "B6" is no match for "16A B 6kA".
-  return { ...matches, whole: [...findNotation(index, tokens), ...findNotation(index, [...tokens, 'a'])] };
+  const text = tokens.join('');
+  if (text.length >= MIN_UNSEPARATED_LENGTH && isPartNumber(tokens))
+    return findIgnoringSeparators(index, text);
+  const isAbbreviation = tokens.length === 1 && !isLongWord(text);
+  if (isAbbreviation || tokens.some(isNumber)) return findPhrase(index, tokens);
+
+  const { whole, continued } = findIgnoringSeparators(index, text);
+  return { whole, continued };
+}
+
+/** "B6" matches "B6" and "B 6 A", but not "16A B 6kA". */
+function findBreakerRating(index: TextIndex, tokens: readonly string[]): LiteralMatches {
+  const whole = [...findNotation(index, tokens), ...findNotation(index, [...tokens, 'a'])];
+  return { whole, continued: findPhrase(index, tokens).continued };
+}
+
+/** Finds a compound where the catalog writes it apart, and separate words where it joins them. */
+function findWords(index: TextIndex, tokens: readonly string[]): LiteralMatches {
+  const text = tokens.join('');
+  const matches =
+    tokens.length === 1
+      ? [findIgnoringSeparators(index, text, MIN_SUFFIX_LENGTH)]
+      : [findPhrase(index, tokens), findPhrase(index, [text])];
+  return {
+    whole: matches.flatMap(({ whole }) => whole),
+    continued: matches.flatMap(({ continued }) => continued),
+  };
 }
 
 function listVariants(
@@ -76,7 +95,10 @@ function listVariants(
   matches: LiteralMatches,
   isPrefix: boolean,
 ): Variant[] {
-  const wholeVariants = createVariant(QUALITY.whole, matches.whole);
+  const wholeVariants = [
+    ...createVariant(QUALITY.final, matches.final ?? []),
+    ...createVariant(QUALITY.whole, matches.whole),
+  ];
   const prefixVariants = createVariant(QUALITY.prefix, matches.continued);
   const word = getWord(tokens) ?? '';
   if (word.length < MIN_SUFFIX_LENGTH)
@@ -90,7 +112,7 @@ function listVariants(
   ];
 }
 
-function findNotation(index: TextIndex, notation: readonly string[]): Uint32Array[] {
+export function findNotation(index: TextIndex, notation: readonly string[]): Uint32Array[] {
   const endsInNumber = isNumber(notation.at(-1) ?? '');
   return endsInNumber
     ? findPhraseNotFollowedBy(index, notation, index.unitTokenIds)

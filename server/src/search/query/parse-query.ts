@@ -1,25 +1,31 @@
 import { isNumber, type LocatedToken, locateTokens } from '../normalize';
-import { getShape } from './quantities';
-import { createTerm, groupUnseparatedTokens, mergeAdjacent, type Term } from './term';
+import { getShape, isLabeledValue } from './quantities';
+import { createTerm, groupUnseparatedTokens, isLongWord, mergeAdjacent, type Term } from './term';
 import { isStopWord } from './vocabulary';
 
-/** Shorter runs of letters are taken for parts of a type designation, as in NYM-J or M22-XL-G. */
-const MIN_WORD_LENGTH = 4;
+/** Matching gives each term one bit of a 32-bit integer. */
+const MAX_TERM_COUNT = 24;
 const PART_NUMBER_SEPARATOR = /^[\p{Dash}/.+()]+$/u;
 
 /** Splits a query into terms: "NYM-J 3 x 1,5 mm² grau" gives NYM-J, 3 x 1,5 mm² and grau. */
 export function parseQuery(query: string): Term[] {
   const groups = mergeAdjacent(groupUnseparatedTokens(locateTokens(query)), (left, right) => {
     const separator = query.slice(left.at(-1)?.end, right[0]?.start);
-    return continuesQuantity(left, separator, right) || continuesPartNumber(left, separator, right);
+    return [continuesQuantity, continuesLabel, continuesPartNumber].some((rule) =>
+      rule(left, separator, right),
+    );
   });
   return groups
     .map((group, index) => ({ ...createTerm(group, query), isPrefix: index === groups.length - 1 }))
     .filter((term) => term.isPrefix || !isStopWord(term.tokens));
 }
 
-export function isLongWord(token: string): boolean {
-  return token.length >= MIN_WORD_LENGTH && !isNumber(token);
+/** Joins the surplus terms into one, so that a product still has to match all of a long query. */
+export function limitTermCount(terms: Term[], query: string): Term[] {
+  if (terms.length <= MAX_TERM_COUNT) return terms;
+  const offset = terms[MAX_TERM_COUNT - 1]?.start;
+  const remainder = query.slice(offset);
+  return [...terms.slice(0, MAX_TERM_COUNT - 1), createTerm(locateTokens(remainder), remainder, offset)];
 }
 
 /** "40 A", "3-polig", "3 x 1,5" */
@@ -27,6 +33,15 @@ function continuesQuantity(left: LocatedToken[], separator: string, right: Locat
   if (!/^(\s+|-)$/.test(separator)) return false;
   const shape = `${getGroupShape(left)} ${getGroupShape(right)}`;
   return /^[nx]*n u$|n x(n|$)|nx n/.test(shape);
+}
+
+/** "Typ A", "IP 44", "Cat. 7" */
+function continuesLabel(left: LocatedToken[], separator: string, right: LocatedToken[]): boolean {
+  return (
+    /^[\s.:-]+$/.test(separator) &&
+    isLabeledValue([...left, ...right].map(({ token }) => token)) &&
+    left.length === 1
+  );
 }
 
 /** "221-413" and "J-Y(St)Y", but not "LF-Kanal", "40A/30mA" or "40/0,03" */

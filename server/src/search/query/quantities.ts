@@ -13,10 +13,11 @@ const UNIT_SCALES = [
   { small: 'mm', large: 'cm', factor: 10 },
   { small: 'cm', large: 'm', factor: 100 },
 ];
+const MIN_PART_NUMBER_LENGTH = 5;
 const SIGNIFICANT_DIGITS = 10;
 
 const RESIDUAL_CURRENTS_IN_AMPERES = ['0.01', '0.03', '0.1', '0.3', '0.5'];
-const TRIPPING_CHARACTERISTIC = /^([bcdkz]) ([\d.]+)( a)?$/;
+const TRIPPING_CHARACTERISTIC = /^([bcdkz]) (0\.5|1\.6|[1-468]|1[036]|2[05]|32|40|50|63|80|100|125)( a)?$/;
 /** From this size on, two numbers are width and height rather than core count and cross-section. */
 const MIN_SWAPPABLE_SIZE = 15;
 
@@ -30,6 +31,19 @@ export function isQuantity(tokens: readonly string[]): boolean {
   return /^n(u|(xn)+u?)$/.test(getShape(tokens));
 }
 
+/** "221-413", "MBN116" or "1408", but not "B16", "IP44" or "230 V" */
+export function isPartNumber(tokens: readonly string[]): boolean {
+  if (!tokens.some(isNumber) || isQuantity(tokens) || isLabeledValue(tokens)) return false;
+  return tokens.join('').length >= MIN_PART_NUMBER_LENGTH || tokens.some((token) => /^\d{3}/.test(token));
+}
+
+/** A class or standard and its value, which mean nothing apart: "Typ A", "IP 44", "DIN 934". */
+export function isLabeledValue(tokens: readonly string[]): boolean {
+  return /^(type? (ac|[a-f\d])|(ip|ik|cat|kat|din|ral|pg|dn|awg|m) \d+|[ck]at \d [ae])$/.test(
+    tokens.join(' '),
+  );
+}
+
 /** Lists the notations that catalogs use for the same quantity. None of them changes its value. */
 export function listNotations(tokens: readonly string[]): Notation[] {
   const [, characteristic, current] = TRIPPING_CHARACTERISTIC.exec(tokens.join(' ')) ?? [];
@@ -39,6 +53,8 @@ export function listNotations(tokens: readonly string[]): Notation[] {
   const shape = getShape(tokens);
   if (shape === 'nu') return [...convertUnit(number, unit), ...listUnitNotations(number, unit)];
   if (shape === 'n' && RESIDUAL_CURRENTS_IN_AMPERES.includes(number)) return convertUnit(number, 'a');
+  // Spreadsheets drop the leading zero of a part number.
+  if (shape === 'n' && number.length >= MIN_PART_NUMBER_LENGTH) return [[`0${number}`]];
   if (/^w?n(xn)+u?$|^nwnu?$/.test(shape)) return listDimensionNotations(tokens);
   return [];
 }

@@ -1,9 +1,7 @@
-import type { SearchIndex } from '../indexing/search-index';
 import type { TextIndex } from '../indexing/text-index';
 import { isNumber, locateTokens, tokenize } from '../normalize';
 import { correctTypo } from './correct-typo';
-import { findIdentifierVariants } from './find-identifiers';
-import { findVariants } from './find-variants';
+import { type CachedIndex, findTermVariants } from './expand-query';
 import { isCatalogWord, isPartOfCatalogWord } from './find-words';
 import { isBreakerRating, isQuantity } from './quantities';
 import { createTerm, getWord, groupUnseparatedTokens, type Term } from './term';
@@ -13,10 +11,10 @@ const MIN_MODIFIER_LENGTH = 3;
 const MIN_HEAD_LENGTH = 4;
 
 /** Corrects or splits the terms that the catalog does not know as they were typed. */
-export function repairTerms(index: SearchIndex, terms: readonly Term[]): Term[] {
+export function repairTerms(index: CachedIndex, terms: readonly Term[]): Term[] {
   return terms.flatMap((term) => {
     const word = getWord(term.tokens);
-    return word === undefined ? repairDesignation(index, term) : repairWord(index.text, term, word);
+    return word === undefined ? repairDesignation(index, term) : repairWord(index, term, word);
   });
 }
 
@@ -34,12 +32,12 @@ export function formatCorrectedQuery(index: TextIndex, query: string, terms: rea
   }, query);
 }
 
-function repairWord(index: TextIndex, term: Term, word: string): Term[] {
-  if (isTradeWord(word) || isPartOfCatalogWord(index, word)) return [term];
+function repairWord(index: CachedIndex, term: Term, word: string): Term[] {
+  if (isTradeWord(word) || isPartOfCatalogWord(index.text, word)) return [term];
 
-  const compoundParts = splitCompound(index, term);
-  const isWrittenApart = findVariants(index, term.tokens, term.isPrefix).length > 0;
-  const correction = isWrittenApart ? undefined : correctTypo(index, word);
+  const compoundParts = splitCompound(index.text, term);
+  const isWrittenApart = hasMatches(index, term);
+  const correction = isWrittenApart ? undefined : correctTypo(index.text, word);
   if (!correction || (compoundParts && correction.editCount > 1)) return compoundParts ?? [term];
   return [{ ...term, tokens: [correction.word], isCorrected: true }];
 }
@@ -56,11 +54,18 @@ function splitCompound(index: TextIndex, term: Term): Term[] | undefined {
 
 function sliceTerm(term: Term, start: number, end: number): Term {
   const text = term.text.slice(start, end);
-  return { ...term, text, start: term.start + start, tokens: tokenize(text), isPrefix: false };
+  return {
+    ...term,
+    text,
+    start: term.start + start,
+    tokens: tokenize(text),
+    isPrefix: false,
+    isFragment: true,
+  };
 }
 
 /** Splits "T5-8W-840" at its separators and "nym3x1,5" after its letters. A quantity stays whole. */
-function repairDesignation(index: SearchIndex, term: Term): Term[] {
+function repairDesignation(index: CachedIndex, term: Term): Term[] {
   if (isQuantity(term.tokens) || isBreakerRating(term.tokens) || hasMatches(index, term)) return [term];
 
   const locatedTokens = locateTokens(term.text);
@@ -72,13 +77,10 @@ function repairDesignation(index: SearchIndex, term: Term): Term[] {
   const parts = groups.length > 1 ? groups : [locatedTokens.slice(0, 1), locatedTokens.slice(1)];
   return repairTerms(
     index,
-    parts.map((part) => createTerm(part, term.text, term.start)),
+    parts.map((part) => ({ ...createTerm(part, term.text, term.start), isFragment: true })),
   );
 }
 
-function hasMatches(index: SearchIndex, term: Term): boolean {
-  return (
-    findVariants(index.text, term.tokens, term.isPrefix).length > 0 ||
-    findIdentifierVariants(index.products, term).length > 0
-  );
+function hasMatches(index: CachedIndex, term: Term): boolean {
+  return findTermVariants(index, term).length > 0;
 }

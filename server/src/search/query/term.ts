@@ -1,5 +1,8 @@
 import { isNumber, type LocatedToken } from '../normalize';
 
+/** Shorter runs of letters are taken for abbreviations or parts of a designation, as in NYM-J. */
+const MIN_WORD_LENGTH = 4;
+
 /** Tokens that have to stand together in a product, such as a word, a size or a part number. */
 export type Term = {
   /** The term as the user typed it, and its offset in the query. */
@@ -10,6 +13,8 @@ export type Term = {
   isPrefix: boolean;
   /** `tokens` holds the correction of a typo in `text`. */
   isCorrected: boolean;
+  /** It is one of the parts that a typed word or part number was split into. */
+  isFragment: boolean;
 };
 
 /** `locatedTokens` refer to `source`, which starts at `sourceOffset` in the query. */
@@ -21,6 +26,7 @@ export function createTerm(locatedTokens: readonly LocatedToken[], source: strin
     tokens: locatedTokens.map(({ token }) => token),
     isPrefix: false,
     isCorrected: false,
+    isFragment: false,
   };
 }
 
@@ -28,6 +34,10 @@ export function createTerm(locatedTokens: readonly LocatedToken[], source: strin
 export function getWord(tokens: readonly string[]): string | undefined {
   const [token = ''] = tokens;
   return tokens.length === 1 && !isNumber(token) ? token : undefined;
+}
+
+export function isLongWord(token: string): boolean {
+  return token.length >= MIN_WORD_LENGTH && !isNumber(token);
 }
 
 /** Appends each group to the one before it wherever `belongsTogether` holds. */

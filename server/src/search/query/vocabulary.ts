@@ -8,6 +8,11 @@ type Rule = { sources: Phrase[]; targets: Phrase[] };
 const RULES = Object.values(tradeVocabulary.synonyms).flat().map(parseRule);
 const SYNONYMS_BY_KEY = groupTargetsBySource(RULES);
 const TRADE_WORDS = new Set(RULES.flatMap((rule) => rule.sources.flat()));
+const PROPERTIES = new Set(
+  [tradeVocabulary.synonyms.colors, tradeVocabulary.synonyms.materials, tradeVocabulary.synonyms.properties]
+    .flat()
+    .flatMap((rule) => parseRule(rule).sources.map((source) => source.join(''))),
+);
 const STOP_WORDS = new Set(tradeVocabulary.stopWords.flatMap(tokenize));
 
 /** Returns the phrases that `tokens` also finds. Separators and inflection in `tokens` do not matter. */
@@ -20,6 +25,11 @@ export function findSynonyms(tokens: readonly string[]): Phrase[] {
 
 export function isTradeWord(word: string): boolean {
   return TRADE_WORDS.has(word) || findSynonyms([word]).length > 0;
+}
+
+/** Whether `tokens` describes a product, as a color or a material does, rather than naming it. */
+export function isProperty(tokens: readonly string[]): boolean {
+  return PROPERTIES.has(tokens.join('')) || tokens[0] === 'ip';
 }
 
 export function isStopWord(tokens: readonly string[]): boolean {

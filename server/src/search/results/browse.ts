@@ -1,3 +1,4 @@
+import { concatenate } from '../collections/concatenate';
 import type { SearchIndex } from '../indexing/search-index';
 import type { Filters } from '../search-request';
 
@@ -7,14 +8,4 @@ export function listBrowsedProducts({ facets, products }: SearchIndex, { categor
 
   const subtreeIds = facets.categoriesById.get(categoryId)?.subtreeIds ?? [];
   return concatenate(subtreeIds.flatMap((id) => facets.categoriesById.get(id)?.productIndexes ?? []));
-}
-
-function concatenate(lists: readonly Uint32Array[]): Uint32Array {
-  const result = new Uint32Array(lists.reduce((length, list) => length + list.length, 0));
-  let offset = 0;
-  for (const list of lists) {
-    result.set(list, offset);
-    offset += list.length;
-  }
-  return result;
 }

@@ -1,107 +1,112 @@
-import { encodeOccurrence, getProductIndex } from '../indexing/text-index';
-import type { Clause, ExpandedQuery } from '../query/expand-terms';
+import type { ProductColumns } from '../indexing/product-columns';
+import { getProductIndex, isInHeading } from '../indexing/text-index';
+import type { Alternative, Clause } from '../query/clause';
+import type { ExpandedQuery } from '../query/expand-query';
+import { CandidateSet } from './candidate-set';
 
-/** Each term takes one bit of a 32-bit mask. */
-export const MAX_TERM_COUNT = 24;
+const NO_TERM = 0;
 
-/** Higher than any sum of term scores. */
-const EXACT_MATCH_SCORE = 1_000_000;
-const EXACT_MATCH_MASK = 2 ** (MAX_TERM_COUNT + 1) - 1;
-const NO_CLAUSE = 0;
-
-/**
- * Accumulates which terms each product matches, and its score. The arrays are as long as the catalog, so
- * one matcher serves all queries, and its results are valid until the next call of `match`. It never
- * sees a customer's data.
- */
+/** Scores the products for one query at a time. Its results are valid until the next call of `match`. */
 export class Matcher {
-  /** By product index: the number of the last clause that it matched. The other arrays are valid where it is set. */
-  private readonly lastClauseNumbers: Uint8Array;
-  private readonly termMasks: Int32Array;
-  private readonly scores: Int32Array;
-  private readonly candidates: Uint32Array;
-  private candidateCount = 0;
-  private clauseNumber = NO_CLAUSE;
+  /** Whether `candidateLimit` may have left out partial matches. It never leaves out a full match. */
+  isTruncated = false;
+  private readonly candidates: CandidateSet;
+  private allTermsMask = NO_TERM;
+  private clauseId = 0;
 
-  constructor(productCount: number) {
-    this.lastClauseNumbers = new Uint8Array(productCount);
-    this.termMasks = new Int32Array(productCount);
-    this.scores = new Int32Array(productCount);
-    this.candidates = new Uint32Array(productCount);
+  constructor(private readonly products: ProductColumns) {
+    this.candidates = new CandidateSet(products.ids.length);
   }
 
-  /** `exactMatches` count as matching every term. Their lists come in descending rank. */
-  match({ termClauses, bonusClauses }: ExpandedQuery, exactMatches: readonly number[][]): void {
-    this.lastClauseNumbers.fill(NO_CLAUSE);
-    this.candidateCount = 0;
-    this.clauseNumber = NO_CLAUSE;
+  /**
+   * Every full match has the rarest term, so all its products become candidates. The other terms add
+   * candidates only up to `candidateLimit`, rare ones first, and from then on just score those there are.
+   */
+  match({ exactClause, termClauses, adjacencyClauses }: ExpandedQuery, candidateLimit: number): void {
+    this.candidates.clear();
+    this.clauseId = 0;
+    this.allTermsMask = getTermBit(termClauses.length) - 1;
 
-    const exactClause = exactMatches.map((productIndexes, rank) => ({
-      score: EXACT_MATCH_SCORE * (exactMatches.length - rank),
-      occurrenceLists: [
-        Uint32Array.from(productIndexes, (productIndex) => encodeOccurrence(productIndex, 0)),
-      ],
-    }));
-    this.addClause(exactClause, EXACT_MATCH_MASK);
-    for (const [termIndex, clause] of termClauses.entries()) this.addClause(clause, 1 << termIndex);
-    for (const clause of bonusClauses) this.addClause(clause, 0);
-  }
-
-  /** Returns the products that match at least one term. */
-  getCandidates(): Uint32Array {
-    return this.candidates.subarray(0, this.candidateCount);
-  }
-
-  /** Returns the products that match all `termCount` terms. Terms beyond `MAX_TERM_COUNT` match nothing. */
-  getFullMatches(termCount: number): Uint32Array {
-    const fullMatches: number[] = [];
-    for (let position = 0; position < this.candidateCount; position += 1) {
-      const productIndex = this.candidates[position] ?? 0;
-      if (this.isFullMatch(productIndex, termCount)) fullMatches.push(productIndex);
+    this.addClause(exactClause, this.allTermsMask, Infinity);
+    const rarestFirst = [...termClauses.entries()].toSorted(
+      ([, left], [, right]) => left.occurrenceCount - right.occurrenceCount,
+    );
+    for (const [order, [termIndex, clause]] of rarestFirst.entries()) {
+      this.addClause(clause, getTermBit(termIndex), order === 0 ? Infinity : candidateLimit);
     }
-    return new Uint32Array(fullMatches);
+    for (const clause of adjacencyClauses) this.addClause(clause, NO_TERM, 0);
+    this.isTruncated = termClauses.length > 1 && this.candidates.size >= candidateLimit;
   }
 
-  isFullMatch(productIndex: number, termCount: number): boolean {
-    const requiredMask = (1 << Math.min(termCount, MAX_TERM_COUNT + 1)) - 1;
-    return ((this.termMasks[productIndex] ?? 0) & requiredMask) === requiredMask;
+  /** Raises the score of the candidates that occur in `clause` and do not match the term. */
+  addNearMisses(clause: Clause, termIndex: number): void {
+    this.clauseId += 1;
+    for (const alternative of clause.alternatives) this.scoreNearMisses(alternative, termIndex);
+  }
+
+  listFullMatches(): Uint32Array {
+    return this.candidates.listMatching(this.allTermsMask);
+  }
+
+  selectBestPartialMatches(limit: number, isAccepted: (productIndex: number) => boolean): number[] {
+    return this.candidates.selectBest(
+      limit,
+      (productIndex) =>
+        this.candidates.getTermMask(productIndex) !== this.allTermsMask && isAccepted(productIndex),
+    );
   }
 
   matchesTerm(productIndex: number, termIndex: number): boolean {
-    return ((this.termMasks[productIndex] ?? 0) & (1 << Math.min(termIndex, MAX_TERM_COUNT))) !== 0;
+    return (this.candidates.getTermMask(productIndex) & getTermBit(termIndex)) !== 0;
   }
 
   getScore(productIndex: number): number {
-    return this.scores[productIndex] ?? 0;
+    return this.candidates.getScore(productIndex);
   }
 
-  private addClause(clause: Clause, termMask: number): void {
-    this.clauseNumber += 1;
-    for (const { score, occurrenceLists } of clause) {
-      for (const occurrences of occurrenceLists) this.addOccurrences(occurrences, score, termMask);
+  private addClause(clause: Clause, termMask: number, candidateLimit: number): void {
+    this.clauseId += 1;
+    for (const alternative of clause.alternatives) {
+      this.addCandidates(alternative.occurrences, candidateLimit);
+      this.scoreCandidates(alternative, termMask);
     }
   }
 
-  private addOccurrences(occurrences: Uint32Array, score: number, termMask: number): void {
-    const { lastClauseNumbers, termMasks, scores, clauseNumber } = this;
-    for (let position = 0; position < occurrences.length; position += 1) {
+  private addCandidates(occurrences: Uint32Array, candidateLimit: number): void {
+    const { candidates, products } = this;
+    for (let position = 0; position < occurrences.length && candidates.size < candidateLimit; position += 1) {
       const productIndex = getProductIndex(occurrences[position] ?? 0);
-      const lastClauseNumber = lastClauseNumbers[productIndex];
-      if (lastClauseNumber === clauseNumber) continue;
-      if (lastClauseNumber === NO_CLAUSE) {
-        if (termMask === 0) continue;
-        this.addCandidate(productIndex);
-      }
-      lastClauseNumbers[productIndex] = clauseNumber;
-      termMasks[productIndex] = (termMasks[productIndex] ?? 0) | termMask;
-      scores[productIndex] = (scores[productIndex] ?? 0) + score;
+      if (!candidates.has(productIndex)) candidates.add(productIndex, products.baseScores[productIndex] ?? 0);
     }
   }
 
-  private addCandidate(productIndex: number): void {
-    this.candidates[this.candidateCount] = productIndex;
-    this.candidateCount += 1;
-    this.termMasks[productIndex] = 0;
-    this.scores[productIndex] = 0;
+  private scoreCandidates(alternative: Alternative, termMask: number): void {
+    const { candidates, clauseId } = this;
+    const { occurrences } = alternative;
+    for (let position = 0; position < occurrences.length; position += 1) {
+      const occurrence = occurrences[position] ?? 0;
+      const productIndex = getProductIndex(occurrence);
+      if (candidates.has(productIndex))
+        candidates.recordMatch(productIndex, clauseId, termMask, scoreOccurrence(occurrence, alternative));
+    }
   }
+
+  private scoreNearMisses(alternative: Alternative, termIndex: number): void {
+    const { candidates, clauseId } = this;
+    const { occurrences } = alternative;
+    for (let position = 0; position < occurrences.length; position += 1) {
+      const occurrence = occurrences[position] ?? 0;
+      const productIndex = getProductIndex(occurrence);
+      if (!candidates.has(productIndex) || this.matchesTerm(productIndex, termIndex)) continue;
+      candidates.recordMatch(productIndex, clauseId, NO_TERM, scoreOccurrence(occurrence, alternative));
+    }
+  }
+}
+
+function getTermBit(termIndex: number): number {
+  return 1 << termIndex;
+}
+
+function scoreOccurrence(occurrence: number, { headingScore, score }: Alternative): number {
+  return isInHeading(occurrence) ? headingScore : score;
 }

@@ -1,0 +1,21 @@
+import { LRUCache } from 'lru-cache';
+import type { ProductRow } from '../../db/schema/catalog';
+import type { ProductRepository } from '../products/repository';
+
+const MAX_CACHED_ROW_COUNT = 10_000;
+
+/** The rows of recent results, which the next keystroke mostly shows again. Valid for one import. */
+export class ProductRowCache {
+  private readonly rowsById = new LRUCache<number, ProductRow>({ max: MAX_CACHED_ROW_COUNT });
+
+  constructor(private readonly productRepository: ProductRepository) {}
+
+  /** Keeps the order of `ids`. */
+  listByIds(ids: readonly number[]): ProductRow[] {
+    const missingIds = ids.filter((id) => !this.rowsById.get(id));
+    if (missingIds.length > 0) {
+      for (const row of this.productRepository.listByIds(missingIds)) this.rowsById.set(row.id, row);
+    }
+    return ids.map((id) => this.rowsById.get(id)).filter((row) => row !== undefined);
+  }
+}
