@@ -9,11 +9,31 @@ const DECORATIONS = {
   checkbox: /^(?:[-*] )?\[[ x]?\] ?/i,
   bullet: /^(?:[-–—*+>•·◦‣●○■□☐✓→ ]|\p{Extended_Pictographic}|\uFE0F)+/u,
   numbering: /^(?:pos(?:ition|\.)? ?\d+(?:\.\d+)*[.:)]? |\(?\d{1,4}\.?\) ?|(?:\d{1,4}\.)+(?: |(?=\p{L})))/iu,
+  positionBeforeArticleNumber: /^\d{1,3} (?=\d{6,} \d{1,4}(?: |$))/,
   openingWords: /^(?:(?:bitte|und|noch|dazu|außerdem|ich|wir|brauchen?|please|and|also|we|need|ca\.?),? )+/i,
   closingWords: /(?:,? (?:bitte|danke|bestellen|mitbringen|please|thanks)){0,3}[!?.,;]{0,3}$/i,
   identifierLabel:
     /(?<=^| )(?:art(?:ikel|icle)?[. -]{0,2}(?:nummer|number|nr|no)?|ean|gtin)[.: ]{1,3}(?=\d{5})/i,
 };
+
+const NUMBER_WORDS = [
+  'ein(?:en?)?',
+  'zwei',
+  'drei',
+  'vier',
+  'fünf',
+  'sechs',
+  'sieben',
+  'acht',
+  'neun',
+  'zehn',
+];
+const LEADING_NUMBER_WORDS = NUMBER_WORDS.map((word) => new RegExp(`^${word}(?= |mal )`, 'i'));
+
+/** English is left out, because "two way switch" names a product. */
+function replaceNumberWord(text: string): string {
+  return LEADING_NUMBER_WORDS.reduce((result, word, index) => result.replace(word, String(index + 1)), text);
+}
 
 /** A spreadsheet quotes the cells of a single column if they hold a comma or an inch mark. */
 function removeQuotes(line: string): string {
@@ -22,5 +42,7 @@ function removeQuotes(line: string): string {
 
 /** Reduces a line from a chat or a note to the item and its quantity. */
 export function cleanLine(line: string): string {
-  return Object.values(DECORATIONS).reduce((text, pattern) => text.replace(pattern, ''), removeQuotes(line));
+  let text = removeQuotes(line);
+  for (const pattern of Object.values(DECORATIONS)) text = text.replace(pattern, '');
+  return replaceNumberWord(text);
 }

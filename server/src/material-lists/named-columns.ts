@@ -1,7 +1,7 @@
 import type { DecimalSeparator } from '../text-files/decimal-number';
 import { type Columns, findColumns } from './columns';
 import { isSingleCode, type ListItem } from './list-item';
-import { parseLine } from './parse-line';
+import { findMetersEach, parseLine } from './parse-line';
 import {
   createAmbiguousQuantity,
   looksLikeQuantity,
@@ -52,7 +52,11 @@ function parseCells(cells: string[], layout: Layout): ListItem {
   const hasOnlyText = codes.length === 0 && partNumber === undefined;
   if (hasOnlyText && columns.quantity.length === 0) return { ...parseLine(description), manufacturer };
   const identifiers = [...codes, ...texts.filter(isSingleCode), ...(hasOnlyText ? [description] : [])];
-  return { identifiers, partNumber, manufacturer, description, quantity: readQuantity(cells, layout) };
+  const quantity = readQuantity(cells, layout);
+  // Exports fill their unit column with "Stk" by default, so only packs and "2x" multiply a length.
+  const isMultiplier = quantity.unit === 'pack' || /[x×]$/i.test(quantity.text);
+  const metersEach = isMultiplier ? findMetersEach(description, quantity) : undefined;
+  return { identifiers, partNumber, manufacturer, description, quantity: { ...quantity, metersEach } };
 }
 
 /** Returns a parser for the rows of `table`, which stand below `headerCells`. */

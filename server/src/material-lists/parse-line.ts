@@ -26,11 +26,12 @@ const QUANTITY_PATTERNS = Object.values({
   '2 Ringe NYM': `^${NUMBER} ?${COUNT_UNIT}`,
   'Wago 221-413, 2 Pack': String.raw`${NUMBER_START}(?<!(?:à|a|je) )${NUMBER} ?${COUNT_UNIT}(?=\)?$| (?:à|a|je) )`,
   'LS B16 10x': String.raw`${NUMBER_START}${NUMBER} ?${TIMES}(?=\)?$| ?\d+ ?m$)`,
-  'LS B16 x 10': String.raw`(?<!(?:^| )m?[\d.,]{1,4}) ${TIMES} ?${INTEGER}$`,
+  'LS B16 x 10': String.raw`(?:(?<!(?:^| )m?[\d.,]{1,4}) |(?<=\d{5}))${TIMES} ?${INTEGER}$`,
   'LS B16 Menge: 10': String.raw`\b(?:menge|anzahl|qty|quantity)[:.]? ?${NUMBER}(?: ?${LENGTH_UNIT})?`,
   'LS B16, 10': String.raw`(?:[;=] ?|[:,] | [-–] |(?<=\p{L}|\d{3}),)${INTEGER}$`,
   '100m NYM': `^${NUMBER} ?${LENGTH_UNIT}`,
-  '10 Steckdosen': String.raw`^(?<number>[1-9]\d{0,2}(?:[.,]\d{3}|00)?)(?:[;,:]? |;)(?![x×*] ?\d)(?=.*\p{L})`,
+  '10 Steckdosen': String.raw`^(?<number>[1-9]\d{0,2}(?:[.,]\d{3}|[05]0)?)(?:[;,:]? |;)(?![x×*] ?\d)(?=.*\p{L})`,
+  '10410016 5 LS B16': String.raw`(?<=^\d{6,} )(?<number>\d{1,4}) (?![x×*] ?\d)`,
   'NYM 100m': String.raw`${NUMBER_START}${NUMBER} ?${LENGTH_UNIT}(?=\)?$)`,
   'Wago 2 Pack für oben': `${NUMBER_START}${NUMBER} ?${COUNT_UNIT}`,
   'NYM 100m für oben': `${NUMBER_START}${NUMBER} ?${LENGTH_UNIT}`,
@@ -56,7 +57,7 @@ function findQuantityMatch(text: string): RegExpExecArray | null {
   return null;
 }
 
-function findMetersEach(description: string, { unit }: Quantity): number | undefined {
+export function findMetersEach(description: string, { unit }: Quantity): number | undefined {
   if (unit !== 'piece' && unit !== 'pack') return undefined;
   return parseQuantity(LENGTH.exec(description)?.[0] ?? '').amount ?? undefined;
 }

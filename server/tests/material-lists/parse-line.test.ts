@@ -13,6 +13,7 @@ describe('parseLine', () => {
     ['5x 2m Patchkabel', '2m Patchkabel', 5, 'piece'],
     ['5 Stk. Rahmen 2-fach', 'Rahmen 2-fach', 5, 'piece'],
     ['2 Ringe NYM 5x2,5', 'NYM 5x2,5', 2, 'pack'],
+    ['zwei Rollen Isoband', 'Isoband', 2, 'pack'],
     ['3 boxes of cable ties', 'cable ties', 3, 'pack'],
     ['10 Steckdosen weiß', 'Steckdosen weiß', 10, null],
     ['4 Xenon Lampen', 'Xenon Lampen', 4, null],
@@ -32,6 +33,8 @@ describe('parseLine', () => {
     ['FI 40A 4pol: 3', 'FI 40A 4pol', 3, null],
     ['Dose tief, Menge: 25', 'Dose tief', 25, null],
     ['048210 120', '048210', 120, null],
+    ['048210x120', '048210', 120, 'piece'],
+    ['3 048210 120 Klemme', '048210 Klemme', 120, null],
     ['MBN116,10', 'MBN116', 10, null],
     ['NYM 3x1,5 100m für Küche', 'NYM 3x1,5 für Küche', 100, 'meter'],
   ])('reads the quantity after the item in "%s"', (line, description, amount, unit) => {

@@ -4,7 +4,7 @@ import { readMaterialList } from '../../src/material-lists/read-material-list';
 import { createRowsXml, createWorkbook } from '../support/workbook';
 
 /** Returns each row's first identifier with its quantity or the quantity's problem. */
-async function readItems(content: string | Buffer) {
+async function readItems(content: string | Uint8Array) {
   const rows = await readMaterialList(Buffer.from(content));
   return rows.map(({ identifiers, quantity }) => [identifiers[0], quantity.problem ?? quantity.amount]);
 }

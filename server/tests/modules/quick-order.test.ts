@@ -96,6 +96,7 @@ describe('POST /quick-order/resolve', () => {
 
   it.each([
     ['multiplies rings by their stated length', '2 Ringe nym 3x1,5 100m', { qty: 200 }],
+    ['multiplies rings in a table too', 'Item;Qty;Unit\nnym 3x1,5 100m;2;Ringe', { qty: 200 }],
     ['takes one pack if no quantity is given', '048210', { status: 'matched', requestedQty: null, qty: 50 }],
     ['reduces 99,990 to whole packs', '048210 99990', { status: 'matched', qty: 99_950 }],
     ['refuses packs whose content exceeds the maximum', '2000 Pack 048210', { problem: 'quantityTooLarge' }],

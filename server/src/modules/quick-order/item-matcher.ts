@@ -12,7 +12,7 @@ const MAX_UNMATCHED_WORD_SHARE = 2 / 3;
 /** What a spreadsheet may have stripped from the start of an article number or an EAN. */
 const STRIPPED_ZEROS = ['0', '00', '000'];
 
-export type MatchedProduct = { product: ProductRow; unmatchedTerms: string[] };
+type MatchedProduct = { product: ProductRow; unmatchedTerms: string[] };
 
 export type ItemMatch = {
   /** The text that led to `products`. */
@@ -39,9 +39,7 @@ export class ItemMatcher {
     }
 
     const { partNumber = '', manufacturer = '' } = item;
-    const products = this.listByPartNumber(partNumber).filter((product) =>
-      product.manufacturer.toLowerCase().includes(manufacturer.toLowerCase()),
-    );
+    const products = this.listByPartNumber(partNumber, manufacturer);
     return products.length > 0 ? this.createExactMatch(partNumber, products) : this.searchItem(item);
   }
 
@@ -76,8 +74,12 @@ export class ItemMatcher {
     return [...new Map(products.map((product) => [product.id, product])).values()];
   }
 
-  private listByPartNumber(partNumber: string): ProductRow[] {
-    return partNumber ? this.productRepository.listByIds(this.search.findIdsByPartNumber(partNumber)) : [];
+  private listByPartNumber(partNumber: string, manufacturer = ''): ProductRow[] {
+    const isSpecific = manufacturer === '' ? isDistinctiveCode(partNumber) : partNumber !== '';
+    if (!isSpecific) return [];
+    return this.productRepository
+      .listByIds(this.search.findIdsByPartNumber(partNumber))
+      .filter((product) => product.manufacturer.toLowerCase().includes(manufacturer.toLowerCase()));
   }
 
   private searchItem({ identifiers, partNumber = '', manufacturer = '', description }: ListItem): ItemMatch {

@@ -10,6 +10,10 @@ import type { BuyerContext, ProductService } from '../products/service';
 import type { ItemMatch, ItemMatcher } from './item-matcher';
 import type { QuickOrderCandidate, QuickOrderRow } from './schemas';
 
+const ROWS_PER_STOCK_QUERY = 50;
+
+type MatchedRow = { row: ListRow; match: ItemMatch };
+
 export class QuickOrderService {
   constructor(
     private readonly matcher: ItemMatcher,
@@ -18,31 +22,47 @@ export class QuickOrderService {
 
   async resolveList(bytes: Buffer, buyer: BuyerContext): Promise<QuickOrderRow[]> {
     const rows = await readMaterialList(bytes).catch(throwApiError);
-    return mapInTimeSlices(rows, (row) => this.resolveRow(row, buyer));
+    const matchedRows = await mapInTimeSlices(rows, (row) => ({ row, match: this.matcher.matchItem(row) }));
+    const batches = await mapInTimeSlices(splitIntoBatches(matchedRows), (batch) =>
+      this.resolveBatch(batch, buyer),
+    );
+    return batches.flat();
   }
 
-  private resolveRow(row: ListRow, buyer: BuyerContext): QuickOrderRow {
-    const match = this.matcher.matchItem(row);
-    const quantity = validateConvertedQuantity(row.quantity, match);
-    const productRows = match.products.map(({ product }) => product);
-    const candidates = this.products
-      .addPricesAndStock(productRows, buyer)
-      .map((product, index) => toCandidate(product, quantity, match.products[index]?.unmatchedTerms ?? []));
-    const problem = quantity.problem ?? getMatchProblem(match);
-
-    return {
-      rowNumber: row.rowNumber,
-      rawText: row.rawText,
-      identifier: match.identifier,
-      quantityText: quantity.text,
-      requestedQty: quantity.amount,
-      qtyOptions: quantity.options,
-      qty: candidates[0]?.qty ?? roundQuantity(quantity, quantity.amount, 1),
-      status: problem ? 'invalid' : getMatchStatus(match, candidates),
-      problem,
-      candidates,
-    };
+  private resolveBatch(batch: MatchedRow[], buyer: BuyerContext): QuickOrderRow[] {
+    const productRows = batch.flatMap(({ match }) => match.products.map(({ product }) => product));
+    const productQueue = this.products.addPricesAndStock(productRows, buyer);
+    return batch.map(({ row, match }) =>
+      toQuickOrderRow(row, match, productQueue.splice(0, match.products.length)),
+    );
   }
+}
+
+function* splitIntoBatches(rows: MatchedRow[]): Generator<MatchedRow[]> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STOCK_QUERY) {
+    yield rows.slice(start, start + ROWS_PER_STOCK_QUERY);
+  }
+}
+
+function toQuickOrderRow(row: ListRow, match: ItemMatch, products: ProductWithStock[]): QuickOrderRow {
+  const quantity = validateConvertedQuantity(row.quantity, products);
+  const candidates = products.map((product, index) =>
+    toCandidate(product, quantity, match.products[index]?.unmatchedTerms ?? []),
+  );
+  const problem = quantity.problem ?? getMatchProblem(match);
+
+  return {
+    rowNumber: row.rowNumber,
+    rawText: row.rawText,
+    identifier: match.identifier,
+    quantityText: quantity.text,
+    requestedQty: quantity.amount,
+    qtyOptions: quantity.options,
+    qty: candidates[0]?.qty ?? roundQuantity(quantity, quantity.amount, 1),
+    status: problem ? 'invalid' : getMatchStatus(match, candidates),
+    problem,
+    candidates,
+  };
 }
 
 function throwApiError(error: unknown): never {
@@ -52,8 +72,8 @@ function throwApiError(error: unknown): never {
 }
 
 /** A number of packs can be within the limit while their content exceeds it. */
-function validateConvertedQuantity(quantity: Quantity, { products }: ItemMatch): Quantity {
-  const amounts = products.map(({ product }) => convertQuantity(quantity, product) ?? 0);
+function validateConvertedQuantity(quantity: Quantity, products: ProductWithStock[]): Quantity {
+  const amounts = products.map((product) => convertQuantity(quantity, product) ?? 0);
   const isTooLarge = amounts.length > 0 && amounts.every((amount) => amount > MAX_QUANTITY);
   return isTooLarge ? { ...quantity, problem: 'quantityTooLarge' } : quantity;
 }
