@@ -32,6 +32,8 @@ type Fixtures = {
   device: ReturnType<typeof createDeviceDriver>;
   /** Replaces the server's faults until the test ends. */
   setFaults: (faults: Partial<Faults>) => Promise<void>;
+  /** Matches the console errors that a test provokes on purpose. */
+  expectedErrorPattern: RegExp | null;
   failOnConsoleError: void;
 };
 
@@ -44,7 +46,7 @@ export const test = baseTest.extend<Fixtures>({
     });
   },
 
-  t: ({ locale = 'en' }, provide) => provide(DICTIONARIES[selectLanguage(locale.split('-'))]),
+  t: ({ locale }, provide) => provide(DICTIONARIES[selectLanguage(locale?.split('-') ?? [])]),
 
   async signIn({ page, t }, provide) {
     await provide(async (login = TEST_LOGINS.established) => {
@@ -67,8 +69,10 @@ export const test = baseTest.extend<Fixtures>({
     await putFaults({ mode: 'none', delayMs: 0 });
   },
 
+  expectedErrorPattern: [null, { option: true }],
+
   failOnConsoleError: [
-    async ({ page }, provide) => {
+    async ({ page, expectedErrorPattern }, provide) => {
       const errorMessages: string[] = [];
       page.on('pageerror', (error) => errorMessages.push(String(error)));
       page.on('console', (message) => {
@@ -77,7 +81,7 @@ export const test = baseTest.extend<Fixtures>({
         }
       });
       await provide();
-      expect(errorMessages).toEqual([]);
+      expect(errorMessages.filter((message) => !expectedErrorPattern?.test(message))).toEqual([]);
     },
     { auto: true },
   ],

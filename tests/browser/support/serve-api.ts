@@ -5,7 +5,7 @@ import { createTemporaryDirectory } from './create-temporary-directory';
 
 const serverOptions = [
   `--data-directory=${createTemporaryDirectory('ferrule-browser-data-')}`,
-  '--size=small',
+  `--size=${process.env.BROWSER_TEST_SEED_SIZE ?? 'small'}`,
   `--port=${API_PORT}`,
   '--no-erp',
 ];
