@@ -26,7 +26,7 @@ export const quickOrder: typeof en.quickOrder = {
     'Die Liste ist nicht lesbar. Nutzen Sie Text, CSV oder Excel (xlsx), und prüfen Sie, ob ein Anführungszeichen offen ist.',
 
   groups: { ready: 'Bereit', toConfirm: 'Zu prüfen', notFound: 'Kein Treffer' },
-  rowCount: (count) => (count === 1 ? '1 Zeile' : `${count} Zeilen`),
+  rowCount: (count) => (count === 1 ? '1 Zeile' : `${count.toLocaleString('de-DE')} Zeilen`),
   editList: 'Liste bearbeiten',
   newList: 'Neue Liste',
   discardTitle: 'Änderungen verwerfen?',
@@ -62,8 +62,10 @@ export const quickOrder: typeof en.quickOrder = {
   quantity: 'Menge',
   checkAgain: 'Neu prüfen',
 
-  addToCart: (count) => `In den Warenkorb (${count})`,
+  addToCart: (count) => `In den Warenkorb (${count.toLocaleString('de-DE')})`,
   saveAsList: 'Als Merkliste speichern',
   unfinishedRows: (count) =>
-    count === 1 ? '1 offene Zeile bleibt hier.' : `${count} offene Zeilen bleiben hier.`,
+    count === 1
+      ? '1 offene Zeile bleibt hier.'
+      : `${count.toLocaleString('de-DE')} offene Zeilen bleiben hier.`,
 };

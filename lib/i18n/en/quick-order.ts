@@ -24,7 +24,7 @@ export const quickOrder = {
     'We could not read this list. Use text, CSV or Excel (xlsx), and check for a quotation mark that is not closed.',
 
   groups: { ready: 'Ready', toConfirm: 'To confirm', notFound: 'Not found' },
-  rowCount: (count: number): string => (count === 1 ? '1 row' : `${count} rows`),
+  rowCount: (count: number): string => (count === 1 ? '1 row' : `${count.toLocaleString('en-GB')} rows`),
   editList: 'Edit list',
   newList: 'New list',
   discardTitle: 'Discard your changes?',
@@ -59,8 +59,11 @@ export const quickOrder = {
   quantity: 'Quantity',
   checkAgain: 'Check again',
 
-  addToCart: (count: number): string => `Add ${count} ${count === 1 ? 'item' : 'items'} to cart`,
+  addToCart: (count: number): string =>
+    `Add ${count.toLocaleString('en-GB')} ${count === 1 ? 'item' : 'items'} to cart`,
   saveAsList: 'Save as watch list',
   unfinishedRows: (count: number): string =>
-    count === 1 ? '1 unfinished row stays here.' : `${count} unfinished rows stay here.`,
+    count === 1
+      ? '1 unfinished row stays here.'
+      : `${count.toLocaleString('en-GB')} unfinished rows stay here.`,
 };
