@@ -44,7 +44,12 @@ export function ControlsPage(): ReactElement {
           <SelectField
             label="Device"
             value={modelName}
-            optionLabels={{ phone: 'Phone', smallPhone: 'Small phone', tablet: 'Tablet' }}
+            optionLabels={{
+              phone: 'Phone',
+              smallPhone: 'Small phone',
+              tablet: 'Tablet',
+              tabletPortrait: 'Tablet, portrait',
+            }}
             onChange={setModelName}
           />
           <SelectField

@@ -18,6 +18,11 @@ export function getChromiumLaunchOptions(): LaunchOptions {
 
   return {
     executablePath,
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-gpu',
+      '--disable-sync',
+    ],
   };
 }
