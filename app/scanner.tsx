@@ -21,11 +21,9 @@ export default function ScannerScreen(): ReactNode {
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   const camera = canRunCamera && (
-    <>
-      <ScannerView isTorchOn={isTorchOn} onCodeScanned={scanner.handleCameraCode} />
-      <Viewfinder scanner={scanner} />
-    </>
+    <ScannerView isTorchOn={isTorchOn} onCodeScanned={scanner.handleCameraCode} />
   );
+  const viewfinder = canRunCamera && <Viewfinder scanner={scanner} />;
   const header = (
     <>
       <ScannerToolbar
@@ -51,7 +49,7 @@ export default function ScannerScreen(): ReactNode {
   return (
     <ThemeOverride scheme="dark">
       <OverlayHost>
-        <ScannerLayout camera={camera} header={header} panel={panel}>
+        <ScannerLayout camera={camera} viewfinder={viewfinder} header={header} panel={panel}>
           <CameraPermissionState permission={permission} />
         </ScannerLayout>
         <PickListSheet

@@ -45,6 +45,7 @@ export { ValueRow } from './lists/value-row';
 export { RefreshControl } from './layout/refresh-control';
 export { Screen } from './layout/screen';
 export { ScreenTitle } from './layout/screen-title';
+export { ScrollableContent } from './layout/scrollable-content';
 export { Section } from './layout/section';
 export { SplitView } from './layout/split-view';
 export { useContentPadding } from './layout/use-content-padding';

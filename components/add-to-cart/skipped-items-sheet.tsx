@@ -8,6 +8,7 @@ import { useOpenProduct, type ProductPreview } from '@/lib/product/product-previ
 import { useProduct } from '@/lib/product/use-product';
 
 import { ProductImage } from '../product/product-image';
+import { ProductName } from '../product/product-name';
 import { SuccessorRow } from '../product/successor-row';
 
 type SkippedItemsSheetProps = { isOpen: boolean; items: RequestedItem[]; onClose: () => void };
@@ -57,7 +58,7 @@ function SkippedItem({ item }: { item: RequestedItem }): ReactNode {
     <Row accessible align="start" gap="md" padding="md">
       <ProductImage imageUrl={item.product?.imageUrls[0]} size="large" />
       <Column flex={1} gap="xxs">
-        <Text weight="semibold">{item.name}</Text>
+        <ProductName name={item.name} />
         <Text variant="caption" tone="secondary" isMonospace>
           {item.articleNumber}
         </Text>

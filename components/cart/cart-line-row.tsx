@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, IconButton, Notice, Row, spacing, Stepper, SwipeToRemove, Text } from '@/design-system';
+import {
+  Column,
+  IconButton,
+  Notice,
+  Row,
+  spacing,
+  Stepper,
+  SwipeToRemove,
+  Text,
+  useLayout,
+} from '@/design-system';
 import { calculateLineTotalCents } from '@/domain/money';
 import { setCartLineQuantity } from '@/lib/cart/cart-actions';
 import { getLineError } from '@/lib/cart/cart-lines';
@@ -16,7 +26,6 @@ import { PRODUCT_IMAGE_SIZES } from '../product/product-image';
 import { formatLinePrice } from './format-line-price';
 import { LineErrorNotice } from './line-error-notice';
 import { LineHeading } from './line-heading';
-import { useIsCompact } from './use-is-compact';
 import { useLineStock } from './use-line-stock';
 import { useRemoveLine } from './use-remove-line';
 
@@ -40,7 +49,7 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
   const { cartStore } = useUserServices();
   const i18n = useI18n();
   const { t, formatMoney } = i18n;
-  const isCompact = useIsCompact();
+  const { isCompact } = useLayout();
   const article = articles?.get(line.articleNumber);
   const stock = useLineStock(line, article);
   const removeAction = useRemoveLine(line);

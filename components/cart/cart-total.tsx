@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Column, Row, Text } from '@/design-system';
 import { calculateMetalSurchargeTotalCents } from '@/domain/metal-surcharge';
 import { calculateTotalCents } from '@/domain/money';
 import { listOrderableLines } from '@/lib/cart/cart-lines';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
+
+import { NetTotal } from '../product/net-total';
 
 type CartTotalProps = {
   /** The user agrees to this amount with the next tap, so "Hide prices" does not mask it. */
@@ -21,23 +22,10 @@ export function CartTotal({ isFinal }: CartTotalProps): ReactNode {
 
   if (lines.length === 0) return null;
   return (
-    <Column accessible testID="cart-total" aria-live="polite">
-      <Row wrap align="baseline" justify="between">
-        <Text>
-          {t.common.netTotal}{' '}
-          <Text variant="caption" tone="secondary">
-            {t.cart.excludingVat}
-          </Text>
-        </Text>
-        <Text variant="title" weight="bold" flex={0}>
-          {isFinal ? formatUnmaskedMoney(totalCents) : formatMoney(totalCents)}
-        </Text>
-      </Row>
-      {surchargeCents > 0 && (
-        <Text variant="caption" tone="secondary">
-          {t.cart.includesMetalSurcharge(formatMoney(surchargeCents))}
-        </Text>
-      )}
-    </Column>
+    <NetTotal
+      testID="cart-total"
+      formattedAmount={isFinal ? formatUnmaskedMoney(totalCents) : formatMoney(totalCents)}
+      note={surchargeCents > 0 ? t.cart.includesMetalSurcharge(formatMoney(surchargeCents)) : undefined}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, useContentPadding } from '@/design-system';
+import { EmptyState, ScrollableContent } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { UnresolvedScans } from '../scanner/unresolved-scans';
@@ -10,10 +9,9 @@ import { UnresolvedScans } from '../scanner/unresolved-scans';
 export function EmptyCart(): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
-  const contentPadding = useContentPadding();
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
+    <ScrollableContent>
       <UnresolvedScans />
       <EmptyState
         icon="cart-outline"
@@ -21,10 +19,6 @@ export function EmptyCart(): ReactNode {
         message={t.cart.emptyMessage}
         action={{ label: t.cart.browseCatalog, onPress: () => router.navigate('/catalog') }}
       />
-    </ScrollView>
+    </ScrollableContent>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

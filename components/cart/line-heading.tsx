@@ -8,9 +8,9 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { useOpenProduct } from '@/lib/product/product-preview';
 
 import { ProductImage } from '../product/product-image';
+import { ProductName } from '../product/product-name';
 import type { StockSummary } from '../product/use-stock-summary';
 import { formatLinePrice } from './format-line-price';
-import { useIsCompact } from './use-is-compact';
 
 const BADGE_SKELETON_SIZE = { width: 130, height: 22 };
 
@@ -24,8 +24,7 @@ type LineHeadingProps = {
 /** Opens the line's quote, or else its product. */
 export function LineHeading({ line, article, stockBadge, isStockLoading }: LineHeadingProps): ReactNode {
   const i18n = useI18n();
-  const { isLargeText } = useLayout();
-  const isCompact = useIsCompact();
+  const { isCompact, isLargeText } = useLayout();
   const router = useRouter();
   const openProduct = useOpenProduct();
   const { articleNumber, name, quote } = line;
@@ -48,9 +47,7 @@ export function LineHeading({ line, article, stockBadge, isStockLoading }: LineH
       <Row align="start" gap="md">
         {!isLargeText && <ProductImage imageUrl={line.imageUrl} size={isCompact ? 'small' : 'medium'} />}
         <Column flex={1} gap="xxs">
-          <Text weight="semibold" numberOfLines={isLargeText ? undefined : 2}>
-            {name}
-          </Text>
+          <ProductName name={name} />
           <Text variant="caption" tone="secondary">
             <Text isStruckThrough={line.previewError !== undefined}>{price}</Text>
             {' · '}

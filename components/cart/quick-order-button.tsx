@@ -1,15 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button, IconButton } from '@/design-system';
+import { Button, IconButton, useLayout } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
-
-import { useIsCompact } from './use-is-compact';
 
 export function QuickOrderButton(): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
-  const isCompact = useIsCompact();
+  const { isCompact } = useLayout();
   const action = { label: t.cart.quickOrder, onPress: () => router.navigate('/cart/quick-order') };
 
   if (isCompact) return <IconButton {...action} icon="flash-outline" variant="tonal" />;

@@ -2,15 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RefreshControl, Row, spacing, useContentPadding, useLayout } from '@/design-system';
+import { RefreshControl, spacing, useContentPadding, useLayout } from '@/design-system';
 import type { Category } from '@/lib/catalog/category-tree';
 import type { PullToRefresh } from '@/lib/query/use-pull-to-refresh';
 
+import { Grid, GRID_CELL_PADDING } from '../list/grid';
 import { CategoryCard, CategoryCardSkeleton } from './category-card';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 250;
-const CELL_PADDING = spacing.md / 2;
 const SKELETON_ROW_COUNT = 3;
 
 function useColumnCount(): number {
@@ -41,7 +41,7 @@ export function CategoryGrid({ categories, header, pullToRefresh, onSelect }: Ca
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={{ ...padding, paddingHorizontal: padding.paddingHorizontal - CELL_PADDING }}
+      contentContainerStyle={{ ...padding, paddingHorizontal: padding.paddingHorizontal - GRID_CELL_PADDING }}
       refreshControl={
         <RefreshControl refreshing={pullToRefresh.isRefreshing} onRefresh={pullToRefresh.onRefresh} />
       }
@@ -50,24 +50,18 @@ export function CategoryGrid({ categories, header, pullToRefresh, onSelect }: Ca
 }
 
 export function CategoryGridSkeleton(): ReactNode {
-  const padding = useContentPadding();
   const columnCount = useColumnCount();
 
   return (
-    <View style={[padding, styles.skeleton]}>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_row, rowIndex) => (
-        <Row key={rowIndex} gap="md">
-          {Array.from({ length: columnCount }, (_column, columnIndex) => (
-            <CategoryCardSkeleton key={columnIndex} />
-          ))}
-        </Row>
+    <Grid columnCount={columnCount}>
+      {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
+        <CategoryCardSkeleton key={index} />
       ))}
-    </View>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: CELL_PADDING },
-  cell: { flex: 1, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
-  skeleton: { gap: spacing.md },
+  header: { paddingHorizontal: GRID_CELL_PADDING },
+  cell: { flex: 1, paddingHorizontal: GRID_CELL_PADDING, paddingBottom: spacing.md },
 });

@@ -5,6 +5,7 @@ import type { RepricedLine } from '@/lib/cart/cart-lines';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { formatLinePrice } from '../cart/format-line-price';
+import { ProductName } from '../product/product-name';
 
 /** A new metal quotation can reprice hundreds of lines, and a sheet is not virtualized. */
 const MAX_ROW_COUNT = 50;
@@ -38,7 +39,7 @@ function PriceChangeRow({ line }: { line: RepricedLine }): ReactNode {
   const i18n = useI18n();
   return (
     <Column accessible gap="xxs" paddingHorizontal="lg" paddingVertical="md">
-      <Text weight="semibold">{line.name}</Text>
+      <ProductName name={line.name} />
       <Text>
         {formatLinePrice(line, line.unit, i18n)}{' '}
         <Text variant="caption" tone="secondary">

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Section, spacing, Text, useLayout } from '@/design-system';
+import { Card, Section, spacing, useLayout } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useOpenProduct } from '@/lib/product/product-preview';
@@ -10,6 +10,7 @@ import { useOpenProduct } from '@/lib/product/product-preview';
 import { Grid } from '../list/grid';
 import { Price } from '../product/price';
 import { ProductImage } from '../product/product-image';
+import { ProductName } from '../product/product-name';
 import { Carousel } from './carousel';
 
 const CARD_WIDTH = 152;
@@ -51,9 +52,7 @@ function ProductCard({ product }: { product: Schemas['ProductWithStock'] }): Rea
         <ProductImage imageUrl={product.imageUrls[0]} size="card" />
       </View>
       <View style={styles.caption}>
-        <Text variant="caption" weight="medium" numberOfLines={2}>
-          {product.name}
-        </Text>
+        <ProductName name={product.name} variant="caption" weight="medium" numberOfLines={2} />
         <Price product={product} />
       </View>
     </Card>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/design-system';
 
-const CELL_PADDING = spacing.md / 2;
+export const GRID_CELL_PADDING = spacing.md / 2;
 
 /** Lays `children` out in equal columns. A child with `flex={1}` fills its cell. */
 export function Grid({ columnCount, children }: { columnCount: number; children: ReactNode }): ReactNode {
@@ -17,6 +17,6 @@ export function Grid({ columnCount, children }: { columnCount: number; children:
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { flexDirection: 'row', padding: CELL_PADDING },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GRID_CELL_PADDING },
+  cell: { flexDirection: 'row', padding: GRID_CELL_PADDING },
 });

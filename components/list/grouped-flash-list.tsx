@@ -4,11 +4,13 @@ import { useCallback, type ReactNode, type Ref } from 'react';
 import { ListGroupItem, RefreshControl, useContentPadding } from '@/design-system';
 import type { PullToRefresh } from '@/lib/query/use-pull-to-refresh';
 
+import { NextPageFooter, type InfiniteQuery } from './next-page-footer';
+
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 type GroupedFlashListProps<Item> = Pick<
   FlashListProps<Item>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached' | 'renderScrollComponent' | 'testID'
+  'ListHeaderComponent' | 'ListFooterComponent' | 'renderScrollComponent' | 'testID'
 > & {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -18,6 +20,8 @@ type GroupedFlashListProps<Item> = Pick<
   /** The row whose detail is open beside the list. */
   selectedKey?: string;
   pullToRefresh?: PullToRefresh;
+  /** Its next page is fetched when the end of the list comes near. */
+  infiniteQuery?: InfiniteQuery;
   ref?: Ref<FlashListRef<Item>>;
 };
 
@@ -29,6 +33,8 @@ export function GroupedFlashList<Item>({
   renderGroupHeader,
   selectedKey,
   pullToRefresh,
+  infiniteQuery,
+  ListFooterComponent,
   ...listProps
 }: GroupedFlashListProps<Item>): ReactNode {
   const contentPadding = useContentPadding();
@@ -53,6 +59,10 @@ export function GroupedFlashList<Item>({
     [getKey, items, renderGroupHeader, renderRow, selectedKey],
   );
 
+  function fetchNextPage(): void {
+    if (infiniteQuery?.hasNextPage && !infiniteQuery.isFetchingNextPage) void infiniteQuery.fetchNextPage();
+  }
+
   return (
     <FlashList
       data={items}
@@ -62,7 +72,9 @@ export function GroupedFlashList<Item>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
+      ListFooterComponent={ListFooterComponent ?? (infiniteQuery && <NextPageFooter query={infiniteQuery} />)}
       refreshControl={
         pullToRefresh && (
           <RefreshControl refreshing={pullToRefresh.isRefreshing} onRefresh={pullToRefresh.onRefresh} />

@@ -5,15 +5,13 @@ import { Column, Notice, Spinner } from '@/design-system';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-type NextPageFooterProps = {
-  query: Pick<
-    UseInfiniteQueryResult,
-    'error' | 'isFetchNextPageError' | 'isFetchingNextPage' | 'fetchNextPage'
-  >;
-};
+export type InfiniteQuery = Pick<
+  UseInfiniteQueryResult,
+  'error' | 'fetchNextPage' | 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
+>;
 
 /** The end of an infinite list: a spinner while the next page loads, or its error with a retry. */
-export function NextPageFooter({ query }: NextPageFooterProps): ReactNode {
+export function NextPageFooter({ query }: { query: InfiniteQuery }): ReactNode {
   const { t } = useI18n();
   const retryAction = { label: t.common.retry, onPress: () => void query.fetchNextPage() };
 

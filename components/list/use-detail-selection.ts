@@ -1,28 +1,28 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useLayout } from '@/design-system';
 
 export type DetailSelection = {
-  /** The item beside the list. Undefined in a narrow layout and for an empty list. */
+  /** The item beside the list: the opened one while it is listed, else the first. Undefined on a phone. */
   selectedId: string | undefined;
   openDetail: (id: string) => void;
 };
 
-/** Opens an item beside its list in a wide layout, and as the route `detailPathname` in a narrow one. */
-export function useDetailSelection(
-  items: { id: string }[] | undefined,
-  detailPathname: string,
-): DetailSelection {
+/** Opens an item beside its list in a wide layout, and as the route `<basePath>/<id>` in a narrow one. */
+export function useDetailSelection(basePath: string, ids: string[] = []): DetailSelection {
   const { isWide } = useLayout();
   const router = useRouter();
   const [openedId, setOpenedId] = useState<string>();
-  const selectedItem = items?.find((item) => item.id === openedId) ?? items?.[0];
+  const selectedId = ids.find((id) => id === openedId) ?? ids[0];
 
-  function openDetail(id: string): void {
-    setOpenedId(id);
-    if (!isWide) router.push({ pathname: detailPathname, params: { id } });
-  }
+  const openDetail = useCallback(
+    (id: string) => {
+      setOpenedId(id);
+      if (!isWide) router.push(`${basePath}/${encodeURIComponent(id)}`);
+    },
+    [basePath, isWide, router],
+  );
 
-  return { selectedId: isWide ? selectedItem?.id : undefined, openDetail };
+  return { selectedId: isWide ? selectedId : undefined, openDetail };
 }

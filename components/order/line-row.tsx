@@ -6,6 +6,7 @@ import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { ProductImage } from '../product/product-image';
+import { ProductName } from '../product/product-name';
 
 /** A line of an order or a quote. It opens the product. */
 export function LineRow({ line }: { line: Schemas['OrderLine'] | Schemas['QuoteLine'] }): ReactNode {
@@ -21,9 +22,7 @@ export function LineRow({ line }: { line: Schemas['OrderLine'] | Schemas['QuoteL
       <Row gap="md" padding="md">
         <ProductImage imageUrl={line.imageUrl} size="small" />
         <Column flex={1} gap="xxs">
-          <Text weight="medium" numberOfLines={2}>
-            {line.name}
-          </Text>
+          <ProductName name={line.name} weight="medium" />
           <Row justify="between" gap="xs" wrap>
             <Text variant="caption" tone="secondary">
               {formatQuantity(line.qty, unit)} × {formatMoney(line.unitPriceCents)}{' '}

@@ -9,7 +9,7 @@ import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 import { ShareCsvButton } from '../export/share-csv-button';
 import { DetailScreen } from '../list/detail-screen';
 import { GroupedFlashList } from '../list/grouped-flash-list';
-import { QueryContent } from '../state/query-content';
+import { ListQueryContent } from '../state/list-query-content';
 import { DetailHeading } from './detail-heading';
 import { DetailSkeleton } from './detail-skeleton';
 import { LineRow } from './line-row';
@@ -34,7 +34,7 @@ export function OrderDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
       isEmbedded={isEmbedded}
       footer={loadedOrder && <ReorderButton order={loadedOrder} />}
     >
-      <QueryContent query={orderQuery} skeleton={<DetailSkeleton />}>
+      <ListQueryContent query={orderQuery} skeleton={<DetailSkeleton />}>
         {(order) => (
           <GroupedFlashList
             items={[...order.lines.entries()]}
@@ -61,7 +61,7 @@ export function OrderDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
             }
           />
         )}
-      </QueryContent>
+      </ListQueryContent>
     </DetailScreen>
   );
 }

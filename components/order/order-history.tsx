@@ -18,7 +18,10 @@ export function OrderHistory({ header }: { header: ReactNode }): ReactNode {
   const [typedText, setTypedText] = useState('');
   const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
   const ordersQuery = useOrders(searchText);
-  const selection = useDetailSelection(ordersQuery.data, '/orders/[id]');
+  const selection = useDetailSelection(
+    '/orders',
+    ordersQuery.data?.map((order) => order.id),
+  );
 
   const listHeader = (
     <>
@@ -36,6 +39,7 @@ export function OrderHistory({ header }: { header: ReactNode }): ReactNode {
 
   return (
     <SplitView
+      placeholder={{ icon: 'receipt-outline', message: t.order.noSelection }}
       list={
         <Screen edges={['top']} header={listHeader}>
           <OrderList

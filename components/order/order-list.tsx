@@ -8,9 +8,8 @@ import type { OrdersQuery } from '@/lib/order/use-orders';
 import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 
 import { GroupedFlashList } from '../list/grouped-flash-list';
-import { NextPageFooter } from '../list/next-page-footer';
 import type { DetailSelection } from '../list/use-detail-selection';
-import { QueryContent } from '../state/query-content';
+import { ListQueryContent } from '../state/list-query-content';
 import { OrderStatusBadge } from './order-status-badge';
 import { SummaryListSkeleton } from './summary-list-skeleton';
 import { SummaryRow } from './summary-row';
@@ -39,24 +38,24 @@ export function OrderList({ query, selection, onClearSearch }: OrderListProps): 
   }
 
   return (
-    <QueryContent query={query} skeleton={<SummaryListSkeleton />}>
-      {(orders) =>
-        orders.length === 0 ? (
-          <NoOrders onClearSearch={onClearSearch} />
-        ) : (
-          <GroupedFlashList
-            testID="order-list"
-            items={orders}
-            getKey={(order) => order.id}
-            renderRow={renderOrder}
-            selectedKey={selection.selectedId}
-            pullToRefresh={pullToRefresh}
-            onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()}
-            ListFooterComponent={<NextPageFooter query={query} />}
-          />
-        )
-      }
-    </QueryContent>
+    <ListQueryContent
+      query={query}
+      skeleton={<SummaryListSkeleton />}
+      isEmpty={(orders) => orders.length === 0}
+      emptyState={<NoOrders onClearSearch={onClearSearch} />}
+    >
+      {(orders) => (
+        <GroupedFlashList
+          testID="order-list"
+          items={orders}
+          getKey={(order) => order.id}
+          renderRow={renderOrder}
+          selectedKey={selection.selectedId}
+          pullToRefresh={pullToRefresh}
+          infiniteQuery={query}
+        />
+      )}
+    </ListQueryContent>
   );
 }
 

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup, Notice, radii, Screen, Section, Skeleton, spacing, useLayout } from '@/design-system';
@@ -28,9 +28,9 @@ type ProductDetailProps = {
   isEmbedded?: boolean;
 };
 
-export function ProductDetail(props: ProductDetailProps): ReactNode {
+export const ProductDetail = memo(function ProductDetail(props: ProductDetailProps): ReactNode {
   return <ProductScreen key={props.articleNumber} {...props} />;
-}
+});
 
 function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): ReactNode {
   const { t } = useI18n();

@@ -7,6 +7,7 @@ import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { isOrderable } from '@/lib/product/orderable-product';
 
+import { ProductName } from '../product/product-name';
 import { MetalSurcharge } from './metal-surcharge';
 
 type ProductSummaryProps = { product: Schemas['Product']; quotation?: Schemas['MetalQuotation'] | null };
@@ -25,9 +26,7 @@ export function ProductSummary({ product, quotation }: ProductSummaryProps): Rea
         {manufacturerPartNo && ` · ${t.productDetail.partNumberShort} `}
         <Text isMonospace>{manufacturerPartNo}</Text>
       </Text>
-      <Text role="heading" variant="title" selectable>
-        {product.name}
-      </Text>
+      <ProductName name={product.name} role="heading" variant="title" numberOfLines={0} selectable />
       {!product.isDiscontinued && <NetPrice product={product} />}
       {isOrderable(product) && product.metalSurchargeCents > 0 && (
         <MetalSurcharge product={product} quotation={quotation} />

@@ -9,6 +9,7 @@ import type { ProductPreview } from '@/lib/product/product-preview';
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';
 import { formatPrice, Price } from './price';
 import { ProductImage } from './product-image';
+import { ProductName } from './product-name';
 import { useStockSummary } from './use-stock-summary';
 
 type ProductRowProps = {
@@ -27,7 +28,7 @@ export const ProductRow = memo(function ProductRow({
   detail,
 }: ProductRowProps): ReactNode {
   const i18n = useI18n();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const addToCart = useAddToCart();
   const stockSummary = useStockSummary(product);
   const { name, manufacturer, articleNumber } = product;
@@ -48,11 +49,11 @@ export const ProductRow = memo(function ProductRow({
         onPress={() => onPress(product)}
       >
         <Row align="start" gap="md" padding="md">
-          {!isLargeText && <ProductImage imageUrl={product.imageUrls[0]} size="large" />}
+          {!isLargeText && (
+            <ProductImage imageUrl={product.imageUrls[0]} size={isCompact ? 'small' : 'large'} />
+          )}
           <Column flex={1} gap="xxs">
-            <Text weight="semibold" numberOfLines={isLargeText ? undefined : 2}>
-              {name}
-            </Text>
+            <ProductName name={name} />
             <Text variant="caption" tone="secondary">
               {manufacturer && `${manufacturer} · `}
               <Text isMonospace>{articleNumber}</Text>

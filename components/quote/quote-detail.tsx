@@ -11,7 +11,7 @@ import { DetailHeading } from '../order/detail-heading';
 import { DetailSkeleton } from '../order/detail-skeleton';
 import { LineRow } from '../order/line-row';
 import { Totals } from '../order/totals';
-import { QueryContent } from '../state/query-content';
+import { ListQueryContent } from '../state/list-query-content';
 import { QuoteActions } from './quote-actions';
 import { QuoteStatusBadge } from './quote-status-badge';
 
@@ -30,7 +30,7 @@ export function QuoteDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
       isEmbedded={isEmbedded}
       footer={loadedQuote && <QuoteActions quote={loadedQuote} />}
     >
-      <QueryContent query={quoteQuery} skeleton={<DetailSkeleton />}>
+      <ListQueryContent query={quoteQuery} skeleton={<DetailSkeleton />}>
         {(quote) => (
           <GroupedFlashList
             items={quote.lines}
@@ -53,7 +53,7 @@ export function QuoteDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
             }
           />
         )}
-      </QueryContent>
+      </ListQueryContent>
     </DetailScreen>
   );
 }

@@ -13,14 +13,17 @@ import { useDetailSelection } from '../list/use-detail-selection';
 import { SummaryListSkeleton } from '../order/summary-list-skeleton';
 import { SummaryRow } from '../order/summary-row';
 import { ConnectionBanner } from '../state/connection-banner';
-import { QueryContent } from '../state/query-content';
+import { ListQueryContent } from '../state/list-query-content';
 import { QuoteDetail } from './quote-detail';
 import { QuoteStatusBadge } from './quote-status-badge';
 
 export function QuoteHistory({ header }: { header: ReactNode }): ReactNode {
   const { t, formatDate } = useI18n();
   const quotesQuery = useQuotes();
-  const { selectedId, openDetail } = useDetailSelection(quotesQuery.data, '/quotes/[id]');
+  const { selectedId, openDetail } = useDetailSelection(
+    '/quotes',
+    quotesQuery.data?.map((quote) => quote.id),
+  );
   const pullToRefresh = usePullToRefresh(quotesQuery.refetch);
 
   function renderQuote(quote: Schemas['QuoteSummary']): ReactNode {
@@ -45,26 +48,28 @@ export function QuoteHistory({ header }: { header: ReactNode }): ReactNode {
         </>
       }
     >
-      <QueryContent query={quotesQuery} skeleton={<SummaryListSkeleton />}>
-        {(quotes) =>
-          quotes.length === 0 ? (
-            <NoQuotes />
-          ) : (
-            <GroupedFlashList
-              items={quotes}
-              getKey={(quote) => quote.id}
-              renderRow={renderQuote}
-              selectedKey={selectedId}
-              pullToRefresh={pullToRefresh}
-            />
-          )
-        }
-      </QueryContent>
+      <ListQueryContent
+        query={quotesQuery}
+        skeleton={<SummaryListSkeleton />}
+        isEmpty={(quotes) => quotes.length === 0}
+        emptyState={<NoQuotes />}
+      >
+        {(quotes) => (
+          <GroupedFlashList
+            items={quotes}
+            getKey={(quote) => quote.id}
+            renderRow={renderQuote}
+            selectedKey={selectedId}
+            pullToRefresh={pullToRefresh}
+          />
+        )}
+      </ListQueryContent>
     </Screen>
   );
 
   return (
     <SplitView
+      placeholder={{ icon: 'pricetags-outline', message: t.quote.noSelection }}
       list={list}
       detail={selectedId && <QuoteDetail key={selectedId} id={selectedId} isEmbedded />}
     />

@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Column, IconTile, Notice, Row, Stepper, Text, TextLink, useAnnouncement } from '@/design-system';
+import {
+  Column,
+  IconTile,
+  Notice,
+  Row,
+  Stepper,
+  Text,
+  TextLink,
+  useAnnouncement,
+  useLayout,
+} from '@/design-system';
 import { calculateLineTotalCents } from '@/domain/money';
 import { getProductLineId, setCartLineQuantity } from '@/lib/cart/cart-actions';
 import type { CartLine } from '@/lib/cart/cart-store';
@@ -11,7 +21,7 @@ import type { AddedResult, Capture } from '@/lib/scanner/scan-result';
 import { useUserServices } from '@/lib/services/services-context';
 
 import { ProductImage } from '../product/product-image';
-import { useIsPanelCompact } from './use-is-panel-compact';
+import { ProductName } from '../product/product-name';
 
 type UndoProps = { onUndo: () => void };
 
@@ -46,7 +56,7 @@ function AddedLine({
   onUndo,
 }: UndoProps & { line: CartLine; addition: AddedResult }): ReactNode {
   const { cartStore } = useUserServices();
-  const isCompact = useIsPanelCompact();
+  const { isCompact } = useLayout();
   const i18n = useI18n();
   const { stepperProps, note } = useQuantityInput({
     product: line,
@@ -79,7 +89,7 @@ function AddedLine({
 
 function PendingCode({ code, onUndo }: UndoProps & { code: string }): ReactNode {
   const { t } = useI18n();
-  const isCompact = useIsPanelCompact();
+  const { isCompact } = useLayout();
   const packCount = useCart((cart) => cart.scans.find((scan) => scan.code === code)?.packCount);
 
   if (packCount === undefined) return null;
@@ -108,9 +118,7 @@ function CaptureHeading({
   return (
     <Row align="start" gap="sm">
       <Column accessible flex={1}>
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
+        <ProductName name={title} numberOfLines={2} />
         <Text variant="caption" tone="secondary">
           {subtitle}
         </Text>

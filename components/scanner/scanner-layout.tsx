@@ -9,13 +9,21 @@ import { radii, sizes, spacing, useTheme } from '@/design-system';
 type ScannerLayoutProps = {
   /** Fills the window, behind everything else. */
   camera: ReactNode;
+  /** Overlays the space above the panel. */
+  viewfinder: ReactNode;
   header: ReactNode;
   /** The content of the bottom panel, which stays above the keyboard. */
   panel: ReactNode;
   children: ReactNode;
 };
 
-export function ScannerLayout({ camera, header, panel, children }: ScannerLayoutProps): ReactNode {
+export function ScannerLayout({
+  camera,
+  viewfinder,
+  header,
+  panel,
+  children,
+}: ScannerLayoutProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -31,15 +39,18 @@ export function ScannerLayout({ camera, header, panel, children }: ScannerLayout
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        <View style={[styles.centered, styles.header]}>{header}</View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={styles.grow}
-        >
-          {children}
-        </ScrollView>
+        <View style={styles.fill}>
+          {viewfinder}
+          <View style={[styles.centered, styles.header]}>{header}</View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={styles.grow}
+          >
+            {children}
+          </ScrollView>
+        </View>
         <View
           style={[
             styles.centered,

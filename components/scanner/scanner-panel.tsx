@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Divider, Row } from '@/design-system';
+import { Button, Divider, Row, useLayout } from '@/design-system';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { ProductPreview } from '@/lib/product/product-preview';
@@ -9,7 +9,6 @@ import type { Scanner } from '@/lib/scanner/use-scanner';
 import { CodeEntryForm } from './code-entry-form';
 import { FailureNotice } from './failure-notice';
 import { LastCapture } from './last-capture';
-import { useIsPanelCompact } from './use-is-panel-compact';
 
 type ScannerPanelProps = {
   scanner: Scanner;
@@ -25,7 +24,7 @@ export function ScannerPanel({
   onOpenProduct,
 }: ScannerPanelProps): ReactNode {
   const { t } = useI18n();
-  const isCompact = useIsPanelCompact();
+  const { isCompact } = useLayout();
   const cartLineCount = useCart((cart) => cart.lines.length);
   const [isEntryRequested, setIsEntryRequested] = useState(false);
   const { failure, lastCapture } = scanner;

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, spacing, Spinner, Text, useTheme } from '@/design-system';
+import { radii, sizes, spacing, Spinner, Text, useTheme } from '@/design-system';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { Scanner } from '@/lib/scanner/use-scanner';
 
-const FRAME_WIDTH = 290;
-const FRAME_HEIGHT = 180;
+const MAX_FRAME_WIDTH = 290;
+const MAX_FRAME_HEIGHT = 180;
+
+// Both are fractions of the window height.
+const FRAME_HEIGHT_RATIO = 0.22;
+const FRAME_CENTER_RATIO = 0.4;
 
 type HintKey = keyof Dictionary['scanner']['hints'];
 
@@ -29,11 +34,18 @@ function getHintKey({ isBusy, failure, lastCapture, mode }: Scanner): HintKey {
 export function Viewfinder({ scanner }: { scanner: Scanner }): ReactNode {
   const { colors } = useTheme();
   const { t } = useI18n();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const hintKey = getHintKey(scanner);
+  const frameHeight = Math.min(height * FRAME_HEIGHT_RATIO, MAX_FRAME_HEIGHT);
+  const frameTop = height * FRAME_CENTER_RATIO - frameHeight / 2 - insets.top;
 
   return (
     <View style={styles.viewfinder}>
-      <View style={[styles.frame, { borderColor: colors[FRAME_COLOR_NAMES[hintKey]] }]} />
+      <View style={[styles.spacer, { height: frameTop }]} />
+      <View
+        style={[styles.frame, { height: frameHeight, borderColor: colors[FRAME_COLOR_NAMES[hintKey]] }]}
+      />
       <View style={[styles.hint, { backgroundColor: colors.overlay }]}>
         {scanner.isBusy && <Spinner tone="onDark" />}
         <Text tone="onDark" align="center">
@@ -47,17 +59,16 @@ export function Viewfinder({ scanner }: { scanner: Scanner }): ReactNode {
 const styles = StyleSheet.create({
   viewfinder: {
     position: 'absolute',
-    top: '40%',
-    left: spacing.xl,
-    right: spacing.xl,
+    inset: 0,
     alignItems: 'center',
-    gap: spacing.lg,
-    marginTop: -FRAME_HEIGHT / 2,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.xl,
   },
+  // A tall panel pushes the frame up as far as the toolbar.
+  spacer: { flexShrink: 1, minHeight: sizes.touchTarget + spacing.xl },
   frame: {
     width: '100%',
-    maxWidth: FRAME_WIDTH,
-    height: FRAME_HEIGHT,
+    maxWidth: MAX_FRAME_WIDTH,
     borderWidth: 3,
     borderRadius: radii.sheet,
   },
@@ -67,6 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
+    marginVertical: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,

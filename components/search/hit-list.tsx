@@ -9,7 +9,6 @@ import { isPartialMatch, type SearchHit, type SearchResults } from '@/lib/search
 import type { SearchResultsQuery } from '@/lib/search/use-search-results';
 
 import { GroupedFlashList } from '../list/grouped-flash-list';
-import { NextPageFooter } from '../list/next-page-footer';
 import { ProductRow } from '../product/product-row';
 import { PartialMatchRow } from './partial-match-row';
 import type { HitSelection } from './use-hit-selection';
@@ -44,10 +43,6 @@ export function HitList({ results, header, criteria, resultsQuery, selection }: 
     [selectHit],
   );
 
-  function loadNextPage(): void {
-    if (resultsQuery.hasNextPage && !resultsQuery.isFetchingNextPage) void resultsQuery.fetchNextPage();
-  }
-
   return (
     <GroupedFlashList
       ref={listRef}
@@ -58,10 +53,8 @@ export function HitList({ results, header, criteria, resultsQuery, selection }: 
       renderGroupHeader={renderGroupHeader}
       selectedKey={selectedArticleNumber}
       ListHeaderComponent={header}
-      ListFooterComponent={
-        isTruncated ? <ResultLimitNotice hitCount={hits.length} /> : <NextPageFooter query={resultsQuery} />
-      }
-      onEndReached={loadNextPage}
+      ListFooterComponent={isTruncated ? <ResultLimitNotice hitCount={hits.length} /> : undefined}
+      infiniteQuery={resultsQuery}
     />
   );
 }

@@ -1,24 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Skeleton, spacing, useLayout } from '@/design-system';
+import { Row, Skeleton } from '@/design-system';
 
 import { ProductListSkeleton } from '../product/product-list-skeleton';
 
 export function ResultsSkeleton(): ReactNode {
-  const { gutter } = useLayout();
-
   return (
-    <View>
-      <View style={[styles.summary, { paddingHorizontal: gutter }]}>
+    <>
+      <Row justify="between" paddingVertical="xxs">
         <Skeleton width="25%" />
         <Skeleton width="25%" />
-      </View>
+      </Row>
       <ProductListSkeleton />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', justifyContent: 'space-between', paddingVertical: spacing.sm },
-});

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import Animated from 'react-native-reanimated';
 
-import { durationsMs, EmptyState } from '@/design-system';
+import { durationsMs, EmptyState, ScrollableContent } from '@/design-system';
 import { useIsOffline } from '@/lib/connectivity/use-is-offline';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { SearchCriteria, SortOrder } from '@/lib/search/search-criteria';
 import type { SearchResults } from '@/lib/search/search-results';
 import type { SearchResultsQuery } from '@/lib/search/use-search-results';
 
-import { QueryContent } from '../state/query-content';
+import { ListQueryContent } from '../state/list-query-content';
 import { HitList } from './hit-list';
 import { NoResults } from './no-results';
 import { ResultsSkeleton } from './results-skeleton';
 import { ResultsSummary } from './results-summary';
-import { ScrollableContent } from './scrollable-content';
 import { SortPicker } from './sort-picker';
 import type { HitSelection } from './use-hit-selection';
 
@@ -45,13 +44,13 @@ export function SearchResultsView(props: SearchResultsViewProps): ReactNode {
     return <OfflineState isRetrying={resultsQuery.isFetching} onRetry={() => void refetch()} />;
   }
   return (
-    <QueryContent query={resultsQuery} skeleton={<ResultsSkeleton />}>
+    <ListQueryContent query={resultsQuery} skeleton={<ResultsSkeleton />}>
       {(results) => (
         <Animated.View style={isPlaceholderData ? OUTDATED_STYLE : CURRENT_STYLE}>
           <LoadedResults {...props} results={results} />
         </Animated.View>
       )}
-    </QueryContent>
+    </ListQueryContent>
   );
 }
 

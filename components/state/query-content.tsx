@@ -5,7 +5,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { ErrorState } from './error-state';
 
-type QueryContentProps<Data> = {
+export type QueryContentProps<Data> = {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;

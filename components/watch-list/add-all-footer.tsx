@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, Notice, Row, Text } from '@/design-system';
+import { Button, Notice } from '@/design-system';
 import { calculateTotalCents, type PricedQuantity } from '@/domain/money';
 import { normalizeQuantity } from '@/domain/quantity';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -9,6 +9,7 @@ import { getItemName, type WatchListItem } from '@/lib/watch-list/watch-list-edi
 
 import { SkippedItemsSheet } from '../add-to-cart/skipped-items-sheet';
 import { useAddAllToCart } from '../add-to-cart/use-add-all-to-cart';
+import { NetTotal } from '../product/net-total';
 
 /** Rounds like the cart, because a pack size can change after an item was saved. */
 function listOrderableLines(items: WatchListItem[]): PricedQuantity[] {
@@ -33,17 +34,7 @@ export function AddAllFooter({ items }: { items: WatchListItem[] }): ReactNode {
   return (
     <>
       {hasAllProducts ? (
-        <Row accessible wrap justify="between" gap="sm">
-          <Text>
-            {t.common.netTotal}{' '}
-            <Text variant="caption" tone="secondary">
-              {t.cart.excludingVat}
-            </Text>
-          </Text>
-          <Text variant="title" weight="bold" flex={0}>
-            {formatMoney(calculateTotalCents(lines))}
-          </Text>
-        </Row>
+        <NetTotal formattedAmount={formatMoney(calculateTotalCents(lines))} />
       ) : (
         <Notice variant="plain" message={t.watchList.waitingForDetails} />
       )}

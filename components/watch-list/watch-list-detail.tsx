@@ -11,7 +11,7 @@ import { useWatchList } from '@/lib/watch-list/use-watch-lists';
 
 import { DetailScreen } from '../list/detail-screen';
 import { ProductListSkeleton } from '../product/product-list-skeleton';
-import { QueryContent } from '../state/query-content';
+import { ListQueryContent } from '../state/list-query-content';
 import { AddAllFooter } from './add-all-footer';
 import { EditListSheet } from './edit-list-sheet';
 import { RefusalNotice } from './refusal-notice';
@@ -63,9 +63,9 @@ export function WatchListDetail({ listId, isEmbedded }: WatchListDetailProps): R
           <RefusalNotice />
         </View>
       )}
-      <QueryContent query={query} skeleton={<ProductListSkeleton />}>
+      <ListQueryContent query={query} skeleton={<ProductListSkeleton />}>
         {renderContent}
-      </QueryContent>
+      </ListQueryContent>
       {list && (
         <EditListSheet
           list={list}

@@ -21,6 +21,7 @@ import { getItemName, type WatchListItem } from '@/lib/watch-list/watch-list-edi
 
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';
 import { PRODUCT_IMAGE_SIZES, ProductImage } from '../product/product-image';
+import { ProductName } from '../product/product-name';
 import { ProductRow } from '../product/product-row';
 import { useEditWatchList } from './use-edit-watch-list';
 
@@ -124,7 +125,7 @@ function UnsyncedItem({ item, removeButton }: { item: WatchListItem; removeButto
     <Row gap="md" padding="md">
       <ProductImage imageUrl={null} size="large" />
       <Column accessible flex={1} gap="xxs">
-        <Text weight="semibold">{getItemName(item)}</Text>
+        <ProductName name={getItemName(item)} />
         <Text variant="caption" tone="secondary" isMonospace>
           {item.articleNumber}
         </Text>

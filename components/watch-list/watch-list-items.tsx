@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, spacing } from '@/design-system';
+import { EmptyState, ScrollableContent, spacing } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { PullToRefresh } from '@/lib/query/use-pull-to-refresh';
 import type { WatchList } from '@/lib/watch-list/apply-edits';
@@ -40,14 +40,14 @@ export function WatchListItems({ list, pullToRefresh }: WatchListItemsProps): Re
 
   if (items.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.empty}>
+      <ScrollableContent>
         <EmptyState
           icon="bookmark-outline"
           title={t.watchList.emptyListTitle}
           message={t.watchList.emptyListMessage}
           action={{ label: t.watchList.findProducts, onPress: () => router.push('/search') }}
         />
-      </ScrollView>
+      </ScrollableContent>
     );
   }
   return (
@@ -67,6 +67,5 @@ export function WatchListItems({ list, pullToRefresh }: WatchListItemsProps): Re
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
   status: { paddingBottom: spacing.sm },
 });

@@ -69,6 +69,8 @@ export function Screen({
     >
       {header ? (
         <View style={[styles.header, widthStyle, { paddingHorizontal: padding.paddingHorizontal }]}>
+          {/* Unlike padding, the gap after this view collapses if `header` renders nothing. */}
+          <View />
           {header}
         </View>
       ) : null}
@@ -101,5 +103,5 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  header: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  header: { gap: spacing.sm, paddingBottom: spacing.xs },
 });

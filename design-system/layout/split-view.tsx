@@ -2,13 +2,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '../primitives/divider';
+import { Column } from '../primitives/flex';
+import { Icon, type IconName } from '../primitives/icon';
+import { Text } from '../primitives/text';
 import { useTheme } from '../theme/theme';
 import { useLayout } from '../theme/use-layout';
 
-type SplitViewProps = { list: ReactNode; detail: ReactNode };
+type Placeholder = { icon: IconName; message: string };
+
+type SplitViewProps = {
+  list: ReactNode;
+  detail: ReactNode;
+  /** Fills the pane while there is no `detail`. */
+  placeholder: Placeholder;
+};
 
 /** Shows `detail` beside `list` in a wide layout only. `list` stays mounted when the device rotates. */
-export function SplitView({ list, detail }: SplitViewProps): ReactElement {
+export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactElement {
   const { colors } = useTheme();
   const { isWide } = useLayout();
 
@@ -18,10 +28,21 @@ export function SplitView({ list, detail }: SplitViewProps): ReactElement {
       {isWide && (
         <>
           <Divider orientation="vertical" />
-          <View style={styles.fill}>{detail}</View>
+          <View style={styles.fill}>{detail ?? <DetailPlaceholder {...placeholder} />}</View>
         </>
       )}
     </View>
+  );
+}
+
+function DetailPlaceholder({ icon, message }: Placeholder): ReactElement {
+  return (
+    <Column flex={1} align="center" justify="center" gap="md" padding="xxxl">
+      <Icon name={icon} size="xl" tone="secondary" />
+      <Text tone="secondary" align="center">
+        {message}
+      </Text>
+    </Column>
   );
 }
 

@@ -38,6 +38,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     marginBottom: spacing.xxs,
     borderRadius: radii.full,
-    opacity: 0.5,
   },
 });

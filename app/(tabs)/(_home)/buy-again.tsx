@@ -5,7 +5,7 @@ import { BuyAgainRow } from '@/components/home/buy-again-row';
 import { GroupedFlashList } from '@/components/list/grouped-flash-list';
 import { ProductListSkeleton } from '@/components/product/product-list-skeleton';
 import { ConnectionBanner } from '@/components/state/connection-banner';
-import { QueryContent } from '@/components/state/query-content';
+import { ListQueryContent } from '@/components/state/list-query-content';
 import { EmptyState, Screen } from '@/design-system';
 import { useHome } from '@/lib/home/use-home';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -20,25 +20,28 @@ export default function BuyAgainScreen(): ReactNode {
   return (
     <Screen width="form" header={<ConnectionBanner query={homeQuery} />}>
       <Stack.Screen options={{ title: t.home.buyAgain }} />
-      <QueryContent query={homeQuery} skeleton={<ProductListSkeleton />}>
-        {({ buyAgain }) =>
-          buyAgain.length === 0 ? (
-            <EmptyState
-              icon="repeat"
-              title={t.home.emptyBuyAgainTitle}
-              message={t.home.emptyBuyAgainMessage}
-              action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
-            />
-          ) : (
-            <GroupedFlashList
-              items={buyAgain}
-              getKey={(item) => item.product.articleNumber}
-              renderRow={(item) => <BuyAgainRow item={item} />}
-              pullToRefresh={pullToRefresh}
-            />
-          )
+      <ListQueryContent
+        query={homeQuery}
+        skeleton={<ProductListSkeleton />}
+        isEmpty={({ buyAgain }) => buyAgain.length === 0}
+        emptyState={
+          <EmptyState
+            icon="repeat"
+            title={t.home.emptyBuyAgainTitle}
+            message={t.home.emptyBuyAgainMessage}
+            action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
+          />
         }
-      </QueryContent>
+      >
+        {({ buyAgain }) => (
+          <GroupedFlashList
+            items={buyAgain}
+            getKey={(item) => item.product.articleNumber}
+            renderRow={(item) => <BuyAgainRow item={item} />}
+            pullToRefresh={pullToRefresh}
+          />
+        )}
+      </ListQueryContent>
     </Screen>
   );
 }

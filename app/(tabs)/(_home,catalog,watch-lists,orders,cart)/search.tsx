@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ProductDetail } from '@/components/product-detail/product-detail';
 import { FilterBar } from '@/components/search/filter-bar';
 import { RecentSearches } from '@/components/search/recent-searches';
-import { ScrollableContent } from '@/components/search/scrollable-content';
 import { SearchHeader } from '@/components/search/search-header';
 import { SearchResultsView } from '@/components/search/search-results-view';
-import { SelectedProductPane } from '@/components/search/selected-product-pane';
 import { useHitSelection } from '@/components/search/use-hit-selection';
 import { ConnectionBanner } from '@/components/state/connection-banner';
-import { Screen, SplitView } from '@/design-system';
+import { Screen, ScrollableContent, SplitView } from '@/design-system';
+import { useI18n } from '@/lib/i18n/i18n-context';
 import { isSearchable, type SearchScope } from '@/lib/search/search-criteria';
 import { NO_FILTERS } from '@/lib/search/search-filters';
 import { useSearchCriteria } from '@/lib/search/use-search-criteria';
@@ -28,6 +28,7 @@ export default function SearchRoute(): ReactNode {
 }
 
 function SearchScreen({ initialText, scope }: { initialText: string; scope: SearchScope }): ReactNode {
+  const { t } = useI18n();
   const { criteria, setText, setSortOrder, updateFilters } = useSearchCriteria(initialText, scope);
   const resultsQuery = useSearchResults(criteria);
   const selection = useHitSelection(resultsQuery.data?.hits);
@@ -66,12 +67,17 @@ function SearchScreen({ initialText, scope }: { initialText: string; scope: Sear
 
   return (
     <SplitView
+      placeholder={{ icon: 'cube-outline', message: t.search.noSelection }}
       list={
         <Screen edges={['top']} header={header}>
           {content}
         </Screen>
       }
-      detail={<SelectedProductPane articleNumber={selection.selectedArticleNumber} />}
+      detail={
+        selection.selectedArticleNumber && (
+          <ProductDetail articleNumber={selection.selectedArticleNumber} isEmbedded />
+        )
+      }
     />
   );
 }

@@ -6,7 +6,7 @@ export const account: typeof en.account = {
   preferences: 'Einstellungen',
   defaultBranch: 'Meine Niederlassung',
   language: 'Sprache',
-  deviceLanguage: 'Wie Gerät',
+  deviceLanguage: 'Gerätesprache',
   hidePrices: 'Preise ausblenden',
   hidePricesHint: 'Wenn Ihr Kunde mitschaut',
   security: 'Sicherheit und Datenschutz',

@@ -1,13 +1,13 @@
 import type * as en from '../en';
 
 export const cart: typeof en.cart = {
-  quickOrder: 'Erfassen',
+  quickOrder: 'Materialliste',
   fulfilment: 'Lieferung oder Abholung',
   delivery: 'Lieferung',
   pickup: 'Abholung',
   pickupIn: (branch) => `Abholung ${branch}`,
   emptyTitle: 'Ihr Warenkorb ist leer',
-  emptyMessage: 'Suchen oder scannen Sie Artikel, oder fügen Sie Ihre Materialliste unter „Erfassen“ ein.',
+  emptyMessage: 'Suchen oder scannen Sie Artikel oder fügen Sie Ihre Materialliste ein.',
   browseCatalog: 'Zum Katalog',
   saveAsList: 'Merken',
   clear: 'Leeren',
@@ -23,13 +23,13 @@ export const cart: typeof en.cart = {
   partialPickup: (quantity, branch) => `Nur ${quantity} in ${branch}`,
   noPickupStock: (branch) => `In ${branch} nicht vorrätig`,
   partialDelivery: (quantity) => `Nur ${quantity} sofort lieferbar`,
-  restFollows: 'Der Rest folgt später.',
+  restFollows: 'Der Rest wird nachgeliefert.',
   pickupDelayed: 'Die Abholung verzögert sich.',
   priceChanged: (previousPrice) => `Preis geändert (vorher ${previousPrice}).`,
   previewFailed: 'Preise und Bestände konnten nicht geprüft werden.',
   lineErrors: {
     notFound: 'Der Artikel ist nicht mehr im Sortiment.',
-    discontinued: 'Der Artikel ist ausgelaufen.',
+    discontinued: 'Der Artikel ist nicht mehr lieferbar.',
     noPrice: 'Preis jetzt auf Anfrage. Ihre Niederlassung macht Ihnen ein Angebot.',
     invalidQuantity: 'Die VPE hat sich geändert.',
     quoteNotFound: 'Das Angebot wurde geändert. Bitte übernehmen Sie es erneut.',
@@ -39,7 +39,7 @@ export const cart: typeof en.cart = {
   },
   successorOffer: (name, price) => `Nachfolger: ${name} (${price}).`,
   replaceWithSuccessor: 'Durch Nachfolger ersetzen',
-  currentPackSize: (pack) => `Jetzt sind ${pack} in einer Packung.`,
+  currentPackSize: (pack) => `Neue VPE: ${pack}`,
   changeQuantityTo: (quantity) => `Auf ${quantity} ändern`,
   currentPrice: (price) => `Tagespreis: ${price}`,
   applyCurrentPrices: 'Tagespreise übernehmen',
@@ -47,7 +47,7 @@ export const cart: typeof en.cart = {
   linesNeedAttention: (count) =>
     `Bitte prüfen Sie vor dem Bestellen ${count === 1 ? '1 Position' : `${count} Positionen`}.`,
   summary: 'Übersicht',
-  includesMetalSurcharge: (amount) => `inkl. ${amount} Metallzuschlag`,
+  includesMetalSurcharge: (amount) => `Inkl. ${amount} Metallzuschlag`,
   excludingVat: 'zzgl. MwSt.',
   continueToCheckout: 'Weiter zur Bestellung',
 };

@@ -13,7 +13,7 @@ export const home: typeof en.home = {
   seeAllBuyAgain: 'Alle Artikel zum Nachbestellen ansehen',
   lastOrdered: (quantity) => `Zuletzt bestellt: ${quantity}`,
   emptyBuyAgainTitle: 'Noch nichts bestellt',
-  emptyBuyAgainMessage: 'Was Sie bestellen, können Sie hier mit einem Tipp nachbestellen.',
+  emptyBuyAgainMessage: 'Was Sie bestellen, können Sie hier direkt nachbestellen.',
   emptyTitle: 'Finden Sie Ihren ersten Artikel',
   emptyMessage:
     'Suchen Sie nach Artikelnummer oder Begriff, scannen Sie ein Etikett oder stöbern Sie im Sortiment.',

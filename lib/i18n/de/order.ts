@@ -5,7 +5,7 @@ export const order: typeof en.order = {
   title: (number) => `Auftrag ${number}`,
   searchPlaceholder: 'Nr., Kommission, Artikel',
   clearSearch: 'Suche löschen',
-  showAll: 'Alle Aufträge zeigen',
+  showAll: 'Alle Aufträge anzeigen',
   statuses: {
     submitted: 'Übermittelt',
     confirmed: 'Bestätigt',
@@ -23,10 +23,11 @@ export const order: typeof en.order = {
   requestedDate: 'Wunschtermin',
   note: 'Bemerkung',
   orderedBy: 'Bestellt von',
-  includedSurcharge: 'Darin Metallzuschlag',
+  includedSurcharge: 'Davon Metallzuschlag',
   reorder: 'Erneut bestellen',
+  noSelection: 'Hier erscheinen Status und Positionen eines Auftrags.',
   emptyTitle: 'Noch keine Aufträge',
-  emptyMessage: 'Hier sehen Sie die Aufträge Ihrer Firma mit ihrem Status und können sie erneut bestellen.',
+  emptyMessage: 'Hier sehen Sie die Aufträge Ihres Betriebs samt Status und können sie erneut bestellen.',
   noMatchTitle: 'Keine passenden Aufträge',
   noMatchMessage: 'Suchen Sie nach Auftragsnummer, Kommission, Artikelname oder Artikelnummer.',
   csv: {

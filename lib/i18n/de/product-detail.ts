@@ -9,7 +9,7 @@ export const productDetail: typeof en.productDetail = {
   addToCart: (total) => `Hinzufügen · ${total}`,
   addToWatchList: 'Auf die Merkliste',
   inCart: (quantity) => `${quantity} im Warenkorb`,
-  discontinuedNotice: 'Dieser Artikel ist ausgelaufen und nicht mehr bestellbar.',
+  discontinuedNotice: 'Dieser Artikel wurde abgekündigt und ist nicht mehr lieferbar.',
   askForPrice: (branch) => `Ihren Preis für diesen Artikel erfahren Sie in ${branch}.`,
   callNumber: (phone) => `${phone} anrufen`,
   callBranch: (branch) => `${branch} anrufen`,

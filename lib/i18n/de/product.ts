@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const product: typeof en.product = {
   priceOnRequest: 'Preis auf Anfrage',
-  discontinued: 'Ausgelaufen',
+  discontinued: 'Nicht mehr lieferbar',
   stockAtBranch: (quantity, branch) => `${quantity} in ${branch}`,
   yourBranch: 'Ihrer Niederlassung',
   deliveryOnly: 'Nur Lieferung',

@@ -17,6 +17,7 @@ export const quote: typeof en.quote = {
   declineMessage: 'Wir informieren Ihre Niederlassung. Danach können Sie es nicht mehr annehmen.',
   confirmDecline: 'Angebot ablehnen',
   declined: 'Angebot abgelehnt',
+  noSelection: 'Hier erscheinen Positionen und Preise eines Angebots.',
   emptyTitle: 'Noch keine Angebote',
   emptyMessage: 'Fragen Sie Ihre Niederlassung nach einem Objektpreis. Ihre Angebote erscheinen hier.',
 };

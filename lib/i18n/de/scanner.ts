@@ -67,7 +67,7 @@ export const scanner: typeof en.scanner = {
   lookupFailed: 'Suche fehlgeschlagen',
   lookupNeedsConnection: 'Neue Codes lassen sich nur online suchen. „Erfassen“ merkt sie für später vor.',
   notAdded: (name) => `Nicht erfasst: ${name}`,
-  discontinued: 'Dieser Artikel ist ausgelaufen.',
+  discontinued: 'Dieser Artikel ist nicht mehr lieferbar.',
   priceOnRequest: 'Preis auf Anfrage. Bitte rufen Sie Ihre Niederlassung an.',
   viewProduct: 'Zum Artikel',
 

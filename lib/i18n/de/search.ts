@@ -7,9 +7,9 @@ export const search: typeof en.search = {
   newProductsPlaceholder: 'In Neuheiten suchen',
   clearField: 'Suche löschen',
   queryTooShort: (length) => `Geben Sie mindestens ${length} Zeichen ein.`,
-  startTitle: 'Jeden Artikel finden',
+  startTitle: 'Was suchen Sie?',
   startMessage:
-    'Suchen Sie nach Artikelnummer, Herstellernummer oder EAN, oder in Ihren Worten: „nym\u00A03x1,5“.',
+    'Suchen Sie nach Artikelnummer, Herstellernummer, EAN oder Bezeichnung, etwa „nym\u00A03x1,5“.',
   recentSearches: 'Zuletzt gesucht',
   clear: 'Löschen',
   clearRecentSearches: 'Suchverlauf löschen',
@@ -30,8 +30,7 @@ export const search: typeof en.search = {
   offlineMessage: 'Ihre Treffer erscheinen, sobald Sie wieder Empfang haben.',
   resultLimitReached: (count) =>
     `Das sind die ersten ${count} Treffer. Grenzen Sie die Suche mit einem Wort oder Filter ein.`,
-  noSelectionTitle: 'Kein Artikel ausgewählt',
-  noSelectionMessage: 'Hier erscheinen Preis, Bestand und technische Daten.',
+  noSelection: 'Hier erscheinen Preis, Bestand und technische Daten.',
   sortBy: 'Sortieren nach',
   sortOrders: {
     relevance: 'Relevanz',

@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const watchList: typeof en.watchList = {
   title: 'Merklisten',
+  noSelection: 'Hier erscheinen die Artikel einer Merkliste.',
   emptyTitle: 'Noch keine Merklisten',
   emptyMessage:
     'Sammeln Sie das Material für eine Baustelle oder wiederkehrende Arbeiten und bestellen Sie alles auf einmal.',

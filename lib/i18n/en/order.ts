@@ -23,6 +23,7 @@ export const order = {
   orderedBy: 'Ordered by',
   includedSurcharge: 'Includes metal surcharge',
   reorder: 'Reorder',
+  noSelection: 'An order’s status and items appear here.',
   emptyTitle: 'No orders yet',
   emptyMessage: 'Your company’s orders will be here, with their status and ready to repeat.',
   noMatchTitle: 'No matching orders',

@@ -15,6 +15,7 @@ export const quote = {
   declineMessage: 'We will tell your branch. You cannot accept it afterwards.',
   confirmDecline: 'Decline quote',
   declined: 'Quote declined',
+  noSelection: 'A quote’s items and prices appear here.',
   emptyTitle: 'No quotes yet',
   emptyMessage: 'Ask your branch for a project price. Its quotes appear here, ready to order.',
 };

@@ -27,8 +27,7 @@ export const search = {
   offlineMessage: 'Your results will appear as soon as you have a signal again.',
   resultLimitReached: (count: string): string =>
     `These are the first ${count} results. Add a word or a filter to narrow them down.`,
-  noSelectionTitle: 'No product selected',
-  noSelectionMessage: 'Price, stock and technical data appear here.',
+  noSelection: 'Price, stock and technical data appear here.',
   sortBy: 'Sort by',
   sortOrders: {
     relevance: 'Relevance',

@@ -7,7 +7,7 @@ import { GroupedFlashList } from '@/components/list/grouped-flash-list';
 import { ProductListSkeleton } from '@/components/product/product-list-skeleton';
 import { ProductRow } from '@/components/product/product-row';
 import { ConnectionBanner } from '@/components/state/connection-banner';
-import { QueryContent } from '@/components/state/query-content';
+import { ListQueryContent } from '@/components/state/list-query-content';
 import { EmptyState, Screen, spacing, useLayout } from '@/design-system';
 import { useOffer } from '@/lib/home/use-offer';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -26,29 +26,32 @@ export default function OfferScreen(): ReactNode {
   return (
     <Screen width="form" header={<ConnectionBanner query={offerQuery} />}>
       <Stack.Screen options={{ title: t.home.offer }} />
-      <QueryContent query={offerQuery} skeleton={<ProductListSkeleton />}>
-        {(offer) =>
-          offer.products.length === 0 ? (
-            <EmptyState
-              icon="pricetag-outline"
-              title={t.home.emptyOfferTitle}
-              action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
-            />
-          ) : (
-            <GroupedFlashList
-              items={offer.products}
-              getKey={(product) => product.articleNumber}
-              renderRow={(product) => <ProductRow product={product} onPress={openProduct} />}
-              pullToRefresh={pullToRefresh}
-              ListHeaderComponent={
-                <View style={[styles.banner, isWide && styles.wideBanner]}>
-                  <OfferBanner offer={offer} />
-                </View>
-              }
-            />
-          )
+      <ListQueryContent
+        query={offerQuery}
+        skeleton={<ProductListSkeleton />}
+        isEmpty={(offer) => offer.products.length === 0}
+        emptyState={
+          <EmptyState
+            icon="pricetag-outline"
+            title={t.home.emptyOfferTitle}
+            action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
+          />
         }
-      </QueryContent>
+      >
+        {(offer) => (
+          <GroupedFlashList
+            items={offer.products}
+            getKey={(product) => product.articleNumber}
+            renderRow={(product) => <ProductRow product={product} onPress={openProduct} />}
+            pullToRefresh={pullToRefresh}
+            ListHeaderComponent={
+              <View style={[styles.banner, isWide && styles.wideBanner]}>
+                <OfferBanner offer={offer} />
+              </View>
+            }
+          />
+        )}
+      </ListQueryContent>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { CategoryGridSkeleton } from '@/components/catalog/category-grid';
 import { CategoryLevel } from '@/components/catalog/category-level';
 import { SearchLauncher } from '@/components/search/search-launcher';
 import { ConnectionBanner } from '@/components/state/connection-banner';
-import { QueryContent } from '@/components/state/query-content';
+import { ListQueryContent } from '@/components/state/list-query-content';
 import { EmptyState, Screen, ScreenTitle } from '@/design-system';
 import { useCategories } from '@/lib/catalog/use-categories';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -25,20 +25,21 @@ export default function CatalogScreen(): ReactNode {
         </>
       }
     >
-      <QueryContent query={categoriesQuery} skeleton={<CategoryGridSkeleton />}>
-        {(categories) =>
-          categories.length > 0 ? (
-            <CategoryLevel categories={categories} onRefresh={categoriesQuery.refetch} />
-          ) : (
-            <EmptyState
-              icon="grid-outline"
-              title={t.catalog.emptyTitle}
-              message={t.catalog.emptyMessage}
-              action={{ label: t.catalog.startSearch, onPress: () => router.push('/search') }}
-            />
-          )
+      <ListQueryContent
+        query={categoriesQuery}
+        skeleton={<CategoryGridSkeleton />}
+        isEmpty={(categories) => categories.length === 0}
+        emptyState={
+          <EmptyState
+            icon="grid-outline"
+            title={t.catalog.emptyTitle}
+            message={t.catalog.emptyMessage}
+            action={{ label: t.catalog.startSearch, onPress: () => router.push('/search') }}
+          />
         }
-      </QueryContent>
+      >
+        {(categories) => <CategoryLevel categories={categories} onRefresh={categoriesQuery.refetch} />}
+      </ListQueryContent>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useContentPadding } from '@/design-system';
+import { useContentPadding } from './use-content-padding';
 
-/** Keeps content that is not a list reachable while the keyboard covers half of the screen. */
-export function ScrollableContent({ children }: PropsWithChildren): ReactNode {
+/** Pads and scrolls what a `Screen` shows in place of its list, such as an empty state. */
+export function ScrollableContent({ children }: PropsWithChildren): ReactElement {
   const padding = useContentPadding();
 
   return (

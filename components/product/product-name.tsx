@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Text, useLayout } from '@/design-system';
+
+const NUMBER_BEFORE_UNIT = /(\d) (?=(?:[ckm]?m|[km]?[AVW]|kWh|Wp|Ah|Nm|lm|kg|M?Hz|dB|K|N)\b)/g;
+
+type ProductNameProps = Omit<ComponentProps<typeof Text>, 'children'> & { name: string };
+
+/** Wraps to two lines, and never between a number and its unit. */
+export function ProductName({ name, ...textProps }: ProductNameProps): ReactNode {
+  const { isCompact } = useLayout();
+
+  return (
+    <Text weight="semibold" numberOfLines={isCompact ? undefined : 2} {...textProps}>
+      {name.replace(NUMBER_BEFORE_UNIT, '$1\u00A0')}
+    </Text>
+  );
+}
