@@ -5,7 +5,13 @@ import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 import { launchApp } from '../support/launch-app';
 import { recordRequests } from '../support/request-log';
 import { server } from '../support/test-server';
-import { enableBiometricUnlock, enterText, pressButton, pressControl } from '../support/user-actions';
+import {
+  enableBiometricUnlock,
+  enterText,
+  pressButton,
+  pressControl,
+  waitUntilTextIsGone,
+} from '../support/user-actions';
 
 const { breaker, cable } = KNOWN_ARTICLES;
 const CART = [{ articleNumber: cable.articleNumber, qty: 150 }];
@@ -91,6 +97,7 @@ describe('Acceptance checks', () => {
     await pressButton('Create a list');
     await enterText('List name', 'Site A');
     await pressButton('Create');
+    await screen.findByRole('button', { name: 'Edit list' });
 
     await app.relaunch({ url: `/product/${cable.articleNumber}` });
     await addOpenProductToList('Site A');
@@ -102,6 +109,7 @@ describe('Acceptance checks', () => {
     await pressButton('Edit list');
     await enterText('List name', 'Site B');
     await pressButton('Save');
+    await waitUntilTextIsGone('List name');
 
     await app.relaunch({ url: '/watch-lists' });
     await pressButton(/^Site B, 2 items/);

@@ -2,15 +2,10 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 
-import { getUserServices, launchApp } from '../support/launch-app';
-import {
-  addProductToCart,
-  addQuoteToCart,
-  pressFirstButton,
-  setArticlePrices,
-  waitUntilIdle,
-} from '../support/ordering';
+import { launchApp } from '../support/launch-app';
+import { addQuoteToCart, pressFirstButton, setArticlePrices, waitUntilIdle } from '../support/ordering';
 import { server } from '../support/test-server';
+import { addProductToCart, getUserServices } from '../support/test-services';
 import { enterText, pressButton, pressControl, setTabletWindow } from '../support/user-actions';
 
 const { breaker, cable, discontinued, lowStock, successor } = KNOWN_ARTICLES;

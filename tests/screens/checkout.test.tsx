@@ -5,7 +5,6 @@ import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 
 import { launchApp } from '../support/launch-app';
 import {
-  addProductToCart,
   addQuoteToCart,
   listOrders,
   pressFirstButton,
@@ -13,6 +12,7 @@ import {
   waitUntilIdle,
 } from '../support/ordering';
 import { server } from '../support/test-server';
+import { addProductToCart } from '../support/test-services';
 import { enterText, pressButton, pressControl } from '../support/user-actions';
 
 const { breaker, cable, connector } = KNOWN_ARTICLES;

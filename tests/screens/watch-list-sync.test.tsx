@@ -5,8 +5,9 @@ import { TEST_LOGINS } from '@/dev/test-logins';
 import { prepareItems } from '@/lib/watch-list/prepare-items';
 import type { WatchListItem } from '@/lib/watch-list/watch-list-edit';
 
-import { getUserServices, launchApp } from '../support/launch-app';
+import { launchApp } from '../support/launch-app';
 import { server } from '../support/test-server';
+import { getUserServices } from '../support/test-services';
 import {
   enterText,
   pressButton,

@@ -3,8 +3,9 @@ import { Dimensions } from 'react-native';
 
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 
-import { getUserServices, launchApp } from '../support/launch-app';
+import { launchApp } from '../support/launch-app';
 import { server } from '../support/test-server';
+import { getUserServices } from '../support/test-services';
 import {
   enterText,
   pressButton,

@@ -7,7 +7,7 @@ import type { UserServices } from '@/lib/services/user-services';
 
 import { server } from '../support/test-server';
 import {
-  addArticleToCart,
+  addProductToCart,
   createTestServices,
   getUserServices,
   startSession,
@@ -37,7 +37,7 @@ describe('response cache', () => {
     const services = await startSession(device);
     await viewOrders(services, 5000);
     await waitUntilCached(services, 'order-5000');
-    await addArticleToCart(services, cable.articleNumber, 50);
+    await addProductToCart(services, cable, 50);
     await server.setFaults({ mode: 'offline' });
     services.watchLists.enqueueEdit({ type: 'createList', list: { id: 'list-1', name: 'Site A' } });
 
@@ -80,7 +80,7 @@ describe('response cache', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const device = createFakeDevice();
     const services = await startSession(device);
-    await addArticleToCart(services, cable.articleNumber, 50);
+    await addProductToCart(services, cable, 50);
     await services.userStorage.setItem(RESPONSE_CACHE_KEY, '{"truncated');
 
     const { cartStore } = await relaunchServices(device);

@@ -3,7 +3,7 @@ import { MAX_ORDER_LINE_COUNT } from '@/domain/limits';
 import { removeScan } from '@/lib/scanner/scan-actions';
 
 import { server } from '../support/test-server';
-import { addArticleToCart, startSession } from '../support/test-services';
+import { addProductToCart, startSession } from '../support/test-services';
 
 const { breaker, cable, connector, sharedEanFirst } = KNOWN_ARTICLES;
 const BRANCH_ID = 'kassel';
@@ -118,7 +118,7 @@ describe('A pending scan', () => {
 
   it('is kept if the cart is full', async () => {
     const services = await startSession();
-    await addArticleToCart(services, breaker.articleNumber, 1);
+    await addProductToCart(services, breaker, 1);
     services.cartStore.setState(({ lines }) => ({
       lines: lines.flatMap((line) =>
         Array.from({ length: MAX_ORDER_LINE_COUNT }, (_, index) => ({ ...line, id: String(index) })),

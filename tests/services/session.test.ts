@@ -8,7 +8,7 @@ import { readTokens } from '@/lib/session/token-storage';
 
 import { recordRequests } from '../support/request-log';
 import { server } from '../support/test-server';
-import { addArticleToCart, getUserServices, startSession } from '../support/test-services';
+import { addProductToCart, getUserServices, startSession } from '../support/test-services';
 
 const SIXTEEN_MINUTES_MS = 16 * 60_000;
 
@@ -94,7 +94,7 @@ describe('sign-out', () => {
 describe('a second user on the same device', () => {
   it("does not get the first user's cart", async () => {
     const services = await startSession();
-    await addArticleToCart(services, KNOWN_ARTICLES.cable.articleNumber, 50);
+    await addProductToCart(services, KNOWN_ARTICLES.cable, 50);
     await services.session.signOut();
 
     await services.session.signIn(TEST_LOGINS.colleague);
@@ -127,7 +127,7 @@ describe('a second user on the same device', () => {
 
   it("leaves the first user's cart for their next sign-in", async () => {
     const device = createFakeDevice();
-    await addArticleToCart(await startSession(device), KNOWN_ARTICLES.cable.articleNumber, 50);
+    await addProductToCart(await startSession(device), KNOWN_ARTICLES.cable, 50);
     await startSession(device, TEST_LOGINS.newCustomer);
 
     const { cartStore } = await startSession(device);

@@ -8,7 +8,7 @@ import type { Schemas } from '@/lib/api/api-types';
 
 import { server } from './test-server';
 import {
-  addArticleToCart,
+  addProductToCart,
   createTestServices,
   getUserServices,
   startSession,
@@ -25,8 +25,6 @@ type LaunchOptions = {
   isFirstLaunch?: boolean;
 };
 
-export { createTestServices, getUserServices };
-
 /** Leaves the device as an earlier launch would have. */
 async function prepareDevice(
   device: FakeDevice,
@@ -37,7 +35,7 @@ async function prepareDevice(
 
   const services = await startSession(device, login);
   services.session.accountStore.setState({ biometricOfferUserIds: [services.userAtSignIn.id] });
-  for (const { articleNumber, qty } of cart) await addArticleToCart(services, articleNumber, qty);
+  for (const item of cart) await addProductToCart(services, item, item.qty);
   services.session.stopUserServices();
 }
 

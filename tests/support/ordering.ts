@@ -4,28 +4,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 import type { Schemas } from '@/lib/api/api-types';
-import { addCartItems, addCartQuote } from '@/lib/cart/cart-actions';
-import { isOrderable } from '@/lib/product/orderable-product';
+import { addCartQuote } from '@/lib/cart/cart-actions';
 import type { AppServices } from '@/lib/services/create-app-services';
 
-import { getUserServices } from './launch-app';
 import { server } from './test-server';
+import { getUserServices } from './test-services';
 
 type Login = Schemas['LoginRequest'];
-
-/** `outdatedFields` imitates a product that was cached before the catalog changed. */
-export async function addProductToCart(
-  services: AppServices,
-  { articleNumber }: { articleNumber: string },
-  qty: number,
-  outdatedFields: Partial<Schemas['Product']> = {},
-) {
-  const { api, cartStore } = getUserServices(services);
-  const currentProduct = await api.get('/products/{articleNumber}', { path: { articleNumber } });
-  const product = { ...currentProduct, ...outdatedFields };
-  if (!isOrderable(product)) throw new Error(`Product is not orderable: articleNumber=${articleNumber}`);
-  addCartItems(cartStore, [{ product, qty }]);
-}
 
 /** Creates and accepts quote 70-1000: 10 breakers at €2.00, and 100 m of cable at €50.00 per 100 m. */
 export async function addQuoteToCart(services: AppServices, validUntil = '2099-12-31') {

@@ -77,10 +77,14 @@ export const server = {
 
 beforeAll(async () => {
   cpSync(join(testDirectory, 'seed'), dataDirectory, { recursive: true });
-  serverProcess = fork('dev/server/main.ts', ['--data-directory', dataDirectory, '--port', '0', '--no-erp'], {
-    execArgv: ['--import', 'tsx'],
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
+  serverProcess = fork(
+    'server/.dev-build/server.js',
+    ['--data-directory', dataDirectory, '--port', '0', '--no-erp'],
+    {
+      execArgv: [],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    },
+  );
   const [{ port }] = await once(serverProcess, 'message');
   baseUrl = `http://127.0.0.1:${port}`;
 });

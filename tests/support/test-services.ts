@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice, type FakeDevice } from '@/dev/fakes/create-fake-device';
 import { TEST_LOGINS } from '@/dev/test-logins';
+import type { Schemas } from '@/lib/api/api-types';
 import { addCartItems } from '@/lib/cart/cart-actions';
 import { isOrderable } from '@/lib/product/orderable-product';
 import { RESPONSE_CACHE_KEY } from '@/lib/query/cache-persistence';
@@ -36,8 +37,16 @@ export async function startSession(device = createFakeDevice(), login = TEST_LOG
   return { ...getUserServices({ session }), session };
 }
 
-export async function addArticleToCart({ api, cartStore }: UserServices, articleNumber: string, qty: number) {
-  const product = await api.get('/products/{articleNumber}', { path: { articleNumber } });
+/** `outdatedFields` imitates a product that was cached before the catalog changed. */
+export async function addProductToCart(
+  services: Pick<AppServices, 'session'>,
+  { articleNumber }: { articleNumber: string },
+  qty: number,
+  outdatedFields: Partial<Schemas['Product']> = {},
+) {
+  const { api, cartStore } = getUserServices(services);
+  const currentProduct = await api.get('/products/{articleNumber}', { path: { articleNumber } });
+  const product = { ...currentProduct, ...outdatedFields };
   if (!isOrderable(product)) throw new Error(`Product is not orderable: articleNumber=${articleNumber}`);
   addCartItems(cartStore, [{ product, qty }]);
 }

@@ -2,15 +2,15 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice } from '@/dev/fakes/create-fake-device';
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
-import { createTestServices, getUserServices } from '@/tests/support/launch-app';
-import { addProductToCart, listOrders, setArticlePrices } from '@/tests/support/ordering';
-import { server } from '@/tests/support/test-server';
+import { getProductLineId, setCartLineQuantity } from '@/lib/cart/cart-actions';
+import { isOrderAttempt } from '@/lib/cart/order-submission';
+import type { AppServices } from '@/lib/services/create-app-services';
+import type { UserServices } from '@/lib/services/user-services';
+import type { OrderDetails } from '@/lib/checkout/order-request';
 
-import { getProductLineId, setCartLineQuantity } from '../cart/cart-actions';
-import { isOrderAttempt } from '../cart/order-submission';
-import type { AppServices } from '../services/create-app-services';
-import type { UserServices } from '../services/user-services';
-import type { OrderDetails } from './order-request';
+import { listOrders, setArticlePrices } from '../support/ordering';
+import { server } from '../support/test-server';
+import { addProductToCart, createTestServices, getUserServices } from '../support/test-services';
 
 const { breaker } = KNOWN_ARTICLES;
 const PICKUP: OrderDetails = {
