@@ -1,20 +1,25 @@
 import { Stack, useRouter } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { DiscardMessageDialog } from '@/components/feedback/discard-message-dialog';
 import { FormTextField } from '@/components/form/form-text-field';
-import { Button, EmptyState, Notice, Screen, SegmentedControl, Text } from '@/design-system';
+import { Button, EmptyState, IconButton, Notice, Screen, SegmentedControl, Text } from '@/design-system';
 import { MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from '@/domain/limits';
 import { useSendFeedback, type FeedbackInput } from '@/lib/feedback/use-send-feedback';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { useSessionState } from '@/lib/session/use-session';
 
 const CATEGORIES = ['idea', 'bug', 'other'] as const;
 
 export default function FeedbackScreen(): ReactNode {
   const { t, formatNumber } = useI18n();
   const router = useRouter();
+  const isSignedIn = useSessionState('status') === 'signedIn';
+  // Nothing lies below this screen after a deep link, or once the session has ended behind it.
+  const canGoBack = useNavigationState((state) => state.index > 0);
   const sendFeedback = useSendFeedback();
   const { control, handleSubmit, setValue } = useForm<FeedbackInput>({
     defaultValues: { category: 'idea', message: '' },
@@ -29,15 +34,31 @@ export default function FeedbackScreen(): ReactNode {
     return length <= MAX_FEEDBACK_LENGTH || t.feedback.tooLong(formatNumber(MAX_FEEDBACK_LENGTH));
   }
 
+  function closeScreen(): void {
+    if (canGoBack) router.back();
+    else router.replace(isSignedIn ? '/' : '/sign-in');
+  }
+
+  function renderCloseButton(): ReactNode {
+    return <IconButton icon="close" label={t.common.close} onPress={closeScreen} />;
+  }
+
+  const header = (
+    <Stack.Screen
+      options={{ title: t.feedback.title, headerLeft: canGoBack ? undefined : renderCloseButton }}
+    />
+  );
+
   if (sendFeedback.isSuccess) {
     return (
       <Screen edges={['bottom']} isScrollable>
+        {header}
         <EmptyState
           icon="checkmark-circle"
           tone="success"
           title={t.feedback.thankYouTitle}
           message={t.feedback.thankYouMessage}
-          action={{ label: t.common.done, onPress: () => router.back() }}
+          action={{ label: t.common.done, onPress: closeScreen }}
         />
       </Screen>
     );
@@ -56,7 +77,7 @@ export default function FeedbackScreen(): ReactNode {
         </>
       }
     >
-      <Stack.Screen options={{ title: t.feedback.title }} />
+      {header}
       <Text variant="title">{t.feedback.introduction}</Text>
       <SegmentedControl
         label={t.feedback.category}

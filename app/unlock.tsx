@@ -29,7 +29,7 @@ export default function UnlockScreen(): ReactNode {
       />
       <Spacer />
       {unlock.data === 'failure' && <Notice tone="error" message={t.signIn.unlock.notRecognized} />}
-      {biometricType === null && <Notice message={t.signIn.signOutReasons.enrolmentChanged} />}
+      {biometricType === null && <Notice message={t.signIn.unlock.unavailable} />}
       {biometricType && (
         <Button
           label={t.signIn.unlock.buttons[biometricType]}

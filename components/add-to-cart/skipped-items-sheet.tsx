@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Column, ListGroup, Row, Sheet, Text } from '@/design-system';
+import { Badge, Button, Column, ListGroup, Row, Sheet, spacing, Text } from '@/design-system';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { RequestedItem } from '@/lib/product/orderable-product';
@@ -37,7 +38,7 @@ export function SkippedItemsSheet({ isOpen, items, onClose }: SkippedItemsSheetP
           {item.product?.successorArticleNumber && (
             <Successor
               articleNumber={item.product.successorArticleNumber}
-              qty={item.qty}
+              skippedItem={item}
               onPress={openSuccessor}
             />
           )}
@@ -62,25 +63,41 @@ function SkippedItem({ item }: { item: RequestedItem }): ReactNode {
         <Text variant="caption" tone="secondary" isMonospace>
           {item.articleNumber}
         </Text>
-        <Badge tone="warning" icon="alert-circle" label={getSkipReason(item, t)} />
+        <Badge tone="error" icon="close-circle" label={getSkipReason(item, t)} />
       </Column>
     </Row>
   );
 }
 
-type SuccessorProps = { articleNumber: string; qty: number; onPress: (product: ProductPreview) => void };
+type SuccessorProps = {
+  articleNumber: string;
+  skippedItem: RequestedItem;
+  onPress: (product: ProductPreview) => void;
+};
 
-function Successor({ articleNumber, qty, onPress }: SuccessorProps): ReactNode {
+function Successor({ articleNumber, skippedItem, onPress }: SuccessorProps): ReactNode {
   const { t } = useI18n();
   const { data: product } = useProduct(articleNumber);
+  const hasSameUnit = product?.unit === skippedItem.product?.unit;
   return (
     <Column>
-      <Column paddingHorizontal="md" paddingVertical="sm">
+      <View style={[styles.successorLabel, !product && styles.lastChild]}>
         <Text variant="caption" weight="semibold" tone="accent">
           {t.product.successor} {!product && articleNumber}
         </Text>
-      </Column>
-      {product && <SuccessorRow product={product} addQty={qty} onPress={onPress} />}
+      </View>
+      {product && (
+        <SuccessorRow
+          product={product}
+          addQty={hasSameUnit ? skippedItem.qty : product.packSize}
+          onPress={onPress}
+        />
+      )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  successorLabel: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  lastChild: { paddingBottom: spacing.md },
+});

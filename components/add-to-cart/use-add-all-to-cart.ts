@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { isOrderable, type RequestedItem } from '@/lib/product/orderable-product';
 
 import { useAddToCart } from './use-add-to-cart';
+import type { AdditionOptions } from './use-addition-feedback';
 
 type AddAllToCart = {
   /** Returns the items that it skipped. */
-  addAllToCart: (items: RequestedItem[]) => RequestedItem[];
+  addAllToCart: (items: RequestedItem[], options?: AdditionOptions) => RequestedItem[];
   /** Props for `SkippedItemsSheet`. */
   skippedItemsSheetProps: { isOpen: boolean; items: RequestedItem[]; onClose: () => void };
 };
@@ -19,12 +20,12 @@ export function useAddAllToCart(): AddAllToCart {
     items: [],
   });
 
-  function addAllToCart(items: RequestedItem[]): RequestedItem[] {
+  function addAllToCart(items: RequestedItem[], options?: AdditionOptions): RequestedItem[] {
     const cartItems = items.flatMap(({ product, qty }) =>
       product && isOrderable(product) ? [{ product, qty }] : [],
     );
     const skippedItems = items.filter(({ product }) => !product || !isOrderable(product));
-    if (cartItems.length > 0) addToCart(cartItems);
+    if (cartItems.length > 0) addToCart(cartItems, options);
     if (skippedItems.length > 0) setSheet({ isOpen: true, items: skippedItems });
     return skippedItems;
   }

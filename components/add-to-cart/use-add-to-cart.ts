@@ -3,10 +3,10 @@ import { addCartItems, type AddOutcome, type CartItem } from '@/lib/cart/cart-ac
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useUserServices } from '@/lib/services/services-context';
 
-import { useAdditionFeedback } from './use-addition-feedback';
+import { useAdditionFeedback, type AdditionOptions } from './use-addition-feedback';
 
 /** Returns a function that adds items to the cart and tells the user the outcome. */
-export function useAddToCart(): (items: CartItem[]) => AddOutcome {
+export function useAddToCart(): (items: CartItem[], options?: AdditionOptions) => AddOutcome {
   const { cartStore } = useUserServices();
   const { t, formatQuantity } = useI18n();
   const reportAddition = useAdditionFeedback();
@@ -17,9 +17,9 @@ export function useAddToCart(): (items: CartItem[]) => AddOutcome {
     return formatQuantity(normalizeQuantity(item.qty, item.product.packSize).qty, item.product.unit);
   }
 
-  return (items) => {
+  return (items, options) => {
     const outcome = addCartItems(cartStore, items);
-    reportAddition(outcome, describeItems(items));
+    reportAddition(outcome, describeItems(items), options);
     return outcome;
   };
 }

@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, useTheme } from '@/design-system';
@@ -19,6 +19,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const { t } = useI18n();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   const cartLineCount = useCart((cart) => cart.lines.length);
   const selectedRouteName = state.routes[state.index]?.name;
 
@@ -31,6 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderTopColor: colors.border },

@@ -26,6 +26,7 @@ import { PRODUCT_IMAGE_SIZES } from '../product/product-image';
 import { formatLinePrice } from './format-line-price';
 import { LineErrorNotice } from './line-error-notice';
 import { LineHeading } from './line-heading';
+import { useIsCartLocked } from './use-is-cart-locked';
 import { useLineStock } from './use-line-stock';
 import { useRemoveLine } from './use-remove-line';
 
@@ -50,6 +51,7 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
   const i18n = useI18n();
   const { t, formatMoney } = i18n;
   const { isCompact } = useLayout();
+  const isLocked = useIsCartLocked();
   const article = articles?.get(line.articleNumber);
   const stock = useLineStock(line, article);
   const removeAction = useRemoveLine(line);
@@ -59,10 +61,12 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
     onChange: (qty) => setCartLineQuantity(cartStore, line.id, qty),
   });
   const error = getLineError(line);
+  // A line with an error is sorted first, so the keystroke that corrected it would move the field away.
+  const isQuantityLocked = isLocked || line.quote !== undefined || error === 'invalidQuantity';
   const previousPrice = line.previousPrice && formatLinePrice(line.previousPrice, line.unit, i18n);
 
   return (
-    <SwipeToRemove label={t.cart.remove} onRemove={removeAction.onPress}>
+    <SwipeToRemove label={t.cart.remove} isDisabled={isLocked} onRemove={removeAction.onPress}>
       <Column testID="cart-line" gap="sm" padding="md">
         <Row align="start">
           <LineHeading
@@ -72,16 +76,12 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
             isStockLoading={isFetching && !article}
           />
           <View style={styles.removeButton}>
-            <IconButton icon="close" size="small" tone="secondary" {...removeAction} />
+            <IconButton icon="close" size="small" tone="secondary" isDisabled={isLocked} {...removeAction} />
           </View>
         </Row>
         <View style={!isCompact && styles.indented}>
           <Row wrap gap="sm" justify="between">
-            <Stepper
-              {...stepperProps}
-              isLocked={line.quote !== undefined}
-              isInvalid={error === 'invalidQuantity'}
-            />
+            <Stepper {...stepperProps} isLocked={isQuantityLocked} />
             {!error && (
               <Text variant="heading" flex={0}>
                 {formatMoney(calculateLineTotalCents(line))}

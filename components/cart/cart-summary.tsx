@@ -6,7 +6,7 @@ import { listLinesWithError } from '@/lib/cart/cart-lines';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-import { PendingOrderNotice } from '../checkout/pending-order-notice';
+import { isOrderPending, PendingOrderNotice } from '../checkout/pending-order-notice';
 import { CartTotal } from './cart-total';
 
 /** The total and the main action: the footer on a phone, and part of the side pane on a tablet. */
@@ -16,7 +16,7 @@ export function CartSummary(): ReactNode {
   const status = useCart((cart) => cart.submission.status);
   const errorCount = useCart((cart) => listLinesWithError(cart.lines).length);
 
-  if (status === 'unknown') return <PendingOrderNotice />;
+  if (isOrderPending(status)) return <PendingOrderNotice />;
   return (
     <>
       {status === 'sending' && <Notice variant="plain" message={t.checkout.sending} />}

@@ -8,6 +8,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { useUserServices } from '@/lib/services/services-context';
 
 import { AddToWatchListSheet } from '../watch-list/add-to-watch-list-sheet';
+import { useIsCartLocked } from './use-is-cart-locked';
 
 type SheetState = Omit<ComponentProps<typeof AddToWatchListSheet>, 'onClose'>;
 
@@ -15,6 +16,7 @@ type SheetState = Omit<ComponentProps<typeof AddToWatchListSheet>, 'onClose'>;
 export function CartToolbar({ articles }: { articles: CartArticles | undefined }): ReactNode {
   const { cartStore } = useUserServices();
   const { t } = useI18n();
+  const isLocked = useIsCartLocked();
   const lineCount = useCart((cart) => cart.lines.length);
   const [sheet, setSheet] = useState<SheetState>({ isOpen: false, items: [] });
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
@@ -39,6 +41,7 @@ export function CartToolbar({ articles }: { articles: CartArticles | undefined }
             icon="trash-outline"
             label={t.cart.clear}
             aria-label={t.cart.clearCart}
+            isDisabled={isLocked}
             onPress={() => setIsClearDialogOpen(true)}
           />
         </Row>

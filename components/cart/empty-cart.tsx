@@ -1,14 +1,14 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState, ScrollableContent } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
+import { useCatalogAction } from '../catalog/use-catalog-action';
 import { UnresolvedScans } from '../scanner/unresolved-scans';
 
 export function EmptyCart(): ReactNode {
   const { t } = useI18n();
-  const router = useRouter();
+  const catalogAction = useCatalogAction();
 
   return (
     <ScrollableContent>
@@ -17,7 +17,7 @@ export function EmptyCart(): ReactNode {
         icon="cart-outline"
         title={t.cart.emptyTitle}
         message={t.cart.emptyMessage}
-        action={{ label: t.cart.browseCatalog, onPress: () => router.navigate('/catalog') }}
+        action={catalogAction}
       />
     </ScrollableContent>
   );

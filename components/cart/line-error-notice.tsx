@@ -13,6 +13,7 @@ import { useUserServices } from '@/lib/services/services-context';
 
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';
 import { formatPrice } from '../product/price';
+import { useIsCartLocked } from './use-is-cart-locked';
 import { useRemoveLine } from './use-remove-line';
 
 type LineErrorNoticeProps = {
@@ -31,6 +32,7 @@ export function LineErrorNotice({ line, error, article, onRepriceQuote }: LineEr
   const { t, formatQuantity } = i18n;
   const router = useRouter();
   const addToCart = useAddToCart();
+  const isLocked = useIsCartLocked();
   const removeAction = useRemoveLine(line);
 
   function offerValidQuantity(): Resolution {
@@ -59,7 +61,7 @@ export function LineErrorNotice({ line, error, article, onRepriceQuote }: LineEr
   function offerSuccessor(successor: OrderableProduct): Resolution {
     function replaceLine(): void {
       removeCartLine(cartStore, line.id);
-      addToCart([{ product: successor, qty: line.qty }]);
+      addToCart([{ product: successor, qty: successor.unit === line.unit ? line.qty : successor.packSize }]);
     }
     return {
       detail: t.cart.successorOffer(successor.name, formatPrice(successor, i18n)),
@@ -78,5 +80,11 @@ export function LineErrorNotice({ line, error, article, onRepriceQuote }: LineEr
 
   const { detail, action } = getResolution();
   const reason = t.cart.lineErrors[error];
-  return <Notice tone="error" message={detail ? `${reason} ${detail}` : reason} action={action} />;
+  return (
+    <Notice
+      tone="error"
+      message={detail ? `${reason} ${detail}` : reason}
+      action={isLocked ? undefined : action}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { Badge, Column, Row, Skeleton, Text, Touchable, useLayout } from '@/desi
 import type { CartLine } from '@/lib/cart/cart-store';
 import type { CartArticle } from '@/lib/cart/use-cart-preview';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { useOpenProduct } from '@/lib/product/product-preview';
+import { getProductHref, useOpenProduct } from '@/lib/product/product-preview';
 
 import { ProductImage } from '../product/product-image';
 import { ProductName } from '../product/product-name';
@@ -35,7 +35,7 @@ export function LineHeading({ line, article, stockBadge, isStockLoading }: LineH
   function openDetail(): void {
     if (quote) router.push({ pathname: '/quotes/[id]', params: { id: quote.id } });
     else if (article?.product) openProduct(article.product);
-    else router.push({ pathname: '/product/[articleNumber]', params: { articleNumber } });
+    else router.push(getProductHref(articleNumber));
   }
 
   return (

@@ -8,7 +8,7 @@ import { useDraftField } from '@/lib/checkout/use-draft-field';
 import { useI18n, type I18n } from '@/lib/i18n/i18n-context';
 import { useIsStockStale } from '@/lib/product/use-is-stock-stale';
 
-import { summarizeBackorder, type StockSummary } from '../product/use-stock-summary';
+import { summarizeBackorder, summarizeUnknownStock, type StockSummary } from '../product/use-stock-summary';
 
 type LineStock = { badge: StockSummary | null; warning: string | null };
 
@@ -58,7 +58,7 @@ export function useLineStock(line: CartLine, article: CartArticle | undefined): 
   const requiredQty = useCart((cart) => getRequiredQty(cart.lines, line.articleNumber));
 
   if (!product || !stock) {
-    return { badge: { label: t.product.stockUnknown, tone: 'neutral', icon: 'help-circle' }, warning: null };
+    return { badge: summarizeUnknownStock(t), warning: null };
   }
   const availability: Availability = {
     product,

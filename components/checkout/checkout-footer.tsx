@@ -13,7 +13,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { useUserServices } from '@/lib/services/services-context';
 
 import { CartTotal } from '../cart/cart-total';
-import { PendingOrderNotice } from './pending-order-notice';
+import { isOrderPending, PendingOrderNotice } from './pending-order-notice';
 import { PriceChangesSheet } from './price-changes-sheet';
 
 type CheckoutFooterProps = {
@@ -60,7 +60,7 @@ export function CheckoutFooter({ refetchPreview }: CheckoutFooterProps): ReactNo
     );
   }
 
-  if (submission.status === 'unknown') return <PendingOrderNotice />;
+  if (isOrderPending(submission.status)) return <PendingOrderNotice />;
   return (
     <>
       {renderNotice()}

@@ -6,6 +6,7 @@ import type { Schemas } from '@/lib/api/api-types';
 import { useSupplierToday } from '@/lib/config/use-supplier-today';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
+import { useCatalogAction } from '../catalog/use-catalog-action';
 import { Grid } from '../list/grid';
 import { ActiveOrders } from './active-orders';
 import { BuyAgainRow } from './buy-again-row';
@@ -17,6 +18,7 @@ const BUY_AGAIN_PREVIEW_COUNT = 4;
 export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
+  const catalogAction = useCatalogAction();
   const { isWide } = useLayout();
   const today = useSupplierToday();
   const { activeOrders, newProducts, buyAgain } = home;
@@ -28,7 +30,7 @@ export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
         icon="search"
         title={t.home.emptyTitle}
         message={t.home.emptyMessage}
-        action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
+        action={catalogAction}
       />
     );
   }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Touchable } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { getProductHref } from '@/lib/product/product-preview';
 
 import { Carousel } from './carousel';
 import { OfferBanner } from './offer-banner';
@@ -15,8 +16,9 @@ export function OfferCarousel({ offers }: { offers: Schemas['Offer'][] }): React
   const bannerWidth = useBannerWidth();
 
   function openOffer({ id, articleNumbers }: Schemas['Offer']): void {
-    if (articleNumbers.length === 1) {
-      router.push({ pathname: '/product/[articleNumber]', params: { articleNumber: articleNumbers[0] } });
+    const onlyArticleNumber = articleNumbers.length === 1 && articleNumbers[0];
+    if (onlyArticleNumber) {
+      router.push(getProductHref(onlyArticleNumber));
     } else {
       router.push({ pathname: '/offers/[id]', params: { id } });
     }

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ListGroupItem, RefreshControl, useContentPadding } from '@/design-system';
+import { ListGroupItem, RefreshControl, spacing, useContentPadding } from '@/design-system';
 import type { PullToRefresh } from '@/lib/query/use-pull-to-refresh';
 
 import { NextPageFooter, type InfiniteQuery } from './next-page-footer';
@@ -12,6 +13,8 @@ type GroupedFlashListProps<Item> = Pick<
   FlashListProps<Item>,
   'ListHeaderComponent' | 'ListFooterComponent' | 'renderScrollComponent' | 'testID'
 > & {
+  /** `cards` gives every row a card of its own. */
+  variant?: 'rows' | 'cards';
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
@@ -27,6 +30,7 @@ type GroupedFlashListProps<Item> = Pick<
 
 /** A virtualized list that looks like one `ListGroup`, inside the screen's gutter. */
 export function GroupedFlashList<Item>({
+  variant = 'rows',
   items,
   getKey,
   renderRow,
@@ -41,22 +45,23 @@ export function GroupedFlashList<Item>({
 
   const renderItem: ListRenderItem<Item> = useCallback(
     ({ item, index }) => {
+      const isCard = variant === 'cards';
       const nextItem = items[index + 1];
       const groupHeader = renderGroupHeader?.(item, items[index - 1]);
       return (
-        <>
+        <View style={isCard && index > 0 && styles.card}>
           {groupHeader}
           <ListGroupItem
-            isFirst={index === 0 || Boolean(groupHeader)}
-            isLast={nextItem === undefined || Boolean(renderGroupHeader?.(nextItem, item))}
+            isFirst={isCard || index === 0 || Boolean(groupHeader)}
+            isLast={isCard || nextItem === undefined || Boolean(renderGroupHeader?.(nextItem, item))}
             isSelected={getKey(item) === selectedKey}
           >
             {renderRow(item)}
           </ListGroupItem>
-        </>
+        </View>
       );
     },
-    [getKey, items, renderGroupHeader, renderRow, selectedKey],
+    [getKey, items, renderGroupHeader, renderRow, selectedKey, variant],
   );
 
   function fetchNextPage(): void {
@@ -84,3 +89,5 @@ export function GroupedFlashList<Item>({
     />
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: spacing.md } });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Column, Row, Text, Touchable } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { getProductHref } from '@/lib/product/product-preview';
 
 import { ProductImage } from '../product/product-image';
 import { ProductName } from '../product/product-name';
@@ -15,10 +16,7 @@ export function LineRow({ line }: { line: Schemas['OrderLine'] | Schemas['QuoteL
   const { articleNumber, unit } = line;
 
   return (
-    <Touchable
-      feedback="highlight"
-      onPress={() => router.push({ pathname: '/product/[articleNumber]', params: { articleNumber } })}
-    >
+    <Touchable feedback="highlight" onPress={() => router.push(getProductHref(articleNumber))}>
       <Row gap="md" padding="md">
         <ProductImage imageUrl={line.imageUrl} size="small" />
         <Column flex={1} gap="xxs">

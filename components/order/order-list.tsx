@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/design-system';
@@ -7,6 +6,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import type { OrdersQuery } from '@/lib/order/use-orders';
 import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 
+import { useCatalogAction } from '../catalog/use-catalog-action';
 import { GroupedFlashList } from '../list/grouped-flash-list';
 import type { DetailSelection } from '../list/use-detail-selection';
 import { ListQueryContent } from '../state/list-query-content';
@@ -61,7 +61,7 @@ export function OrderList({ query, selection, onClearSearch }: OrderListProps): 
 
 function NoOrders({ onClearSearch }: Pick<OrderListProps, 'onClearSearch'>): ReactNode {
   const { t } = useI18n();
-  const router = useRouter();
+  const catalogAction = useCatalogAction();
 
   if (onClearSearch) {
     const action = { label: t.order.showAll, onPress: onClearSearch };
@@ -74,13 +74,12 @@ function NoOrders({ onClearSearch }: Pick<OrderListProps, 'onClearSearch'>): Rea
       />
     );
   }
-  const action = { label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') };
   return (
     <EmptyState
       icon="receipt-outline"
       title={t.order.emptyTitle}
       message={t.order.emptyMessage}
-      action={action}
+      action={catalogAction}
     />
   );
 }

@@ -21,7 +21,8 @@ export function ReorderButton({ order }: { order: Schemas['Order'] }): ReactNode
   const reorder = useMutation({
     mutationFn: () => listReorderItems(services, order),
     onSuccess: (items) => {
-      const skippedItems = addAllToCart(items);
+      const { isOffline } = services.connectivityStore.getState();
+      const skippedItems = addAllToCart(items, { hasUncheckedPrices: isOffline });
       if (skippedItems.length === 0) router.navigate('/cart');
     },
     onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error, t) }),

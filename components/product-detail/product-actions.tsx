@@ -7,11 +7,11 @@ import { useAppServices } from '@/lib/services/services-context';
 
 import { AddToWatchListSheet } from '../watch-list/add-to-watch-list-sheet';
 
-export function ProductActions({ product }: { product: ProductPreview }): ReactNode {
+export function ProductActions({ product, qty }: { product: ProductPreview; qty: number }): ReactNode {
   const { device } = useAppServices();
   const { t } = useI18n();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { articleNumber, name, packSize } = product;
+  const { articleNumber, name } = product;
 
   // Prices are confidential, so the shared text holds none.
   function shareProduct(): void {
@@ -30,7 +30,7 @@ export function ProductActions({ product }: { product: ProductPreview }): ReactN
       <AddToWatchListSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        items={[{ articleNumber, qty: packSize, product }]}
+        items={[{ articleNumber, qty, product }]}
       />
     </Row>
   );

@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup, Notice, radii, Screen, Section, Skeleton, spacing, useLayout } from '@/design-system';
+import { normalizeQuantity } from '@/domain/quantity';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useOpenProduct } from '@/lib/product/product-preview';
 import { useProductDetail } from '@/lib/product/use-product-detail';
@@ -37,6 +38,9 @@ function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): React
   const { isWide } = useLayout();
   const openProduct = useOpenProduct();
   const { product, productQuery, stockQuery } = useProductDetail(articleNumber);
+  // Fresh data can bring another pack size, so the quantity is derived on every render.
+  const [selectedQty, setSelectedQty] = useState(1);
+  const { qty } = normalizeQuantity(selectedQty, product?.packSize ?? 1);
   const pullToRefresh = usePullToRefresh(() => Promise.all([productQuery.refetch(), stockQuery.refetch()]));
 
   return (
@@ -44,11 +48,14 @@ function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): React
       edges={isEmbedded ? ['top'] : []}
       isScrollable
       {...pullToRefresh}
-      header={isEmbedded && product && <ProductActions product={product} />}
-      footer={product && !product.isDiscontinued && <PurchaseBar product={product} />}
+      header={isEmbedded && product && <ProductActions product={product} qty={qty} />}
+      footer={
+        product &&
+        !product.isDiscontinued && <PurchaseBar product={product} qty={qty} onQtyChange={setSelectedQty} />
+      }
     >
       {!isEmbedded && product && (
-        <Stack.Screen options={{ headerRight: () => <ProductActions product={product} /> }} />
+        <Stack.Screen options={{ headerRight: () => <ProductActions product={product} qty={qty} /> }} />
       )}
       <ConnectionBanner query={productQuery} />
       <QueryContent query={{ ...productQuery, data: product }} skeleton={<ProductSkeleton />}>

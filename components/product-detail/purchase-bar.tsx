@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, Column, Notice, Row, Stepper, useLayout } from '@/design-system';
@@ -12,21 +12,24 @@ import { useQuantityInput } from '@/lib/product/use-quantity-input';
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';
 import { useCallBranch } from '../branch/use-call-branch';
 
-export function PurchaseBar({ product }: { product: Schemas['Product'] }): ReactNode {
-  // The key resets the quantity if fresh data brings another pack size.
-  return isOrderable(product) ? (
-    <AddToCartBar key={product.packSize} product={product} />
-  ) : (
-    <PriceRequestBar />
-  );
+type QuantityProps = { qty: number; onQtyChange: (qty: number) => void };
+
+export function PurchaseBar({
+  product,
+  ...quantityProps
+}: QuantityProps & { product: Schemas['Product'] }): ReactNode {
+  return isOrderable(product) ? <AddToCartBar product={product} {...quantityProps} /> : <PriceRequestBar />;
 }
 
-function AddToCartBar({ product }: { product: OrderableProduct }): ReactNode {
+function AddToCartBar({
+  product,
+  qty,
+  onQtyChange,
+}: QuantityProps & { product: OrderableProduct }): ReactNode {
   const { t, formatMoney } = useI18n();
   const { isLargeText } = useLayout();
   const addToCart = useAddToCart();
-  const [qty, setQty] = useState(product.packSize);
-  const { stepperProps, note } = useQuantityInput({ product, qty, onChange: setQty });
+  const { stepperProps, note } = useQuantityInput({ product, qty, onChange: onQtyChange });
   const totalCents = calculateLineTotalCents({
     qty,
     unitPriceCents: product.netPriceCents,

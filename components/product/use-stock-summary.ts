@@ -8,6 +8,10 @@ import { useIsStockStale } from '@/lib/product/use-is-stock-stale';
 /** The props of a `Badge`. */
 export type StockSummary = { label: string; tone: StatusTone; icon: IconName };
 
+export function summarizeUnknownStock(t: Dictionary): StockSummary {
+  return { label: t.product.stockUnknown, tone: 'neutral', icon: 'help-circle' };
+}
+
 /** Describes a product of which nothing is in stock. */
 export function summarizeBackorder(product: ProductPreview, t: Dictionary): StockSummary {
   const { isStockItem, leadTimeDays } = product;
@@ -24,7 +28,7 @@ function summarizeStock(
 ): StockSummary {
   const { stock } = product;
   if (product.isDiscontinued) return { label: t.product.discontinued, tone: 'error', icon: 'close-circle' };
-  if (!stock) return { label: t.product.stockUnknown, tone: 'neutral', icon: 'help-circle' };
+  if (!stock) return summarizeUnknownStock(t);
   if (stock.branchQty > 0) {
     const label = t.product.stockAtBranch(formatQuantity(stock.branchQty, product.unit), branchName);
     return { label, tone: 'success', icon: 'checkmark-circle' };

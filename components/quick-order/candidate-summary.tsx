@@ -6,6 +6,7 @@ import type { Candidate } from '@/lib/quick-order/review-row';
 
 import { formatPrice } from '../product/price';
 import { ProductImage } from '../product/product-image';
+import { ProductName } from '../product/product-name';
 import { useStockSummary } from '../product/use-stock-summary';
 
 type CandidateSummaryProps = {
@@ -38,9 +39,7 @@ export function CandidateSummary({ product, offeredQuantity, onPress }: Candidat
         {!isLargeText && <ProductImage imageUrl={product.imageUrls[0]} size="medium" />}
         <Column flex={1} gap="xxs">
           <Row align="start" gap="sm">
-            <Text weight="semibold" flex={1} numberOfLines={isLargeText ? undefined : 3}>
-              {name}
-            </Text>
+            <ProductName name={name} flex={1} numberOfLines={0} />
             {offeredQuantity && <Icon name="ellipse-outline" tone="accent" />}
           </Row>
           <Text variant="caption" tone="secondary">

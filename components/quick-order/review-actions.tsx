@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Column, IconButton, Row, Text } from '@/design-system';
+import { Button, Column, IconButton, Row } from '@/design-system';
 import { calculateTotalCents } from '@/domain/money';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { removeRows } from '@/lib/quick-order/review-actions';
@@ -9,6 +9,7 @@ import { listReadyItems, toPricedQuantity, type ReviewRow } from '@/lib/quick-or
 import { useUserServices } from '@/lib/services/services-context';
 
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';
+import { NetTotal } from '../product/net-total';
 import { AddToWatchListSheet } from '../watch-list/add-to-watch-list-sheet';
 
 /** The total of the ready rows and the actions on them. */
@@ -19,6 +20,9 @@ export function ReviewActions({ rows }: { rows: ReviewRow[] }): ReactNode {
   const addToCart = useAddToCart();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const readyItems = listReadyItems(rows);
+  const totalCents = calculateTotalCents(
+    readyItems.map(({ product, qty }) => toPricedQuantity(product, qty)),
+  );
   const unfinishedCount = rows.length - readyItems.length;
   const watchListItems = rows.flatMap(({ selection }) =>
     selection ? { ...selection, articleNumber: selection.product.articleNumber } : [],
@@ -36,21 +40,10 @@ export function ReviewActions({ rows }: { rows: ReviewRow[] }): ReactNode {
 
   return (
     <>
-      <Row accessible wrap justify="between" gap="sm">
-        <Column>
-          <Text>{t.common.netTotal}</Text>
-          {unfinishedCount > 0 && (
-            <Text variant="caption" tone="secondary">
-              {t.quickOrder.unfinishedRows(unfinishedCount)}
-            </Text>
-          )}
-        </Column>
-        <Text variant="title" weight="bold" flex={0}>
-          {formatMoney(
-            calculateTotalCents(readyItems.map(({ product, qty }) => toPricedQuantity(product, qty))),
-          )}
-        </Text>
-      </Row>
+      <NetTotal
+        formattedAmount={formatMoney(totalCents)}
+        note={unfinishedCount > 0 ? t.quickOrder.unfinishedRows(unfinishedCount) : undefined}
+      />
       <Row gap="sm">
         <IconButton
           icon="bookmark-outline"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Screen, spacing, useContentPadding, useLayout } from '@/design-system';
 import { useIsOffline } from '@/lib/connectivity/use-is-offline';
@@ -36,7 +36,7 @@ export function Review(): ReactNode {
             items={visibleRows}
             getKey={getRowKey}
             renderRow={renderRow}
-            renderGroupHeader={renderCardGap}
+            variant="cards"
             renderScrollComponent={KeyboardAwareListScrollView}
             ListHeaderComponent={
               <>
@@ -70,12 +70,7 @@ function renderRow(row: ReviewRow): ReactNode {
   return <RowCard key={row.id} row={row} />;
 }
 
-function renderCardGap(_row: ReviewRow, previousRow: ReviewRow | undefined): ReactNode {
-  return previousRow && <View style={styles.cardGap} />;
-}
-
 const styles = StyleSheet.create({
-  cardGap: { height: spacing.md },
   pane: { flexGrow: 0, width: '36%', minWidth: 368 },
   paneContent: { gap: spacing.md, paddingLeft: 0 },
 });

@@ -6,6 +6,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { openCorrection, removeRows } from '@/lib/quick-order/review-actions';
 import { getRowGroup, type ReviewRow } from '@/lib/quick-order/review-row';
 import { useUserServices } from '@/lib/services/services-context';
+import { useSetting } from '@/lib/settings/use-setting';
 
 import { CandidateList } from './candidate-list';
 import { CorrectionForm } from './correction-form';
@@ -38,7 +39,11 @@ function RowHeading({ row }: RowProps): ReactNode {
   const { showToast } = useToast();
   const { rowNumber } = row;
   const group = getRowGroup(row);
-  const text = row.rawText.split(/[;\t]/).filter(Boolean).join(' · ');
+  // The other cells of a table can hold prices.
+  const cells = useSetting('arePricesHidden')
+    ? [row.quantityText, row.identifier]
+    : row.rawText.split(/[;\t]/);
+  const text = cells.filter(Boolean).join(' · ');
 
   function removeRow(): void {
     const undoRemoval = removeRows(quickOrder, [row.id]);

@@ -26,7 +26,7 @@ const LIST_MIME_TYPES = [
 /** The draft shares Android's 6 MB of storage with the cart. */
 const MAX_DRAFT_LENGTH = 300_000;
 
-type ListInput = {
+type ListInputState = {
   text: string;
   errorMessage: string | null;
   setText: (text: string) => void;
@@ -36,7 +36,7 @@ type ListInput = {
   submitFile: () => Promise<void>;
 };
 
-export function useListInput(): ListInput {
+export function useListInput(): ListInputState {
   const { device, quickOrder } = useUserServices();
   const { draftStore } = quickOrder;
   const { t, formatNumber } = useI18n();

@@ -16,6 +16,7 @@ import {
   type StatusTone,
 } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { getProductHref } from '@/lib/product/product-preview';
 import type { UnresolvedScan } from '@/lib/scanner/unresolved-scan';
 import { useUserServices } from '@/lib/services/services-context';
 
@@ -46,10 +47,9 @@ export function UnresolvedScanRow({ scan, onChooseProduct, onRemove }: Unresolve
     }
     if (status === 'ambiguous') return { label: t.scanner.chooseProduct, onPress: onChooseProduct };
     if (!product) return { label: t.scanner.searchByName, onPress: () => router.push('/search') };
-    const params = { articleNumber: product.articleNumber };
     return {
       label: t.scanner.viewProduct,
-      onPress: () => router.push({ pathname: '/product/[articleNumber]', params }),
+      onPress: () => router.push(getProductHref(product.articleNumber)),
     };
   }
 

@@ -66,12 +66,15 @@ export function PriceRangeSection({ availableRange, filters, onChange }: PriceRa
 }
 
 function AmountField(props: ComponentProps<typeof TextField>): ReactNode {
+  const { t } = useI18n();
+
   return (
     <Column flex={1}>
       <TextField
         {...props}
         isLabelHidden
         inputMode="decimal"
+        inputAccessoryViewButtonLabel={t.common.done}
         maxLength={MAX_AMOUNT_LENGTH}
         trailing={props.value !== '' && <Text tone="secondary">{CURRENCY_SYMBOL}</Text>}
       />

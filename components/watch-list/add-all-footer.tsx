@@ -12,7 +12,7 @@ import { useAddAllToCart } from '../add-to-cart/use-add-all-to-cart';
 import { NetTotal } from '../product/net-total';
 
 /** Rounds like the cart, because a pack size can change after an item was saved. */
-function listOrderableLines(items: WatchListItem[]): PricedQuantity[] {
+function listPricedQuantities(items: WatchListItem[]): PricedQuantity[] {
   return items.flatMap(({ product, qty }) => {
     if (!product || !isOrderable(product)) return [];
     const { netPriceCents, priceUnit, packSize } = product;
@@ -28,7 +28,7 @@ export function AddAllFooter({ items }: { items: WatchListItem[] }): ReactNode {
   const { t, formatMoney } = useI18n();
   const { addAllToCart, skippedItemsSheetProps } = useAddAllToCart();
   const hasAllProducts = items.every((item) => item.product !== undefined);
-  const lines = listOrderableLines(items);
+  const lines = listPricedQuantities(items);
   const excludedCount = items.length - lines.length;
 
   return (

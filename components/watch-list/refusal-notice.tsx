@@ -30,7 +30,7 @@ export function RefusalNotice(): ReactNode {
       tone="error"
       title={refusal.title(edit.list.name)}
       message={describeRefusal(edit, i18n)}
-      action={{ label: refusal.dismiss, onPress: () => dismissRefusal(edit) }}
+      action={{ label: i18n.t.common.ok, onPress: () => dismissRefusal(edit) }}
     />
   );
 }

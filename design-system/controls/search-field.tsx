@@ -50,12 +50,11 @@ export function SearchField({ label, clearLabel, flex, ...inputProps }: SearchFi
   );
 }
 
-type SearchFieldButtonProps = SharedProps & { value?: string; onPress: () => void };
+type SearchFieldButtonProps = SharedProps & { onPress: () => void };
 
 export function SearchFieldButton({
   placeholder,
   label = placeholder,
-  value,
   flex,
   onPress,
 }: SearchFieldButtonProps): ReactElement {
@@ -68,8 +67,8 @@ export function SearchFieldButton({
       style={[styles.field, styles.button, { flex, backgroundColor: colors.surfaceVariant }]}
     >
       <Icon name="search" tone="secondary" />
-      <Text variant="bodyLarge" tone={value ? 'default' : 'secondary'} numberOfLines={1}>
-        {value || placeholder}
+      <Text variant="bodyLarge" tone="secondary" numberOfLines={1}>
+        {placeholder}
       </Text>
     </BasePressable>
   );

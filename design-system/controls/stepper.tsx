@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -19,7 +19,7 @@ type StepperProps = {
   text: string;
   unit?: string;
   /** `done` titles the button above the iOS number pad, which has no return key. */
-  labels: { input: string; increment: string; decrement: string; done?: string; locked?: string };
+  labels: { input: string; increment: string; decrement: string; done?: string };
   onChangeText: (text: string) => void;
   /** Called once when editing ends, by the return key or by loss of focus. */
   onCommit: () => void;
@@ -27,10 +27,7 @@ type StepperProps = {
   onDecrement: () => void;
   canIncrement?: boolean;
   canDecrement?: boolean;
-  /** Replaces the minus, for example with a bin when `onDecrement` removes the line. */
-  decrementIcon?: IconName;
   size?: 'large' | 'medium';
-  isInvalid?: boolean;
   isLocked?: boolean;
 };
 
@@ -45,7 +42,7 @@ function LockedStepper({ text, unit, labels, size = 'medium' }: StepperProps): R
   return (
     <View
       accessible
-      aria-label={`${labels.locked ?? labels.input}, ${valueText}`}
+      aria-label={`${labels.input}, ${valueText}`}
       style={[styles.stepper, styles[size], styles.locked, { backgroundColor: colors.surfaceVariant }]}
     >
       <Icon name="lock-closed" size="xs" tone="secondary" />
@@ -66,9 +63,7 @@ function EditableStepper({
   onDecrement,
   canIncrement = true,
   canDecrement = true,
-  decrementIcon = 'remove',
   size = 'medium',
-  isInvalid = false,
 }: StepperProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -80,12 +75,12 @@ function EditableStepper({
       style={[
         styles.stepper,
         styles[size],
-        (isFocused || isInvalid) && styles.outlined,
-        { backgroundColor: colors.surfaceVariant, outlineColor: isInvalid ? colors.error : colors.accent },
+        isFocused && styles.outlined,
+        { backgroundColor: colors.surfaceVariant, outlineColor: colors.accent },
       ]}
     >
       <IconButton
-        icon={decrementIcon}
+        icon="remove"
         label={labels.decrement}
         size="small"
         tone="default"

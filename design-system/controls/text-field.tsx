@@ -6,7 +6,6 @@ import { Column, Row } from '../primitives/flex';
 import { Text } from '../primitives/text';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
-import { FONT_FAMILIES } from '../theme/typography';
 import { BaseInput } from './base-input';
 import { IconButton } from './icon-button';
 import type { InputProps } from './sheet-input';
@@ -22,7 +21,6 @@ type TextFieldProps = Omit<InputProps, 'style' | 'secureTextEntry'> & {
   counter?: string;
   /** Masks the text and adds a reveal toggle with these labels. */
   secure?: { showLabel: string; hideLabel: string };
-  isMonospace?: boolean;
   trailing?: ReactNode;
 };
 
@@ -33,7 +31,6 @@ export function TextField({
   hint,
   counter,
   secure,
-  isMonospace,
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -42,7 +39,6 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.error : validBorderColor;
-  const backgroundColor = inputProps.editable === false ? colors.surfaceVariant : colors.surface;
 
   return (
     <Column gap="xs">
@@ -55,7 +51,7 @@ export function TextField({
         style={[
           styles.field,
           isFocused && styles.focused,
-          { backgroundColor, borderColor, outlineColor: borderColor },
+          { backgroundColor: colors.surface, borderColor, outlineColor: borderColor },
         ]}
       >
         <BaseInput
@@ -64,7 +60,7 @@ export function TextField({
           secureTextEntry={secure && !isRevealed}
           {...inputProps}
           {...focusHandlers}
-          style={[styles.input, inputProps.multiline && styles.multiline, isMonospace && styles.monospace]}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {secure && (
@@ -120,6 +116,5 @@ const styles = StyleSheet.create({
   focused: { outlineStyle: 'solid', outlineWidth: 1 },
   input: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   multiline: { minHeight: 112, maxHeight: 224, textAlignVertical: 'top' },
-  monospace: { fontFamily: FONT_FAMILIES.monospace },
   trailing: { paddingRight: spacing.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from '../overlays/toast-outlet';
@@ -8,6 +8,7 @@ import { useTheme } from '../theme/theme';
 import { spacing, type Spacing } from '../theme/tokens';
 import { ActionBar } from './action-bar';
 import { contentWidthStyles, type ContentWidth } from './content-width';
+import { KeyboardStickyView } from './keyboard-sticky-view';
 import { RefreshControl } from './refresh-control';
 import { useContentPadding } from './use-content-padding';
 import { useMeasuredHeight } from './use-measured-height';
@@ -53,10 +54,7 @@ export function Screen({
   const widthStyle = contentWidthStyles[width];
 
   return (
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <View
       style={[
         styles.fill,
         {
@@ -89,14 +87,14 @@ export function Screen({
         )}
         <ToastOutlet host={footer ? 'screenWithFooter' : 'screen'} bottomInset={contentBottomInset} />
       </View>
-      <View onLayout={measureFooter}>
+      <KeyboardStickyView bottomInset={bottomInset} onLayout={measureFooter}>
         {footer ? (
           <ActionBar bottomInset={bottomInset} width={width}>
             {footer}
           </ActionBar>
         ) : null}
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardStickyView>
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from './use-content-padding';
 
@@ -8,12 +9,14 @@ export function ScrollableContent({ children }: PropsWithChildren): ReactElement
   const padding = useContentPadding();
 
   return (
-    <ScrollView
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...padding, flexGrow: 1 }}
-    >
-      {children}
-    </ScrollView>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...padding, flexGrow: 1 }}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }

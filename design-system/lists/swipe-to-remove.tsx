@@ -10,7 +10,7 @@ import { spacing } from '../theme/tokens';
 
 type SwipeToRemoveProps = {
   label: string;
-  'aria-label'?: string;
+  isDisabled?: boolean;
   onRemove: () => void;
   children: ReactNode;
 };
@@ -19,12 +19,7 @@ type SwipeToRemoveProps = {
  * A swipe to the left reveals a remove button. A screen reader cannot swipe, so `children` must offer
  * removal too. In a recycling list, give this component the item's `key`.
  */
-export function SwipeToRemove({
-  label,
-  'aria-label': accessibleName = label,
-  onRemove,
-  children,
-}: SwipeToRemoveProps): ReactElement {
+export function SwipeToRemove({ label, isDisabled, onRemove, children }: SwipeToRemoveProps): ReactElement {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -36,7 +31,8 @@ export function SwipeToRemove({
   function renderRemoveButton(): ReactElement {
     return (
       <BasePressable
-        aria-label={accessibleName}
+        aria-label={label}
+        isDisabled={isDisabled}
         onPress={removeRow}
         style={[styles.button, { backgroundColor: colors.error }]}
       >
@@ -51,6 +47,7 @@ export function SwipeToRemove({
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
+      enabled={!isDisabled}
       overshootRight={false}
       renderRightActions={renderRemoveButton}
       childrenContainerStyle={{ backgroundColor: colors.surface }}

@@ -4,6 +4,7 @@ import { use, useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardStickyView } from '../layout/keyboard-sticky-view';
 import { sizes, spacing } from '../theme/tokens';
 import { Toast } from './toast';
 import { ToastStateContext, useToast } from './toast-provider';
@@ -42,15 +43,14 @@ function RegisteredOutlet({ host, bottomInset = 0 }: ToastOutletProps): ReactEle
 
   if (!toast || activeOutletId !== id) return null;
 
+  const content = <Toast key={toast.message} {...toast} />;
+  if (edge === 'top')
+    return <View style={[styles.outlet, { top: insets.top + HEADER_CLEARANCE }]}>{content}</View>;
+
   return (
-    <View
-      style={[
-        styles.outlet,
-        edge === 'top' ? { top: insets.top + HEADER_CLEARANCE } : { bottom: bottomInset },
-      ]}
-    >
-      <Toast key={toast.message} {...toast} />
-    </View>
+    <KeyboardStickyView bottomInset={bottomInset} style={[styles.outlet, { bottom: bottomInset }]}>
+      {content}
+    </KeyboardStickyView>
   );
 }
 
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     alignItems: 'center',
-    padding: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     pointerEvents: 'box-none',
   },
 });

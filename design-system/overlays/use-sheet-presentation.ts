@@ -1,5 +1,6 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
 type SheetPresentation = { modalRef: RefObject<BottomSheetModal | null>; handleDismiss: () => void };
@@ -35,6 +36,14 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Shee
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, [isOpen]);
+
+  // A sheet is rendered above the navigator, so it would stay open over the next route.
+  const navigation = use(NavigationContext);
+  const handleBlur = useEffectEvent(onClose);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => handleBlur()) : undefined),
+    [isOpen, navigation],
+  );
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

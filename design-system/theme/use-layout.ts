@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { spacing } from './tokens';
 
 const WIDE_LAYOUT_MIN_WIDTH = 768;
+/** Excludes a phone in landscape. */
+const WIDE_LAYOUT_MIN_HEIGHT = 500;
 const REGULAR_LAYOUT_MIN_WIDTH = 360;
 const LARGE_TEXT_MIN_SCALE = 1.3;
 
@@ -16,8 +18,8 @@ type Layout = {
 };
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isWide = width >= WIDE_LAYOUT_MIN_WIDTH && height >= WIDE_LAYOUT_MIN_HEIGHT;
   const isLargeText = fontScale >= LARGE_TEXT_MIN_SCALE;
   return {
     isWide,

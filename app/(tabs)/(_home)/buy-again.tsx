@@ -1,6 +1,7 @@
-import { Stack, useRouter } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useCatalogAction } from '@/components/catalog/use-catalog-action';
 import { BuyAgainRow } from '@/components/home/buy-again-row';
 import { GroupedFlashList } from '@/components/list/grouped-flash-list';
 import { ProductListSkeleton } from '@/components/product/product-list-skeleton';
@@ -13,7 +14,7 @@ import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 
 export default function BuyAgainScreen(): ReactNode {
   const { t } = useI18n();
-  const router = useRouter();
+  const catalogAction = useCatalogAction();
   const homeQuery = useHome();
   const pullToRefresh = usePullToRefresh(homeQuery.refetch);
 
@@ -29,7 +30,7 @@ export default function BuyAgainScreen(): ReactNode {
             icon="repeat"
             title={t.home.emptyBuyAgainTitle}
             message={t.home.emptyBuyAgainMessage}
-            action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
+            action={catalogAction}
           />
         }
       >

@@ -8,7 +8,6 @@ export const cart: typeof en.cart = {
   pickupIn: (branch) => `Abholung ${branch}`,
   emptyTitle: 'Ihr Warenkorb ist leer',
   emptyMessage: 'Suchen oder scannen Sie Artikel oder fügen Sie Ihre Materialliste ein.',
-  browseCatalog: 'Zum Katalog',
   saveAsList: 'Merken',
   clear: 'Leeren',
   clearCart: 'Warenkorb leeren',

@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const catalog: typeof en.catalog = {
   title: 'Katalog',
+  browse: 'Zum Katalog',
   breadcrumb: 'Kategoriepfad',
   productNoun: () => 'Artikel',
   allProducts: 'Alle Artikel dieser Kategorie',

@@ -9,6 +9,7 @@ export const common: typeof en.common = {
   cancel: 'Abbrechen',
   close: 'Schließen',
   done: 'Fertig',
+  ok: 'OK',
   retry: 'Erneut versuchen',
   save: 'Speichern',
   seeAll: 'Alle ansehen',

@@ -17,5 +17,4 @@ export const home: typeof en.home = {
   emptyTitle: 'Finden Sie Ihren ersten Artikel',
   emptyMessage:
     'Suchen Sie nach Artikelnummer oder Begriff, scannen Sie ein Etikett oder stöbern Sie im Sortiment.',
-  browseCatalog: 'Zum Katalog',
 };

@@ -20,6 +20,7 @@ export const product: typeof en.product = {
   addNamedToCart: (name) => `${name} in den Warenkorb legen`,
   addedToCart: (amount) => `${amount} in den Warenkorb gelegt`,
   roundedUpToPacks: (addition) => `${addition}, auf volle VPE aufgerundet`,
+  withUncheckedPrices: (addition) => `${addition}. Die Preise werden geprüft, sobald Sie online sind.`,
   cartQuantityCapped: 'Im Warenkorb liegt jetzt die Höchstmenge.',
   cartFull: 'Der Warenkorb ist voll. Bitte bestellen Sie zuerst.',
   viewCart: 'Zum Warenkorb',

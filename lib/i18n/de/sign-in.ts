@@ -28,6 +28,7 @@ export const signIn: typeof en.signIn = {
     buttons: { face: 'Mit Gesicht entsperren', fingerprint: 'Mit Fingerabdruck entsperren' },
     prompt: 'Ferrule entsperren',
     notRecognized: 'Nicht erkannt. Versuchen Sie es erneut oder nutzen Sie Ihr Passwort.',
+    unavailable: 'Biometrisches Entsperren ist nicht verfügbar. Bitte nutzen Sie Ihr Passwort.',
     usePassword: 'Passwort verwenden',
   },
   biometricOffer: {

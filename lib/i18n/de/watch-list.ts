@@ -49,6 +49,5 @@ export const watchList: typeof en.watchList = {
     setItems: (names) =>
       `${names}: nicht mehr im Sortiment, andere Verpackungseinheit oder die Liste ist voll.`,
     andMore: (names, count) => `${names} und ${count} weitere`,
-    dismiss: 'OK',
   },
 };

@@ -6,7 +6,6 @@ export const cart = {
   pickupIn: (branch: string): string => `Pickup in ${branch}`,
   emptyTitle: 'Your cart is empty',
   emptyMessage: 'Search for parts, scan a label, or paste your material list into Quick order.',
-  browseCatalog: 'Browse the catalogue',
   saveAsList: 'Save as list',
   clear: 'Empty',
   clearCart: 'Empty cart',

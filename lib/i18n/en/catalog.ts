@@ -1,5 +1,6 @@
 export const catalog = {
   title: 'Catalogue',
+  browse: 'Browse the catalogue',
   breadcrumb: 'Category path',
   productNoun: (count: number): string => (count === 1 ? 'product' : 'products'),
   allProducts: 'All products in this category',

@@ -7,6 +7,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
+  ok: 'OK',
   retry: 'Try again',
   save: 'Save',
   seeAll: 'See all',

@@ -15,5 +15,4 @@ export const home = {
   emptyBuyAgainMessage: 'What you order will be here, ready to buy again in one tap.',
   emptyTitle: 'Find your first part',
   emptyMessage: 'Search by article number or keyword, scan a label, or browse the range.',
-  browseCatalog: 'Browse the catalogue',
 };

@@ -20,6 +20,7 @@ export const product = {
   addNamedToCart: (name: string): string => `Add ${name} to cart`,
   addedToCart: (amount: string): string => `${amount} added to cart`,
   roundedUpToPacks: (addition: string): string => `${addition}, rounded up to whole packs`,
+  withUncheckedPrices: (addition: string): string => `${addition}. Prices are checked once you are online.`,
   cartQuantityCapped: 'Your cart now holds the most you can order at once.',
   cartFull: 'Your cart is full. Place this order first.',
   viewCart: 'View cart',

@@ -24,6 +24,7 @@ export const signIn = {
     buttons: { face: 'Unlock with face', fingerprint: 'Unlock with fingerprint' },
     prompt: 'Unlock Ferrule',
     notRecognized: 'Not recognised. Try again or use your password.',
+    unavailable: 'Biometric unlock is not available. Use your password.',
     usePassword: 'Use password',
   },
   biometricOffer: {

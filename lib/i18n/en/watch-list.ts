@@ -44,6 +44,5 @@ export const watchList = {
     setItems: (names: string): string =>
       `${names}: no longer in the range, sold in a different pack size, or the list is full.`,
     andMore: (names: string, count: string): string => `${names} and ${count} more`,
-    dismiss: 'OK',
   },
 };

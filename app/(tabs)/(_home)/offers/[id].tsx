@@ -1,7 +1,8 @@
-import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCatalogAction } from '@/components/catalog/use-catalog-action';
 import { OfferBanner } from '@/components/home/offer-banner';
 import { GroupedFlashList } from '@/components/list/grouped-flash-list';
 import { ProductListSkeleton } from '@/components/product/product-list-skeleton';
@@ -17,7 +18,7 @@ import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 export default function OfferScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useI18n();
-  const router = useRouter();
+  const catalogAction = useCatalogAction();
   const { isWide } = useLayout();
   const openProduct = useOpenProduct();
   const offerQuery = useOffer(id);
@@ -31,11 +32,7 @@ export default function OfferScreen(): ReactNode {
         skeleton={<ProductListSkeleton />}
         isEmpty={(offer) => offer.products.length === 0}
         emptyState={
-          <EmptyState
-            icon="pricetag-outline"
-            title={t.home.emptyOfferTitle}
-            action={{ label: t.home.browseCatalog, onPress: () => router.navigate('/catalog') }}
-          />
+          <EmptyState icon="pricetag-outline" title={t.home.emptyOfferTitle} action={catalogAction} />
         }
       >
         {(offer) => (
