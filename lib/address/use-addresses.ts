@@ -6,7 +6,7 @@ import { useUserServices } from '../services/services-context';
 
 type Address = Schemas['Address'];
 
-const ADDRESSES_KEY = ['addresses'];
+const ADDRESSES_KEY = ['addresses'] as const;
 
 export function useAddresses(): UseQueryResult<Address[]> {
   const { api } = useUserServices();

@@ -61,10 +61,14 @@ export function addCartItems(
 
   for (const item of items) {
     const lineId = getProductLineId(item.product.articleNumber);
-    const mergedQty = (linesById.get(lineId)?.qty ?? 0) + item.qty;
+    const existingLine = linesById.get(lineId);
+    const mergedQty = (existingLine?.qty ?? 0) + item.qty;
     const { qty, adjustment } = normalizeQuantity(mergedQty, item.product.packSize);
     if (adjustment !== null && outcome !== 'capped') outcome = adjustment;
-    linesById.set(lineId, createProductLine(item.product, qty));
+    linesById.set(lineId, {
+      ...createProductLine(item.product, qty),
+      previewError: existingLine?.previewError,
+    });
   }
 
   if (linesById.size > MAX_ORDER_LINE_COUNT) return 'cartFull';

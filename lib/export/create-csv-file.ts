@@ -29,8 +29,6 @@ const CSV_FORMATS = {
 /** Matches a cell that Excel would evaluate, except the text literals of `formatArticleNumber`. */
 const FORMULA_CELL = /^(?!="[\w./-]+"$)[=+\-@\t\r]/;
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#]/g;
-
 /** Excel would turn 0606748 into 606748 and 12-10 into a date. It keeps `="…"` as text. */
 function formatArticleNumber(articleNumber: string): string {
   return /^[\w./-]+$/.test(articleNumber) ? `="${articleNumber}"` : articleNumber;
@@ -61,7 +59,7 @@ export function createCsvFile({ title, lines, language, hasPrices }: CsvOptions)
   ]);
 
   return {
-    name: `${title.replaceAll(RESERVED_FILE_NAME_CHARACTERS, '-')}.csv`,
+    name: `${title}.csv`,
     mimeType: 'text/csv',
     text: BYTE_ORDER_MARK + unparse({ fields, data }, { delimiter, escapeFormulae: FORMULA_CELL }),
   };

@@ -1,14 +1,14 @@
-import type { InfiniteData, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/api-client';
 import type { Schemas } from '../api/api-types';
-import { PERSIST_ALWAYS, PERSIST_RECENT } from '../query/cache-policy';
+import { PERSIST_ALWAYS, PERSIST_DETAIL } from '../query/cache-policy';
 
 type OrderListOptions = UseInfiniteQueryOptions<
   Schemas['OrderPage'],
   Error,
   Schemas['OrderSummary'][],
-  string[],
+  QueryKey,
   string | undefined
 >;
 
@@ -33,6 +33,6 @@ export function getOrderOptions(api: ApiClient, id: string): UseQueryOptions<Sch
   return {
     queryKey: ['order', id],
     queryFn: ({ signal }) => api.get('/orders/{id}', { path: { id }, signal }),
-    ...PERSIST_RECENT,
+    ...PERSIST_DETAIL,
   };
 }

@@ -1,5 +1,5 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { useRouter, type Href } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { Schemas } from '../api/api-types';
@@ -7,7 +7,7 @@ import type { Schemas } from '../api/api-types';
 /** What a list row knows about a product. Product detail shows it until its own data arrives. */
 export type ProductPreview = Schemas['Product'] & { stock?: Schemas['StockInfo'] };
 
-function getPreviewKey(articleNumber: string): string[] {
+function getPreviewKey(articleNumber: string): QueryKey {
   return ['productPreview', articleNumber];
 }
 
@@ -22,6 +22,10 @@ export function getProductPreview(
   return queryClient.getQueryData(getPreviewKey(articleNumber));
 }
 
+export function getProductHref(articleNumber: string): Href {
+  return { pathname: '/product/[articleNumber]', params: { articleNumber } };
+}
+
 /** Returns a stable function that opens Product detail at once, from the caller's data. */
 export function useOpenProduct(): (product: ProductPreview) => void {
   const queryClient = useQueryClient();
@@ -29,7 +33,7 @@ export function useOpenProduct(): (product: ProductPreview) => void {
   return useCallback(
     (product) => {
       setProductPreview(queryClient, product);
-      router.push({ pathname: '/product/[articleNumber]', params: { articleNumber: product.articleNumber } });
+      router.push(getProductHref(product.articleNumber));
     },
     [queryClient, router],
   );

@@ -19,7 +19,7 @@ export type QuantityInput = {
   stepperProps: {
     text: string;
     unit: string | undefined;
-    labels: { input: string; increment: string; decrement: string };
+    labels: { input: string; increment: string; decrement: string; done: string };
     canIncrement: boolean;
     canDecrement: boolean;
     onChangeText: (text: string) => void;
@@ -39,7 +39,7 @@ export function useQuantityInput({
   onChange,
 }: QuantityInputOptions): QuantityInput {
   const { name, unit, packSize } = product;
-  const { t, language, formatNumber, formatQuantity } = useI18n();
+  const { t, language, formatQuantity } = useI18n();
   const [draft, setDraft] = useState<{ text: string; qtyBeforeEdit: number } | null>(null);
   const [typedQty, setTypedQty] = useState(requestedQty);
 
@@ -67,12 +67,14 @@ export function useQuantityInput({
 
   return {
     stepperProps: {
-      text: draft?.text ?? formatNumber(qty),
+      // Without grouping: deleting a digit of "1,000" would leave the decimal number "1,00".
+      text: draft?.text ?? String(qty),
       unit: unit === 'pc' ? undefined : unit,
       labels: {
         input: t.product.quantityOf(name),
         increment: t.product.increaseQuantityOf(name),
         decrement: t.product.decreaseQuantityOf(name),
+        done: t.common.done,
       },
       canIncrement: qty < getMaxQuantity(packSize),
       canDecrement: qty > packSize,

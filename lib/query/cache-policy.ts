@@ -1,15 +1,20 @@
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 
+import { MAX_STORED_CHARACTER_COUNT } from '../storage/storage-limits';
+
 type DehydratedQuery = DehydratedState['queries'][number];
 
+const ONE_DAY_MS = 24 * 60 * 60_000;
+
 /** Query options for data that a tab needs in order to open offline. */
-export const PERSIST_ALWAYS = { gcTime: Infinity, meta: { cachePriority: 2 } };
+export const PERSIST_ALWAYS = { gcTime: Infinity, meta: { cachePriority: 3 } };
 
-/** Query options for details. The most recently fetched ones are stored while there is room. */
-export const PERSIST_RECENT = { gcTime: Infinity, meta: { cachePriority: 1 } };
+/** Query options for the detail of an order, a quote or a watch list. The newest that fit are stored. */
+export const PERSIST_DETAIL = { gcTime: Infinity, meta: { cachePriority: 2 } };
 
-/** At up to 3 UTF-8 bytes a character, this stays under Android's 2 MB limit for one entry. */
-const MAX_CACHE_CHARACTER_COUNT = 650_000;
+/** Query options for catalog data, which gets the room that is left. */
+export const PERSIST_RECENT = { gcTime: ONE_DAY_MS, meta: { cachePriority: 1 } };
+
 const MAX_PERSISTED_PAGE_COUNT = 3;
 
 function getCachePriority(query: Pick<DehydratedQuery, 'meta'>): number {
@@ -55,7 +60,7 @@ function compareByImportance(first: DehydratedQuery, second: DehydratedQuery): n
 /** Returns the most important of `queries` that fit into the cache's size limit together. */
 export function selectQueriesToStore(queries: DehydratedQuery[]): DehydratedQuery[] {
   const selectedQueries: DehydratedQuery[] = [];
-  let freeCharacterCount = MAX_CACHE_CHARACTER_COUNT;
+  let freeCharacterCount = MAX_STORED_CHARACTER_COUNT;
   for (const query of queries.map(prepareForStorage).sort(compareByImportance)) {
     const characterCount = JSON.stringify(query).length;
     if (characterCount > freeCharacterCount) continue;

@@ -2,7 +2,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '../api/api-client';
 import type { Schemas } from '../api/api-types';
-import { PERSIST_ALWAYS, PERSIST_RECENT } from '../query/cache-policy';
+import { PERSIST_ALWAYS, PERSIST_DETAIL } from '../query/cache-policy';
 
 export function getQuoteListOptions(api: ApiClient): UseQueryOptions<Schemas['QuoteSummary'][]> {
   return {
@@ -16,6 +16,6 @@ export function getQuoteOptions(api: ApiClient, id: string): UseQueryOptions<Sch
   return {
     queryKey: ['quote', id],
     queryFn: ({ signal }) => api.get('/quotes/{id}', { path: { id }, signal }),
-    ...PERSIST_RECENT,
+    ...PERSIST_DETAIL,
   };
 }

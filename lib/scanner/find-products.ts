@@ -1,6 +1,6 @@
 import type { ProductPreview } from '../product/product-preview';
 import type { UserContext } from '../services/core-services';
-import { findCachedProducts } from './cached-products';
+import { findCachedProducts } from '../product/cached-products';
 
 /** The longest that a scan waits for the server before it falls back to the cache. */
 const RESPONSE_TIMEOUT_MS = 1000;
@@ -20,7 +20,7 @@ async function waitForResponse<Body>(request: Promise<Body>, timeoutMs: number):
  * Returns the products of `code` from `request` if it answers in time, else from the cache.
  * The server has priority, because only it knows every product that shares an EAN.
  */
-export async function findProductsInTime(
+export async function findProductsWithTimeout(
   { connectivityStore, queryClient }: UserContext,
   code: string,
   request: Promise<ProductPreview[]>,

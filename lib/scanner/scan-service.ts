@@ -3,7 +3,7 @@ import { startBackgroundTask } from '../connectivity/background-task';
 import type { ProductPreview } from '../product/product-preview';
 import type { UserContext } from '../services/core-services';
 import { getBarcodeOptions } from './barcode-query';
-import { findProductsInTime } from './find-products';
+import { findProductsWithTimeout } from './find-products';
 import { addPacks, enqueueScan, findScan, resolveScan, updateScan } from './scan-actions';
 import { classifyProducts, type ScanResult } from './scan-result';
 
@@ -43,7 +43,7 @@ export function startScanService(context: UserContext, cartStore: CartStore): Sc
   async function lookUpCode(code: string, branchId: string): Promise<ScanResult> {
     const request = fetchProducts(code, branchId);
     try {
-      const products = (await findProductsInTime(context, code, request)) ?? (await request);
+      const products = (await findProductsWithTimeout(context, code, request)) ?? (await request);
       return classifyProducts(code, products);
     } catch (error) {
       return { outcome: 'requestFailed', code, error };
@@ -51,7 +51,7 @@ export function startScanService(context: UserContext, cartStore: CartStore): Sc
   }
 
   async function captureCode(code: string, branchId: string): Promise<ScanResult> {
-    const products = await findProductsInTime(context, code, fetchProducts(code, branchId));
+    const products = await findProductsWithTimeout(context, code, fetchProducts(code, branchId));
     const result: ScanResult = products ? classifyProducts(code, products) : { outcome: 'pending', code };
     const scan = { code, packCount: 1 };
 

@@ -4,7 +4,7 @@ import { useSelectedBranchId } from '../branch/use-branches';
 import type { ProductPreview } from '../product/product-preview';
 import { useUserServices } from '../services/services-context';
 import { getBarcodeOptions } from './barcode-query';
-import { findCachedProducts } from './cached-products';
+import { findCachedProducts } from '../product/cached-products';
 
 type BarcodeProductsQuery = Pick<UseQueryResult, 'error' | 'refetch'> & {
   data: ProductPreview[] | undefined;

@@ -11,7 +11,11 @@ export async function enableBiometricUnlock(
 ): Promise<BiometricResult> {
   const result = await device.biometrics.enableUnlock(promptMessage);
   if (result === 'success') {
-    await session.accountStore.setState(({ user }) => ({ biometricUserId: user?.id ?? null }));
+    // The device unlocks one user. A user who is replaced gets the offer again.
+    await session.accountStore.setState(({ user, biometricUserId, biometricOfferUserIds }) => ({
+      biometricUserId: user?.id ?? null,
+      biometricOfferUserIds: biometricOfferUserIds.filter((userId) => userId !== biometricUserId),
+    }));
   }
   return result;
 }

@@ -102,9 +102,12 @@ export function createSession(services: CoreServices): Session {
 
   async function signOut(reason?: SignOutReason): Promise<void> {
     sessionController.abort();
-    await discardStoredSession();
-    store.setState({ status: 'signedOut', signOutReason: reason ?? null });
-    stopUserServices();
+    try {
+      await discardStoredSession();
+    } finally {
+      store.setState({ status: 'signedOut', signOutReason: reason ?? null });
+      stopUserServices();
+    }
   }
 
   return { store, accountStore, restoreSession, resumeSession, signIn, signOut, stopUserServices };

@@ -11,17 +11,19 @@ type PersistedStoreOptions<State> = {
   /** A change of the stored shape needs a higher version and a `migrate` function. */
   version: number;
   initialState: State;
+  migrate?: (storedState: unknown, storedVersion: number) => State;
 };
 
 /** Creates a store that holds `initialState` until `store.persist.rehydrate()` resolves. */
 export function createPersistedStore<State>(
   storage: KeyValueStorage,
-  { key, version, initialState }: PersistedStoreOptions<State>,
+  { key, version, initialState, migrate }: PersistedStoreOptions<State>,
 ): PersistedStore<State> {
   return createStore<State>()(
     persist(() => initialState, {
       name: key,
       version,
+      migrate,
       storage: createJSONStorage(() => storage),
       skipHydration: true,
     }),

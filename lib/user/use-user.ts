@@ -4,7 +4,7 @@ import type { Schemas } from '../api/api-types';
 import { PERSIST_ALWAYS } from '../query/cache-policy';
 import { useUserServices } from '../services/services-context';
 
-export const USER_QUERY_KEY = ['user'];
+export const USER_QUERY_KEY = ['user'] as const;
 
 export function useUser(): Schemas['User'] {
   const { api, userAtSignIn } = useUserServices();

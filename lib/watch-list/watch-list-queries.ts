@@ -2,11 +2,11 @@ import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-que
 
 import { getErrorBody } from '../api/api-error';
 import type { Schemas } from '../api/api-types';
-import { PERSIST_ALWAYS, PERSIST_RECENT } from '../query/cache-policy';
+import { PERSIST_ALWAYS, PERSIST_DETAIL } from '../query/cache-policy';
 import type { UserContext } from '../services/core-services';
 import type { AcknowledgedEdit, EditQueueStore } from './edit-queue';
 
-/** The cache is written to storage at most once a second, so a younger response may be in memory only. */
+/** The cache is written to storage after a delay, so a younger response may be in memory only. */
 const CACHE_WRITE_MARGIN_MS = 5000;
 
 /** `revision` is that of the edit queue when the request started. */
@@ -14,7 +14,7 @@ type Snapshot = { revision: number };
 type SummariesSnapshot = Snapshot & { summaries: Schemas['WatchListSummary'][] };
 export type ListSnapshot = Snapshot & { branchId: string; list: Schemas['WatchList'] | null };
 
-export const SUMMARIES_KEY = ['watchLists'];
+export const SUMMARIES_KEY: QueryKey = ['watchLists'];
 
 /** The key has no branch, so that a list still opens offline after a change of branch. */
 export function getListKey(listId: string): QueryKey {
@@ -57,7 +57,7 @@ export function createWatchListQueries(
     getListQuery: (listId, branchId) => ({
       queryKey: getListKey(listId),
       queryFn: ({ signal }) => fetchList(listId, branchId, signal),
-      ...PERSIST_RECENT,
+      ...PERSIST_DETAIL,
     }),
   };
 }

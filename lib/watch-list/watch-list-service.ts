@@ -1,5 +1,6 @@
 import { startBackgroundTask } from '../connectivity/background-task';
 import type { UserContext } from '../services/core-services';
+import { MAX_STORED_CHARACTER_COUNT } from '../storage/storage-limits';
 import {
   appendEdit,
   completeEdit,
@@ -16,9 +17,6 @@ import {
   isEditInStoredCache,
   type WatchListQueries,
 } from './watch-list-queries';
-
-/** At up to 3 UTF-8 bytes a character, this stays under Android's 2 MB limit for one entry. */
-const MAX_QUEUE_CHARACTER_COUNT = 650_000;
 
 export type WatchListService = WatchListQueries & {
   queueStore: EditQueueStore;
@@ -60,7 +58,7 @@ export async function startWatchListService(context: UserContext): Promise<Watch
     const list = { id: change.list.id, name: change.list.name };
     const edit = { ...change, list, editedAt: getEditTime(queryClient, list.id, clock.now()) };
     const queue = appendEdit(pruneQueue(queueStore.getState()), edit);
-    if (JSON.stringify(queue).length > MAX_QUEUE_CHARACTER_COUNT) return false;
+    if (JSON.stringify(queue).length > MAX_STORED_CHARACTER_COUNT) return false;
 
     queueStore.setState(queue);
     void scheduleReplay();

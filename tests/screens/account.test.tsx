@@ -77,6 +77,15 @@ describe('Account', () => {
     await waitFor(async () => expect((await api.get('/me')).defaultBranchId).toBe('fulda'));
   });
 
+  it('withdraws the tracking consent', async () => {
+    const app = await launchApp({ url: '/account' });
+    act(() => app.services.analytics.setConsent(true));
+
+    await pressControl('switch', /^Share usage data/);
+
+    expect(app.services.settingsStore.getState().installationId).toBeNull();
+  });
+
   it('switches the language', async () => {
     await launchApp({ url: '/account' });
 
@@ -126,6 +135,6 @@ describe('Account', () => {
     await app.relaunch({ url });
     await screen.findByText(loadedText);
 
-    expect(screen.queryAllByText(/€/).length).toBe(0);
+    expect([...screen.queryAllByText(/€/), ...screen.queryAllByLabelText(/€/)].length).toBe(0);
   });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_LOGINS } from '@/dev/test-logins';
 
@@ -22,6 +22,24 @@ describe('Orders', () => {
 
     await waitUntilTextIsGone('K-1038 Van stock');
     expect(screen.getByText('K-1031 Bakery ovens')).toBeVisible();
+  });
+
+  it('loads the oldest order with the next page', async () => {
+    await launchApp({ url: '/orders' });
+    const list = await screen.findByTestId('order-list');
+
+    await waitFor(() => {
+      fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: 3600 } } });
+      expect(screen.getByText(/SO-100001/)).toBeVisible();
+    });
+  });
+
+  it('shows the status that is still to come in the timeline', async () => {
+    await launchApp();
+
+    await pressButton(/Ready for pickup/);
+
+    expect(await screen.findByLabelText('Collected, still to come')).toBeVisible();
   });
 
   it('shows the selected order beside the list on a tablet', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 
@@ -50,6 +50,17 @@ describe('Product detail', () => {
     await pressButton(/^Add to cart/);
 
     expect(await screen.findByText('150 m in your cart')).toBeVisible();
+  });
+
+  it('reads 1000 without its last digit as 100', async () => {
+    await openProduct(KNOWN_ARTICLES.breaker);
+    await enterText(/^Quantity of/, '1000');
+    const field = screen.getByLabelText(/^Quantity of/);
+    fireEvent(field, 'blur');
+
+    fireEvent.changeText(field, field.props.value.slice(0, -1));
+
+    expect(screen.getByText('Add to cart · €284.00')).toBeVisible();
   });
 
   it('caps 99,990 at the largest whole number of packs', async () => {

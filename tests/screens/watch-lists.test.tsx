@@ -121,6 +121,16 @@ describe('Watch list detail', () => {
     ]);
   });
 
+  it('is shared as a CSV file', async () => {
+    const app = await launchApp(await createCustomerWithList([{ articleNumber: '10231150', qty: 150 }]));
+
+    await pressButton('Share as CSV');
+
+    expect(app.device.recorded.sharedFiles).toMatchObject([
+      { name: 'Site A.csv', text: expect.stringContaining('150,m,92.50') },
+    ]);
+  });
+
   it('lists a discontinued item as skipped', async () => {
     await launchApp(await createCustomerWithList([...ITEMS, { ...discontinued, qty: 1 }]));
 

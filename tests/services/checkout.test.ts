@@ -4,6 +4,7 @@ import { createFakeDevice } from '@/dev/fakes/create-fake-device';
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 import { getProductLineId, setCartLineQuantity } from '@/lib/cart/cart-actions';
 import { isOrderAttempt } from '@/lib/cart/order-submission';
+import { listReorderItems } from '@/lib/order/reorder-items';
 import type { AppServices } from '@/lib/services/create-app-services';
 import type { UserServices } from '@/lib/services/user-services';
 import type { OrderDetails } from '@/lib/checkout/order-request';
@@ -102,7 +103,7 @@ describe('submitOrder', () => {
     expect(await listOrders(login)).toHaveLength(2);
   });
 
-  it('rejects on a refusal and leaves the cart whole', async () => {
+  it('rejects on a refusal and leaves the cart unchanged', async () => {
     const { cartStore, checkout, login } = await startCheckout();
     await setArticlePrices(login, [{ articleNumber: breaker.articleNumber, priceCents: 999, priceUnit: 1 }]);
 
@@ -208,5 +209,21 @@ describe('reconcileOrder', () => {
 
     const { cartStore } = getUserServices(services);
     await waitFor(() => expect(cartStore.getState().submission.status).toBe('notReceived'));
+  });
+});
+
+describe('an offline reorder', () => {
+  it("takes the cart's price in place of the order's", async () => {
+    const { api, checkout, connectivityStore, login } = await startCheckout();
+    await checkout.submitOrder(PICKUP);
+    const [summary] = await listOrders(login);
+    const order = await api.get('/orders/{id}', { path: { id: summary.id } });
+    await setArticlePrices(login, [{ articleNumber: breaker.articleNumber, priceCents: 555, priceUnit: 1 }]);
+    await addProductToCart(services, breaker, 1);
+    connectivityStore.setState({ isOffline: true });
+
+    const items = await listReorderItems(getUserServices(services), order);
+
+    expect(items).toMatchObject([{ qty: 10, product: { netPriceCents: 555 } }]);
   });
 });

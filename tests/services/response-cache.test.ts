@@ -75,7 +75,7 @@ describe('response cache', () => {
     expect(queryClient.getQueryData(['quotes'])).toHaveLength(6);
   });
 
-  it('does not take the cart with it when it is unreadable', async () => {
+  it('keeps the cart when the cache is unreadable', async () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const device = createFakeDevice();

@@ -57,6 +57,15 @@ describe('token refresh', () => {
   });
 });
 
+describe('a request without a response', () => {
+  it('times out after 15 seconds', async () => {
+    const { api } = await startSession();
+    await server.setFaults({ mode: 'hang' });
+
+    await expect(api.get('/me')).rejects.toThrow('timeout of 15000ms exceeded');
+  });
+});
+
 describe('sign-out', () => {
   it('deletes the tokens, also without a connection', async () => {
     const { device, session } = await startSession();
@@ -65,6 +74,15 @@ describe('sign-out', () => {
     await session.signOut();
 
     expect(await readTokens(device.secureStorage)).toBeNull();
+  });
+
+  it('ends the session although a storage write fails', async () => {
+    const { device, session } = await startSession();
+    device.keyValueStorage.setItem = () => Promise.reject(new Error('Disk is full'));
+
+    await Promise.allSettled([session.signOut()]);
+
+    expect(session.store.getState().status).toBe('signedOut');
   });
 
   it('revokes the session on the server', async () => {
@@ -116,7 +134,7 @@ describe('a second user on the same device', () => {
     expect(queryClient.getQueryData(['home'])).toBeUndefined();
   });
 
-  it("does not lend a token to the first user's background work", async () => {
+  it("does not authenticate the first user's background requests", async () => {
     const { api: firstUserApi, session } = await startSession();
     await session.signOut();
 

@@ -3,6 +3,9 @@ import { Dimensions } from 'react-native';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
+// React captures a stack trace for every element, which is slow at Jest's depth of 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Responses of the real server arrive between the steps of a test, where no act() scope can be open.

@@ -3,12 +3,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import { normalizeGtin } from '@/domain/barcode-gtin';
 
 import type { Schemas } from '../api/api-types';
-import type { ProductPreview } from '../product/product-preview';
+import type { ProductPreview } from './product-preview';
+import type { QueryRootKey } from '../query/query-keys';
 import type { ListSnapshot } from '../watch-list/watch-list-queries';
-import { getBarcodeKey } from './barcode-query';
+import { getBarcodeKey } from '../scanner/barcode-query';
 
 /** The query cache is untyped. The root of a query's key determines the type of its `data`. */
-function selectProducts(rootKey: unknown, data: unknown): ProductPreview[] {
+function selectProducts(rootKey: QueryRootKey, data: unknown): ProductPreview[] {
   switch (rootKey) {
     case 'home': {
       const { newProducts, buyAgain } = data as Schemas['Home'];
@@ -28,7 +29,7 @@ function selectProducts(rootKey: unknown, data: unknown): ProductPreview[] {
 }
 
 /** Returns the most recently fetched copy of every cached product. */
-function listCachedProducts(queryClient: QueryClient): ProductPreview[] {
+export function listCachedProducts(queryClient: QueryClient): ProductPreview[] {
   const productsByAge = queryClient
     .getQueryCache()
     .findAll({ predicate: (query) => query.state.data !== undefined })
