@@ -9,6 +9,7 @@ import { createProductStore, type ProductStore } from './product-store';
 import type { ReaderContext } from './reader-context';
 
 const MAX_DISCONTINUED_SHARE = 1 / 5;
+const UNKNOWN_ARTICLE_KIND = 'updates of articles that are not in the catalog';
 
 /** Check digits are not tested, and a spreadsheet may have dropped leading zeros. */
 const EAN_PATTERN = /^(?!0+$)\d{7,14}$/;
@@ -47,7 +48,11 @@ export class CatalogWriter {
 
   /** Writes the records of one source. A source may update an earlier one, but not contradict itself. */
   async writeRecords(records: AsyncIterable<ProductRecord>): Promise<void> {
-    for await (const record of records) this.writeRecord(validateProductRecord(record));
+    for await (const sourceRecord of records) {
+      const record = validateProductRecord(sourceRecord);
+      if (record.isCategoryAssignment) this.assignCategory(record);
+      else this.writeRecord(record);
+    }
     this.lineNumbersByProductId.clear();
   }
 
@@ -62,7 +67,7 @@ export class CatalogWriter {
     const stored = this.products.findProduct(record.fields.articleNumber);
     const base = stored ?? this.createBase(record);
     if (!base) {
-      this.options.countSkipped('updates of articles that are not in the catalog');
+      this.options.countSkipped(UNKNOWN_ARTICLE_KIND);
       return;
     }
 
@@ -74,6 +79,19 @@ export class CatalogWriter {
     }
     this.lineNumbersByProductId.set(merged.id, record.location.lineNumber);
     this.recordOutcome(merged.id, outcome);
+  }
+
+  private assignCategory({ fields }: ProductRecord): void {
+    const stored = this.products.findCategoryAssignment(fields.articleNumber);
+    if (!stored) {
+      this.options.countSkipped(UNKNOWN_ARTICLE_KIND);
+      return;
+    }
+
+    const categoryId = this.categories.resolvePath(fields.categoryPath ?? []);
+    if (categoryId === stored.categoryId) return;
+    this.products.saveCategoryAssignment({ id: stored.id, categoryId });
+    this.recordOutcome(stored.id, 'changed');
   }
 
   /** Returns the row that a new product starts from, or null if `record` is too little to create one. */
@@ -107,9 +125,9 @@ export class CatalogWriter {
     return merged;
   }
 
-  private refuseContradiction(productId: number, { fields, location, isSupplement }: ProductRecord): void {
+  private refuseContradiction(productId: number, { fields, location }: ProductRecord): void {
     const earlierLineNumber = this.lineNumbersByProductId.get(productId);
-    if (earlierLineNumber === undefined || isSupplement) return;
+    if (earlierLineNumber === undefined) return;
     throw new ImportError(
       `Article ${quoteValue(fields.articleNumber)} is already on line ${earlierLineNumber} with other values`,
       { ...location, field: 'articleNumber' },

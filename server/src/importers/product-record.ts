@@ -66,8 +66,8 @@ export type ProductRecord = {
   replacesAttributes?: boolean;
   /** Set if `fields.priceUnit` applies to the supplier's prices from now on, but not to the stored price. */
   keepsStoredPrice?: boolean;
-  /** Set if the record adds to an earlier record of the same source. */
-  isSupplement?: boolean;
+  /** Set if the record only assigns `fields.categoryPath` to a product that is already stored. */
+  isCategoryAssignment?: boolean;
   /** The old number of a renumbered article, whose stored values the new one starts from. */
   previousArticleNumber?: string;
 };

@@ -20,12 +20,16 @@ const UPC_LENGTH = 12;
 
 export type MetalUsage = { metalCode: string | null; productCount: number };
 
+type CategoryAssignment = Pick<ProductRow, 'id' | 'categoryId'>;
+
 type ZeroPaddedDuplicate = { storedId: number; storedArticleNumber: string; newArticleNumber: string };
 
 /** The prepared statements of an import. They keep `product_gtins` in step with `products`. */
 export type ProductStore = {
   findProduct: (articleNumber: string) => ProductRow | undefined;
   saveProduct: (product: ProductRow, previousEans: string[]) => void;
+  findCategoryAssignment: (articleNumber: string) => CategoryAssignment | undefined;
+  saveCategoryAssignment: (assignment: CategoryAssignment) => void;
   discontinueProduct: (productId: number) => void;
   getMaxProductId: () => number;
   listActiveProductIds: () => number[];
@@ -69,11 +73,18 @@ function listZeroPaddedDuplicates(database: Database, maxStoredId: number): Zero
 export function createProductStore(database: Database): ProductStore {
   const gtin = sql.placeholder('gtin');
   const productId = sql.placeholder('productId');
+  const hasArticleNumber = eq(products.articleNumber, sql.placeholder('articleNumber'));
 
-  const selectProduct = database
-    .select()
+  const selectProduct = database.select().from(products).where(hasArticleNumber).prepare();
+  const selectCategoryId = database
+    .select({ id: products.id, categoryId: products.categoryId })
     .from(products)
-    .where(eq(products.articleNumber, sql.placeholder('articleNumber')))
+    .where(hasArticleNumber)
+    .prepare();
+  const updateCategoryId = database
+    .update(products)
+    .set({ categoryId: sql`${sql.placeholder('categoryId')}` })
+    .where(eq(products.id, productId))
     .prepare();
   const upsertProduct = prepareUpsert(database);
   const markDiscontinued = database
@@ -98,6 +109,10 @@ export function createProductStore(database: Database): ProductStore {
       if (product.eans.join() === previousEans.join()) return;
       for (const ean of previousEans) deleteGtin.run({ gtin: getGtin(ean), productId: product.id });
       for (const ean of product.eans) insertGtin.run({ gtin: getGtin(ean), productId: product.id });
+    },
+    findCategoryAssignment: (articleNumber) => selectCategoryId.get({ articleNumber }),
+    saveCategoryAssignment({ id, categoryId }) {
+      updateCategoryId.run({ productId: id, categoryId });
     },
     discontinueProduct(id) {
       markDiscontinued.run({ productId: id });

@@ -9,14 +9,15 @@ const ENTRIES_PER_PROGRESS_REPORT = 1000;
 export class StagingTable<Value extends object> {
   private readonly connection = new Sqlite('').exec(`
     PRAGMA journal_mode = OFF;
-    CREATE TABLE entries (key TEXT NOT NULL UNIQUE, value TEXT NOT NULL);
+    CREATE TABLE entries (key TEXT NOT NULL UNIQUE, value BLOB NOT NULL);
     BEGIN;
   `);
   private readonly upsertValue = this.connection.prepare<[string, string]>(
-    'INSERT INTO entries VALUES (?, ?) ON CONFLICT (key) DO UPDATE SET value = json_patch(value, excluded.value)',
+    `INSERT INTO entries VALUES (?, jsonb(?))
+     ON CONFLICT (key) DO UPDATE SET value = jsonb_patch(value, excluded.value)`,
   );
   private readonly selectValue = this.connection
-    .prepare<[string], string>('SELECT value FROM entries WHERE key = ?')
+    .prepare<[string], string>('SELECT json(value) FROM entries WHERE key = ?')
     .pluck();
 
   /** Applies `patch` as a JSON merge patch: objects merge, undefined keeps a property and null removes it. */
@@ -33,7 +34,7 @@ export class StagingTable<Value extends object> {
   *readEntries(onProgress: (ratio: number) => void): Generator<[string, Value]> {
     const entryCount = Number(this.connection.prepare('SELECT count(*) FROM entries').pluck().get());
     const selectEntries = this.connection
-      .prepare<[], [number, string, string]>('SELECT rowid, key, value FROM entries ORDER BY rowid')
+      .prepare<[], [number, string, string]>('SELECT rowid, key, json(value) FROM entries ORDER BY rowid')
       .raw();
     for (const [rowId, key, value] of selectEntries.iterate()) {
       yield [key, JSON.parse(value) as Value];

@@ -40,7 +40,8 @@ export class GroupAssignments {
     );
     for (const [articleNumber, { groupId, location }] of entries) {
       const categoryPath = context.productGroups.findCategoryPath(createGroupKey(groupId, context));
-      if (categoryPath) yield { location, fields: { articleNumber, categoryPath }, isSupplement: true };
+      if (categoryPath)
+        yield { location, fields: { articleNumber, categoryPath }, isCategoryAssignment: true };
       else context.countSkipped('assignments to a group that no catalog has named');
     }
   }

@@ -87,7 +87,8 @@ class ElementParser {
 
   private appendText(text: string): void {
     const element = this.openElements.at(-1);
-    if (element) element.text += text;
+    // Leading white space is dropped at once, so that a parent does not accumulate its children's indentation.
+    if (element) element.text = element.text === '' ? text.trimStart() : element.text + text;
   }
 
   private closeElement(): void {
