@@ -43,11 +43,14 @@ export default function PasswordScreen(): ReactNode {
       gap="lg"
       isScrollable
       footer={
-        <Button
-          label={t.account.changePassword}
-          isBusy={changePassword.isPending}
-          onPress={() => void submitForm()}
-        />
+        <>
+          {requestError && <Notice tone="error" message={requestError} />}
+          <Button
+            label={t.account.changePassword}
+            isBusy={changePassword.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
       }
     >
       <Stack.Screen options={{ title: t.account.changePassword }} />
@@ -76,7 +79,6 @@ export default function PasswordScreen(): ReactNode {
         onSubmitEditing={() => void submitForm()}
       />
       <Notice message={t.account.password.otherDevices} />
-      {requestError && <Notice tone="error" message={requestError} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button, IconButton, useLayout } from '@/design-system';
+import { Chip, IconButton, useLayout } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 export function QuickOrderButton(): ReactNode {
@@ -11,5 +11,5 @@ export function QuickOrderButton(): ReactNode {
   const action = { label: t.cart.quickOrder, onPress: () => router.navigate('/cart/quick-order') };
 
   if (isCompact) return <IconButton {...action} icon="flash-outline" variant="tonal" />;
-  return <Button {...action} icon="flash-outline" variant="outline" size="medium" />;
+  return <Chip {...action} icon="flash-outline" tone="accent" />;
 }

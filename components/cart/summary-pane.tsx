@@ -32,5 +32,5 @@ export function SummaryPane(): ReactNode {
 
 const styles = StyleSheet.create({
   pane: { flexGrow: 0, width: '36%', minWidth: 368, borderLeftWidth: 1 },
-  content: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  content: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 });

@@ -10,7 +10,7 @@ import { Grid, GRID_CELL_PADDING } from '../list/grid';
 import { CategoryCard, CategoryCardSkeleton } from './category-card';
 
 const MIN_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 250;
+const MIN_COLUMN_WIDTH = 230;
 const SKELETON_ROW_COUNT = 3;
 
 function useColumnCount(): number {

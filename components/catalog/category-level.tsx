@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useLayout } from '@/design-system';
-import { isLeafCategory, listSubcategories, type Category } from '@/lib/catalog/category-tree';
+import { listSubcategories, type Category } from '@/lib/catalog/category-tree';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 
@@ -10,6 +9,7 @@ import { GroupedFlashList } from '../list/grouped-flash-list';
 import { AllProductsLink } from './all-products-link';
 import { CategoryGrid } from './category-grid';
 import { CategoryRow } from './category-row';
+import { openCategory } from './open-category';
 
 type CategoryLevelProps = {
   /** The whole tree. */
@@ -28,9 +28,8 @@ export function CategoryLevel({ categories, parent, onRefresh }: CategoryLevelPr
   const hasImages = subcategories.some((category) => category.imageUrl !== null);
   const header = parent && <AllProductsLink category={parent} />;
 
-  function openCategory({ id }: Category): void {
-    const pathname = isLeafCategory(categories, id) ? '/search' : '/catalog/[categoryId]';
-    router.push({ pathname, params: { categoryId: id } });
+  function selectCategory(category: Category): void {
+    openCategory(categories, category);
   }
 
   if (hasImages && !isLargeText && (isWide || !parent)) {
@@ -39,7 +38,7 @@ export function CategoryLevel({ categories, parent, onRefresh }: CategoryLevelPr
         categories={subcategories}
         header={header}
         pullToRefresh={pullToRefresh}
-        onSelect={openCategory}
+        onSelect={selectCategory}
       />
     );
   }
@@ -47,7 +46,7 @@ export function CategoryLevel({ categories, parent, onRefresh }: CategoryLevelPr
     <GroupedFlashList
       items={subcategories}
       getKey={(category) => category.id}
-      renderRow={(category) => <CategoryRow category={category} onPress={openCategory} />}
+      renderRow={(category) => <CategoryRow category={category} onPress={selectCategory} />}
       ListHeaderComponent={header}
       pullToRefresh={pullToRefresh}
     />

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Card, Row, Text, useLayout } from '@/design-system';
+import { Card, Icon, Row, Text, useLayout } from '@/design-system';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
@@ -11,7 +11,7 @@ const MAX_IMAGE_COUNT = 3;
 
 export function CartOverview(): ReactNode {
   const { t } = useI18n();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const router = useRouter();
   const lines = useCart((cart) => cart.lines);
   const itemCount = t.common.itemCount(lines.length);
@@ -25,11 +25,12 @@ export function CartOverview(): ReactNode {
       <Row gap="xs">
         {!isLargeText &&
           lines
-            .slice(0, MAX_IMAGE_COUNT)
+            .slice(0, isCompact ? MAX_IMAGE_COUNT - 1 : MAX_IMAGE_COUNT)
             .map((line) => <ProductImage key={line.id} imageUrl={line.imageUrl} size="small" />)}
-        <Text weight="semibold" tone="accent" align="right" flex={1}>
-          {itemCount}
-        </Text>
+        <Row flex={1} justify="end" gap="sm" paddingHorizontal="xs">
+          <Text weight="medium">{itemCount}</Text>
+          <Icon name="chevron-forward" tone="secondary" />
+        </Row>
       </Row>
     </Card>
   );

@@ -66,7 +66,7 @@ export function NewAddressSheet({ isOpen, onClose, onAdded }: NewAddressSheetPro
         onSubmitEditing={() => setFocus('postcode')}
       />
       <Row align="start" gap="md">
-        <Column flex={2}>
+        <Column flex={1}>
           <FormTextField
             {...fieldProps}
             name="postcode"
@@ -78,7 +78,7 @@ export function NewAddressSheet({ isOpen, onClose, onAdded }: NewAddressSheetPro
             onSubmitEditing={() => setFocus('city')}
           />
         </Column>
-        <Column flex={3}>
+        <Column flex={1}>
           <FormTextField
             {...fieldProps}
             name="city"

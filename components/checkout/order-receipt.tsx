@@ -11,8 +11,8 @@ export function OrderReceipt({ order }: { order: Schemas['Order'] }): ReactNode 
   return (
     <Column flex={1} justify="center" gap="xl" paddingVertical="lg">
       <Column align="center" gap="lg">
-        <IconTile icon="checkmark" tone="success" size="large" />
-        <Column gap="xs" paddingHorizontal="xl">
+        <IconTile icon="checkmark-circle" tone="success" size="large" />
+        <Column gap="xs">
           <Text role="heading" variant="display" align="center">
             {t.checkout.placed.title}
           </Text>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Button, Column, ListGroup, Sheet, Text } from '@/design-system';
+import { Button, Column, ListGroup, Row, Sheet, Text } from '@/design-system';
 import type { RepricedLine } from '@/lib/cart/cart-lines';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { formatLinePrice } from '../cart/format-line-price';
+import { ProductImage } from '../product/product-image';
 import { ProductName } from '../product/product-name';
 
 /** A new metal quotation can reprice hundreds of lines, and a sheet is not virtualized. */
@@ -38,14 +39,17 @@ export function PriceChangesSheet({ isOpen, lines, onClose }: PriceChangesSheetP
 function PriceChangeRow({ line }: { line: RepricedLine }): ReactNode {
   const i18n = useI18n();
   return (
-    <Column accessible gap="xxs" paddingHorizontal="lg" paddingVertical="md">
-      <ProductName name={line.name} />
-      <Text>
-        {formatLinePrice(line, line.unit, i18n)}{' '}
-        <Text variant="caption" tone="secondary">
-          {i18n.t.checkout.previousPrice(formatLinePrice(line.previousPrice, line.unit, i18n))}
+    <Row accessible gap="md" padding="md">
+      <ProductImage imageUrl={line.imageUrl} size="small" />
+      <Column flex={1} gap="xxs">
+        <ProductName name={line.name} />
+        <Text>
+          {formatLinePrice(line, line.unit, i18n)}{' '}
+          <Text variant="caption" tone="secondary">
+            {i18n.t.checkout.previousPrice(formatLinePrice(line.previousPrice, line.unit, i18n))}
+          </Text>
         </Text>
-      </Text>
-    </Column>
+      </Column>
+    </Row>
   );
 }

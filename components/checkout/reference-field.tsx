@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipGroup, Column, TextField } from '@/design-system';
+import { Chip, ChipGroup, Column, TextField, useLayout } from '@/design-system';
 import { MAX_ORDER_REFERENCE_LENGTH } from '@/domain/limits';
 import { suggestReferences } from '@/lib/checkout/suggest-references';
 import { useDraftField } from '@/lib/checkout/use-draft-field';
@@ -9,6 +9,7 @@ import { useOrders } from '@/lib/order/use-orders';
 
 export function ReferenceField(): ReactNode {
   const { t } = useI18n();
+  const { isWide } = useLayout();
   const [reference, setReference] = useDraftField('reference');
   const { data: orders = [] } = useOrders('');
   const recentReferences = orders.map((order) => order.reference);
@@ -26,7 +27,7 @@ export function ReferenceField(): ReactNode {
         autoCorrect={false}
         enterKeyHint="done"
       />
-      <ChipGroup isScrollable>
+      <ChipGroup isScrollable isInset={isWide}>
         {suggestReferences(recentReferences, reference).map((suggestion) => (
           <Chip
             key={suggestion}

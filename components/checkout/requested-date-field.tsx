@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipGroup, Column, Text } from '@/design-system';
+import { Chip, ChipGroup, Column, Text, useLayout } from '@/design-system';
 import { listSelectableDates } from '@/lib/checkout/requested-dates';
 import { useDraftField } from '@/lib/checkout/use-draft-field';
 import { useRequestedDate } from '@/lib/checkout/use-order-details';
@@ -11,6 +11,7 @@ import { useAppServices } from '@/lib/services/services-context';
 export function RequestedDateField(): ReactNode {
   const { device } = useAppServices();
   const { t, formatDate, formatWeekday } = useI18n();
+  const { isWide } = useLayout();
   const today = useSupplierToday();
   const requestedDate = useRequestedDate();
   const [, setRequestedDate] = useDraftField('requestedDate');
@@ -32,7 +33,7 @@ export function RequestedDateField(): ReactNode {
         {t.checkout.requestedDate}
         {requestedDate && `: ${formatOption(requestedDate)}`}
       </Text>
-      <ChipGroup isScrollable>
+      <ChipGroup isScrollable isInset={isWide}>
         {[null, ...listSelectableDates(today)].map((date) => (
           <Chip
             key={date ?? 'earliest'}

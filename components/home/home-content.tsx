@@ -12,8 +12,9 @@ import { ActiveOrders } from './active-orders';
 import { BuyAgainRow } from './buy-again-row';
 import { NewProducts } from './new-products';
 import { OfferCarousel } from './offer-carousel';
+import { RangeOverview } from './range-overview';
 
-const BUY_AGAIN_PREVIEW_COUNT = 4;
+const BUY_AGAIN_ROW_COUNT = 4;
 
 export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
   const { t } = useI18n();
@@ -22,12 +23,13 @@ export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
   const { isWide } = useLayout();
   const today = useSupplierToday();
   const { activeOrders, newProducts, buyAgain } = home;
+  const columnCount = isWide ? 2 : 1;
   const offers = home.offers.filter((offer) => offer.validUntil >= today);
 
   if ([activeOrders, offers, newProducts, buyAgain].every((items) => items.length === 0)) {
     return (
       <EmptyState
-        icon="search"
+        icon="search-outline"
         title={t.home.emptyTitle}
         message={t.home.emptyMessage}
         action={catalogAction}
@@ -40,6 +42,7 @@ export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
       {activeOrders.length > 0 && <ActiveOrders orders={activeOrders} />}
       {offers.length > 0 && <OfferCarousel offers={offers} />}
       {newProducts.length > 0 && <NewProducts products={newProducts} />}
+      {buyAgain.length === 0 && <RangeOverview />}
       {buyAgain.length > 0 && (
         <Section
           title={t.home.buyAgain}
@@ -49,8 +52,8 @@ export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
             onPress: () => router.push('/buy-again'),
           }}
         >
-          <Grid columnCount={isWide ? 2 : 1}>
-            {buyAgain.slice(0, BUY_AGAIN_PREVIEW_COUNT).map((item) => (
+          <Grid columnCount={columnCount}>
+            {buyAgain.slice(0, BUY_AGAIN_ROW_COUNT * columnCount).map((item) => (
               <Column key={item.product.articleNumber} flex={1}>
                 <ListGroup>
                   <BuyAgainRow item={item} />

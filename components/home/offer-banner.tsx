@@ -3,7 +3,7 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
-import { durationsMs, radii, spacing, Text, useTheme } from '@/design-system';
+import { durationsMs, radii, spacing, Text, useLayout, useTheme } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useImageSource } from '@/lib/media/use-image-source';
@@ -13,6 +13,7 @@ export const OFFER_BANNER_HEIGHT = 160;
 export function OfferBanner({ offer }: { offer: Schemas['Offer'] }): ReactNode {
   const { colors } = useTheme();
   const { t, formatDate } = useI18n();
+  const { isCompact } = useLayout();
   const source = useImageSource(offer.imageUrl, 1280);
 
   return (
@@ -26,7 +27,7 @@ export function OfferBanner({ offer }: { offer: Schemas['Offer'] }): ReactNode {
       />
       <Scrim />
       <View style={styles.caption}>
-        <Text variant="title" tone="onDark">
+        <Text variant={isCompact ? 'heading' : 'title'} tone="onDark">
           {offer.title}
         </Text>
         <Text variant="caption" tone="onDark">

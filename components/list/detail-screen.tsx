@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen, sizes, Text } from '@/design-system';
+import { Screen, sizes, spacing, Text } from '@/design-system';
 
 import { ConnectionBanner } from '../state/connection-banner';
 
@@ -47,5 +47,11 @@ export function DetailScreen({
 }
 
 const styles = StyleSheet.create({
-  paneHeader: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+  // The last action's touch target extends into the gutter, which aligns its icon with the content.
+  paneHeader: {
+    marginRight: -spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+  },
 });

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Card, Column, Icon, IconTile, Row, Text } from '@/design-system';
+import { Card, Column, Icon, IconTile, Row, Text, useLayout } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
@@ -10,7 +10,9 @@ import { ORDER_STATUS_STYLES } from './order-status-badge';
 export function ActiveOrderCard({ order }: { order: Schemas['OrderSummary'] }): ReactNode {
   const { t } = useI18n();
   const router = useRouter();
-  const details = [order.reference || order.number, t.common.itemCount(order.lineCount), order.branchName];
+  const { isCompact } = useLayout();
+  const name = order.reference || order.number;
+  const details = isCompact ? [name] : [name, t.common.itemCount(order.lineCount), order.branchName];
 
   return (
     <Card

@@ -67,7 +67,7 @@ function NoOrders({ onClearSearch }: Pick<OrderListProps, 'onClearSearch'>): Rea
     const action = { label: t.order.showAll, onPress: onClearSearch };
     return (
       <EmptyState
-        icon="search"
+        icon="search-outline"
         title={t.order.noMatchTitle}
         message={t.order.noMatchMessage}
         action={action}

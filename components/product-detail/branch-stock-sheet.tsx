@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Column, Icon, ListGroup, Row, Sheet, Text, Touchable } from '@/design-system';
+import { Column, Icon, ListGroup, Row, Sheet, Text, Touchable, useLayout } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useBranches, useSelectedBranchId } from '@/lib/branch/use-branches';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -68,10 +68,12 @@ type BranchRowProps = { branch: Schemas['Branch']; onSelect: () => void; childre
 
 function BranchRow({ branch, onSelect, children }: BranchRowProps): ReactNode {
   const isSelected = useSelectedBranchId() === branch.id;
+  const { isCompact } = useLayout();
   const { name, openingHours } = branch;
+  const Container = isCompact ? Column : Row;
 
   return (
-    <Row gap="md" paddingHorizontal="md">
+    <Row gap="sm" paddingHorizontal="md">
       <Touchable role="radio" aria-checked={isSelected} flex={1} onPress={onSelect}>
         <Row gap="md" paddingVertical="md">
           <Icon
@@ -79,15 +81,15 @@ function BranchRow({ branch, onSelect, children }: BranchRowProps): ReactNode {
             size="lg"
             tone={isSelected ? 'accent' : 'secondary'}
           />
-          <Column flex={1} gap="xxs">
-            <Row justify="between" gap="xs" wrap>
-              <Text weight="semibold">{name}</Text>
-              {children}
-            </Row>
-            <Text variant="caption" tone="secondary">
-              {openingHours}
-            </Text>
-          </Column>
+          <Container flex={1} justify="between" gap="xs">
+            <Column flex={isCompact ? undefined : 1}>
+              <Text weight="medium">{name}</Text>
+              <Text variant="caption" tone="secondary">
+                {openingHours}
+              </Text>
+            </Column>
+            {children}
+          </Container>
         </Row>
       </Touchable>
       <CallBranchButton branch={branch} />

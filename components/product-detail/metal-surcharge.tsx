@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ListGroup, Row, Sheet, Text, TextLink, ValueRow } from '@/design-system';
+import { ListGroup, Sheet, spacing, Text, TextLink, useLayout, ValueRow } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { OrderableProduct } from '@/lib/product/orderable-product';
@@ -16,11 +17,12 @@ type MetalSurchargeProps = {
 export function MetalSurcharge({ product, quotation }: MetalSurchargeProps): ReactNode {
   const { t, formatMoney } = useI18n();
   const { surcharge } = t.productDetail;
+  const { isLargeText } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const metalName = surcharge.metals[product.metalCode ?? ''] ?? surcharge.otherMetal;
 
   return (
-    <Row gap="xs">
+    <View style={[styles.row, !isLargeText && styles.overlapping]}>
       <Text variant="caption" tone="secondary">
         {surcharge.included(formatMoney(product.metalSurchargeCents), metalName)} ·
       </Text>
@@ -33,7 +35,7 @@ export function MetalSurcharge({ product, quotation }: MetalSurchargeProps): Rea
       >
         <SurchargeBreakdown product={product} quotation={quotation} />
       </Sheet>
-    </Row>
+    </View>
   );
 }
 
@@ -84,3 +86,9 @@ function SurchargeBreakdown({ product, quotation }: MetalSurchargeProps): ReactN
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The link's touch target extends into the space above and below the line.
+  overlapping: { marginVertical: -spacing.md },
+});

@@ -16,12 +16,12 @@ import { QueryContent } from '../state/query-content';
 import { Availability } from './availability';
 import { ImageGallery } from './image-gallery';
 import { ProductActions } from './product-actions';
+import { ProductBadges } from './product-badges';
 import { ProductData } from './product-data';
 import { ProductSummary } from './product-summary';
 import { PurchaseBar } from './purchase-bar';
 
-const GALLERY_HEIGHT = 188;
-const WIDE_GALLERY_HEIGHT = 272;
+const GALLERY_HEIGHTS = { compact: 120, regular: 188, wide: 272 };
 
 type ProductDetailProps = {
   articleNumber: string;
@@ -35,7 +35,7 @@ export const ProductDetail = memo(function ProductDetail(props: ProductDetailPro
 
 function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): ReactNode {
   const { t } = useI18n();
-  const { isWide } = useLayout();
+  const galleryHeight = useGalleryHeight();
   const openProduct = useOpenProduct();
   const { product, productQuery, stockQuery } = useProductDetail(articleNumber);
   // Fresh data can bring another pack size, so the quantity is derived on every render.
@@ -62,8 +62,9 @@ function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): React
         {(loadedProduct) => (
           <>
             <View style={styles.overview}>
-              <View style={[styles.gallery, { height: isWide ? WIDE_GALLERY_HEIGHT : GALLERY_HEIGHT }]}>
+              <View style={[styles.gallery, { minHeight: galleryHeight }]}>
                 <ImageGallery imageUrls={loadedProduct.imageUrls} />
+                <ProductBadges product={loadedProduct} />
               </View>
               <View style={styles.summary}>
                 <ProductSummary product={loadedProduct} quotation={loadedProduct.metalQuotation} />
@@ -89,10 +90,16 @@ function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): React
   );
 }
 
+function useGalleryHeight(): number {
+  const { isCompact, isWide } = useLayout();
+  if (isWide) return GALLERY_HEIGHTS.wide;
+  return isCompact ? GALLERY_HEIGHTS.compact : GALLERY_HEIGHTS.regular;
+}
+
 function ProductSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={GALLERY_HEIGHT} radius="offer" />
+      <Skeleton height={useGalleryHeight()} radius="offer" />
       <Skeleton width="55%" />
       <Skeleton width="85%" height={24} />
       <Skeleton width="40%" height={32} />
@@ -106,5 +113,5 @@ function ProductSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   overview: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.md },
   gallery: { flexBasis: 280, flexGrow: 2, overflow: 'hidden', borderRadius: radii.offer },
-  summary: { flexBasis: 340, flexGrow: 3, flexShrink: 1, gap: spacing.sm },
+  summary: { flexBasis: 340, flexGrow: 3, flexShrink: 1, gap: spacing.md },
 });

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Badge, Column, Row, Text } from '@/design-system';
+import { Column, Row, Text } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
-import { getProductLineId } from '@/lib/cart/cart-actions';
-import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { isOrderable } from '@/lib/product/orderable-product';
 
@@ -13,10 +11,8 @@ import { MetalSurcharge } from './metal-surcharge';
 type ProductSummaryProps = { product: Schemas['Product']; quotation?: Schemas['MetalQuotation'] | null };
 
 export function ProductSummary({ product, quotation }: ProductSummaryProps): ReactNode {
-  const { t, formatQuantity } = useI18n();
+  const { t } = useI18n();
   const { articleNumber, manufacturer, manufacturerPartNo } = product;
-  const lineId = getProductLineId(articleNumber);
-  const cartQty = useCart((cart) => cart.lines.find((line) => line.id === lineId)?.qty);
 
   return (
     <Column gap="xs">
@@ -31,16 +27,6 @@ export function ProductSummary({ product, quotation }: ProductSummaryProps): Rea
       {isOrderable(product) && product.metalSurchargeCents > 0 && (
         <MetalSurcharge product={product} quotation={quotation} />
       )}
-      <Row gap="sm" wrap>
-        {product.isNew && <Badge tone="accent" icon="sparkles" label={t.productDetail.isNew} />}
-        {cartQty !== undefined && (
-          <Badge
-            tone="accent"
-            icon="cart"
-            label={t.productDetail.inCart(formatQuantity(cartQty, product.unit))}
-          />
-        )}
-      </Row>
     </Column>
   );
 }

@@ -27,7 +27,7 @@ function AddToCartBar({
   onQtyChange,
 }: QuantityProps & { product: OrderableProduct }): ReactNode {
   const { t, formatMoney } = useI18n();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const addToCart = useAddToCart();
   const { stepperProps, note } = useQuantityInput({ product, qty, onChange: onQtyChange });
   const totalCents = calculateLineTotalCents({
@@ -35,6 +35,9 @@ function AddToCartBar({
     unitPriceCents: product.netPriceCents,
     priceUnit: product.priceUnit,
   });
+  const total = formatMoney(totalCents);
+  const label = t.productDetail.addToCart(total);
+  const isButtonNarrow = isCompact && !isLargeText;
   const Container = isLargeText ? Column : Row;
 
   function addQuantity(): void {
@@ -48,7 +51,9 @@ function AddToCartBar({
       <Container gap="sm">
         <Stepper {...stepperProps} size="large" />
         <Button
-          label={t.productDetail.addToCart(formatMoney(totalCents))}
+          label={isButtonNarrow ? total : label}
+          aria-label={label}
+          icon={isButtonNarrow ? 'cart' : undefined}
           flex={isLargeText ? undefined : 1}
           onPress={addQuantity}
         />

@@ -4,6 +4,10 @@ import { Text, useLayout } from '@/design-system';
 
 const NUMBER_BEFORE_UNIT = /(\d) (?=(?:[ckm]?m|[km]?[AVW]|kWh|Wp|Ah|Nm|lm|kg|M?Hz|dB|K|N)\b)/g;
 
+export function joinNumbersToUnits(text: string): string {
+  return text.replace(NUMBER_BEFORE_UNIT, '$1\u00A0');
+}
+
 type ProductNameProps = Omit<ComponentProps<typeof Text>, 'children'> & { name: string };
 
 /** Wraps to two lines, and never between a number and its unit. */
@@ -12,7 +16,7 @@ export function ProductName({ name, ...textProps }: ProductNameProps): ReactNode
 
   return (
     <Text weight="semibold" numberOfLines={isCompact ? undefined : 2} {...textProps}>
-      {name.replace(NUMBER_BEFORE_UNIT, '$1\u00A0')}
+      {joinNumbersToUnits(name)}
     </Text>
   );
 }

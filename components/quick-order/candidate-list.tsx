@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, spacing, Text } from '@/design-system';
+import { Button, Divider, spacing, Text } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { updateRow } from '@/lib/quick-order/review-actions';
 import { listSelectionOptions, type ReviewRow, type Selection } from '@/lib/quick-order/review-row';
@@ -25,8 +25,11 @@ export function CandidateList({ row }: { row: ReviewRow }): ReactNode {
           {row.problem === 'discontinued' ? t.quickOrder.chooseSuccessor : t.quickOrder.chooseCandidate}
         </Text>
       </View>
-      {visibleOptions.map((option) => (
-        <CandidateOption key={option.product.articleNumber} rowId={row.id} option={option} />
+      {visibleOptions.map((option, index) => (
+        <Fragment key={option.product.articleNumber}>
+          {index > 0 && <Divider />}
+          <CandidateOption rowId={row.id} option={option} />
+        </Fragment>
       ))}
       {hiddenCount > 0 && (
         <Button

@@ -21,7 +21,7 @@ export function ListEntry(): ReactNode {
 
   const footer = (
     <>
-      {errorMessage && <Notice tone="error" variant="plain" message={errorMessage} />}
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
       <Button label={t.quickOrder.findArticles} isDisabled={!hasText} onPress={submitText} />
     </>
   );

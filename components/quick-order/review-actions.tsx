@@ -44,7 +44,7 @@ export function ReviewActions({ rows }: { rows: ReviewRow[] }): ReactNode {
         formattedAmount={formatMoney(totalCents)}
         note={unfinishedCount > 0 ? t.quickOrder.unfinishedRows(unfinishedCount) : undefined}
       />
-      <Row gap="sm">
+      <Row align="stretch" gap="sm">
         <IconButton
           icon="bookmark-outline"
           label={t.quickOrder.saveAsList}

@@ -16,6 +16,8 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import type { ProductPreview } from '@/lib/product/product-preview';
 import type { ScanFailure } from '@/lib/scanner/scan-result';
 
+import { joinNumbersToUnits } from '../product/product-name';
+
 type FailureNoticeProps = {
   failure: ScanFailure;
   onRetry: (code: string) => void;
@@ -72,7 +74,7 @@ function FailureMessage({
       <IconTile icon={icon} tone="error" />
       <Column flex={1}>
         <Column accessible role="alert" gap="xxs">
-          <Text weight="semibold">{title}</Text>
+          <Text weight="semibold">{joinNumbersToUnits(title)}</Text>
           {code !== undefined && (
             <Text variant="caption" isMonospace>
               {code}
@@ -82,7 +84,11 @@ function FailureMessage({
             {message}
           </Text>
         </Column>
-        {action && <TextLink {...action} />}
+        {action && (
+          <Row>
+            <TextLink {...action} />
+          </Row>
+        )}
       </Column>
     </Row>
   );

@@ -45,18 +45,18 @@ export function NoResults(props: NoResultsProps): ReactNode {
   if (!props.isCompact) {
     return (
       <EmptyState
-        icon="search"
+        icon="search-outline"
         title={t.search.noResults}
         message={message}
-        action={action}
-        secondaryAction={browseAction}
+        action={action ?? browseAction}
+        secondaryAction={action && browseAction}
       />
     );
   }
   return (
     <Card gap="sm" padding="md">
       <Row align="start" gap="md">
-        <IconTile icon="search" />
+        <IconTile icon="search-outline" />
         <Column flex={1} gap="xxs">
           <Text role="heading" variant="heading">
             {t.search.noResults}

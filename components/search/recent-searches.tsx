@@ -24,10 +24,10 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
   if (queries.length === 0) {
     return (
       <EmptyState
-        icon="search"
+        icon="search-outline"
         title={t.search.startTitle}
         message={t.search.startMessage}
-        secondaryAction={browseAction}
+        action={browseAction}
       />
     );
   }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Notice } from '@/design-system';
+import { Notice, useLayout } from '@/design-system';
 import { MIN_SEARCH_QUERY_LENGTH } from '@/domain/limits';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -19,6 +19,7 @@ type SearchHeaderProps = { criteria: SearchCriteria; onTextChange: (text: string
 
 export function SearchHeader({ criteria, onTextChange }: SearchHeaderProps): ReactNode {
   const { t } = useI18n();
+  const { isCompact } = useLayout();
   const { text, scope } = criteria;
   const isTextTooShort = text.trim() !== '' && toSearchQuery(text) === undefined;
 
@@ -26,7 +27,7 @@ export function SearchHeader({ criteria, onTextChange }: SearchHeaderProps): Rea
     <>
       <SearchBar
         text={text}
-        placeholder={getPlaceholder(scope, t)}
+        placeholder={getPlaceholder(scope, isCompact, t)}
         autoFocus={!isSearchable(criteria)}
         onTextChange={onTextChange}
       />
@@ -36,9 +37,10 @@ export function SearchHeader({ criteria, onTextChange }: SearchHeaderProps): Rea
   );
 }
 
-function getPlaceholder({ categoryId, isNew }: SearchScope, t: Dictionary): string {
+function getPlaceholder({ categoryId, isNew }: SearchScope, isCompact: boolean, t: Dictionary): string {
   if (categoryId !== undefined) return t.search.categoryPlaceholder;
-  return isNew ? t.search.newProductsPlaceholder : t.search.placeholder;
+  if (isNew) return t.search.newProductsPlaceholder;
+  return isCompact ? t.search.fieldLabel : t.search.placeholder;
 }
 
 function ScopeBreadcrumb({ categoryId, isNew }: SearchScope): ReactNode {

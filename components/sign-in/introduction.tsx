@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { BrandMark, Column, Text } from '@/design-system';
+import { BrandMark, Column, Text, useLayout } from '@/design-system';
+
+const COMPACT_MARK_SIZE = 48;
 
 type IntroductionProps = { title: string; message: string };
 
 /** The brand mark and heading of a screen that is shown before sign-in. */
 export function Introduction({ title, message }: IntroductionProps): ReactNode {
+  const { isCompact } = useLayout();
+
   return (
     <Column gap="lg">
-      <BrandMark />
-      <Column gap="xs">
-        <Text role="heading" variant="display">
+      <BrandMark size={isCompact ? COMPACT_MARK_SIZE : undefined} />
+      <Column gap="sm">
+        <Text role="heading" variant={isCompact ? 'title' : 'display'}>
           {title}
         </Text>
-        <Text variant="bodyLarge" tone="secondary">
+        <Text variant={isCompact ? 'body' : 'bodyLarge'} tone="secondary">
           {message}
         </Text>
       </Column>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/design-system';
@@ -23,7 +24,13 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   }
   if (getErrorBody(error)?.code === 'NOT_FOUND') {
     return (
-      <EmptyState icon="help-circle-outline" tone="neutral" title={t.errors.notFoundTitle} {...content} />
+      <EmptyState
+        icon="help-circle-outline"
+        tone="neutral"
+        title={t.errors.notFoundTitle}
+        message={content.message}
+        action={{ label: t.common.back, onPress: () => router.back() }}
+      />
     );
   }
   return (

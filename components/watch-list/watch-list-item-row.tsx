@@ -10,6 +10,7 @@ import {
   Stepper,
   SwipeToRemove,
   Text,
+  useLayout,
   useToast,
 } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -95,13 +96,14 @@ type ItemControlsProps = {
 
 function ItemControls({ product, qty, onChange, removeButton }: ItemControlsProps): ReactNode {
   const { t } = useI18n();
+  const { isCompact } = useLayout();
   const addToCart = useAddToCart();
   const { stepperProps, note } = useQuantityInput({ product, qty, onChange });
 
   return (
     <View style={styles.controls}>
       <Row wrap gap="md">
-        <View style={styles.belowImage}>{removeButton}</View>
+        <View style={[styles.belowImage, isCompact && styles.belowSmallImage]}>{removeButton}</View>
         <Stepper {...stepperProps} />
         <View style={styles.cartButton}>
           <IconButton
@@ -151,5 +153,6 @@ const styles = StyleSheet.create({
     paddingTop: 0,
   },
   belowImage: { flexGrow: 1, alignItems: 'center', maxWidth: PRODUCT_IMAGE_SIZES.large },
+  belowSmallImage: { maxWidth: PRODUCT_IMAGE_SIZES.small },
   cartButton: { marginLeft: 'auto' },
 });

@@ -67,7 +67,7 @@ export function WatchListOverview({
       header={
         <>
           <ScreenTitle title={t.watchList.title}>
-            <IconButton icon="add" label={t.watchList.newList} onPress={onCreateList} />
+            <IconButton icon="add" variant="tonal" label={t.watchList.newList} onPress={onCreateList} />
           </ScreenTitle>
           <ConnectionBanner query={query} />
           <RefusalNotice />

@@ -44,7 +44,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const { tone, background, border } = VARIANTS[variant];
 
   return (
@@ -55,7 +55,10 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        isLargeText ? { flexGrow: flex, flexShrink: flex } : { flex },
+        size === 'large' && !isCompact && styles.widePadding,
+        isLargeText
+          ? { flexGrow: flex, flexShrink: flex }
+          : flex !== undefined && { flex, paddingHorizontal: spacing.sm },
         background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
       ]}
@@ -85,6 +88,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: sizes.largeControl },
   medium: { minHeight: sizes.touchTarget },
+  widePadding: { paddingHorizontal: spacing.xl },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hidden: { opacity: 0 },
   spinner: { position: 'absolute', inset: 0, justifyContent: 'center' },

@@ -7,11 +7,14 @@ import { useLayout } from '../theme/use-layout';
 type ChipGroupProps = {
   /** Scrolls in one line that extends over the screen's gutter, instead of wrapping. */
   isScrollable?: boolean;
+  /** Keeps a scrollable group inside the gutter, as a centered form requires. */
+  isInset?: boolean;
   children: ReactNode;
 };
 
-export function ChipGroup({ isScrollable, children }: ChipGroupProps): ReactElement {
+export function ChipGroup({ isScrollable, isInset, children }: ChipGroupProps): ReactElement {
   const { gutter } = useLayout();
+  const overflowWidth = isInset ? 0 : gutter;
   if (!isScrollable) return <View style={styles.wrapping}>{children}</View>;
 
   return (
@@ -19,8 +22,8 @@ export function ChipGroup({ isScrollable, children }: ChipGroupProps): ReactElem
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0, marginHorizontal: -gutter }}
-      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: gutter }}
+      style={{ flexGrow: 0, marginHorizontal: -overflowWidth }}
+      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: overflowWidth }}
     >
       {children}
     </ScrollView>

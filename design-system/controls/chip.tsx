@@ -17,6 +17,7 @@ type ChipProps = Action & {
   /** Shows a cross. The whole chip is the target, so `onPress` removes it. */
   isRemovable?: boolean;
   isDisabled?: boolean;
+  tone?: 'default' | 'accent';
   'aria-label'?: string;
 };
 
@@ -27,12 +28,12 @@ export function Chip({
   role = 'button',
   isRemovable = false,
   isSelected = isRemovable,
+  tone = isSelected ? 'accent' : 'default',
   ...pressableProps
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const isCheckable = role !== 'button';
   const leadingIcon = isCheckable && isSelected ? 'checkmark' : icon;
-  const tone = isSelected ? 'accent' : 'default';
   const stateProps = isCheckable ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected };
   const colorStyle = isSelected
     ? { backgroundColor: colors.accentTint, borderColor: colors.accentTint }
@@ -48,14 +49,16 @@ export function Chip({
     >
       <View style={[styles.chip, colorStyle]}>
         {leadingIcon && <Icon name={leadingIcon} size="sm" tone={tone} />}
-        <Text weight="medium" tone={tone}>
-          {label}
-        </Text>
-        {count !== undefined && (
-          <Text variant="caption" tone="secondary" flex={0}>
-            {count}
+        <View style={styles.labels}>
+          <Text weight="medium" tone={tone}>
+            {label}
           </Text>
-        )}
+          {count !== undefined && (
+            <Text variant="caption" tone="secondary" flex={0}>
+              {count}
+            </Text>
+          )}
+        </View>
         {isRemovable && <Icon name="close" size="sm" tone={tone} />}
       </View>
     </BasePressable>
@@ -64,6 +67,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   target: { flexShrink: 1, paddingVertical: spacing.xs },
+  labels: { flexDirection: 'row', flexShrink: 1, alignItems: 'baseline', gap: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

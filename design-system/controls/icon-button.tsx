@@ -63,11 +63,11 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  large: { width: sizes.searchField, height: sizes.searchField },
+  large: { width: sizes.searchField, minHeight: sizes.searchField },
   round: { borderRadius: radii.full },
   square: { borderRadius: radii.control },
 });

@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
             <View
               style={[
                 styles.segment,
-                isSelected && { backgroundColor: colors.surface, boxShadow: shadows.raised },
+                isSelected && { backgroundColor: colors.selectedSegment, boxShadow: shadows.raised },
               ]}
             >
               <Text

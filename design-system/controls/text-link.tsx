@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
+    // A label shorter than the touch target still ends at the trailing edge.
+    justifyContent: 'flex-end',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',

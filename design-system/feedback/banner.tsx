@@ -27,5 +27,11 @@ export function Banner({ message, icon = 'cloud-offline-outline', action }: Bann
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: spacing.md, borderRadius: radii.tile },
+  banner: {
+    justifyContent: 'center',
+    minHeight: 40,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+  },
 });

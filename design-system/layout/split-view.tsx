@@ -48,6 +48,6 @@ function DetailPlaceholder({ icon, message }: Placeholder): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '38%', minWidth: 368, maxWidth: 440 },
+  listPane: { width: '49%', minWidth: 368, maxWidth: 440 },
   fill: { flex: 1 },
 });

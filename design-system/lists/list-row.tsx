@@ -43,7 +43,7 @@ export function ListRow({
       <View style={styles.body}>
         <View accessible={!onPress} style={[styles.text, isLargeText && styles.largeText]}>
           <View style={styles.titles}>
-            <Text weight={subtitle ? 'semibold' : 'regular'} tone={isDestructive ? 'error' : 'default'}>
+            <Text weight="medium" tone={isDestructive ? 'error' : 'default'}>
               {title}
             </Text>
             {subtitle ? (
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.largeControl,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   // `trailing` wraps below the text when it would leave the text less than its `flexBasis`.
   body: {
@@ -109,7 +109,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    paddingVertical: spacing.xxs,
   },
   largeText: { flexBasis: '70%' },
   titles: { flexShrink: 1 },

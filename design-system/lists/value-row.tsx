@@ -10,7 +10,9 @@ type ValueRowProps = { label: string; value: string; isEmphasized?: boolean; isM
 export function ValueRow({ label, value, isEmphasized, isMonospace }: ValueRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <Text tone={isEmphasized ? 'default' : 'secondary'}>{label}</Text>
+      <View style={styles.label}>
+        <Text tone={isEmphasized ? 'default' : 'secondary'}>{label}</Text>
+      </View>
       <Text variant={isEmphasized ? 'heading' : 'body'} isMonospace={isMonospace}>
         {value}
       </Text>
@@ -23,9 +25,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -18,6 +18,7 @@ const COLOR_PAIRS: { text: ColorName; background: ColorName }[] = [
   { text: 'onAccent', background: 'accent' },
   { text: 'onAccent', background: 'success' },
   { text: 'onAccent', background: 'error' },
+  { text: 'text', background: 'selectedSegment' },
   { text: 'onDark', background: 'inverseSurface' },
 ];
 

@@ -17,7 +17,7 @@ body > div[style*='safe-area-inset-top'] {
 
 /* The web header draws Android's back arrow. The centered title goes with the chevron of iOS. */
 div[style*='back-icon.'] {
-  background-image: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path d='M15 3.5 6.5 12l8.5 8.5' fill='none' stroke='black' stroke-width='2.5' stroke-linecap='round' stroke-linejoin='round'/></svg>") !important;
+  background-image: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path d='M15.5 5.25 8.75 12l6.75 6.75' fill='none' stroke='black' stroke-width='2.25' stroke-linecap='round' stroke-linejoin='round'/></svg>") !important;
 }
 
 /* A browser would scroll a sheet's hidden overflow to an autofocused field and displace the sheet. */

@@ -26,13 +26,14 @@ test('cached screens offline', async ({ app, captureScreen, device, network, pag
   await captureScreen('home-offline');
   await app.pressRow('LED lamps for the darker months');
   await captureScreen('offer-offline');
+  await app.goBack();
+  await app.pressRow(cable.articleNumber);
+  await captureScreen('product-offline');
 
   await app.openTab('orders');
   await captureScreen('orders-offline');
   await app.pressRow('K-1038');
   await captureScreen('order-offline');
-  await app.pressRow(cable.name);
-  await captureScreen('product-offline');
 
   await app.openTab('orders');
   await app.selectOption(t.quote.listTitle);

@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type Project } from '@playwright/test';
 
 import { DEVICE_MODELS } from '@/dev/preview/controls/device-models';
 import browserTestConfig from '@/playwright.config';
@@ -10,6 +10,17 @@ const { phone, smallPhone, tablet, tabletPortrait } = DEVICE_MODELS;
 /** Only the `phone` project captures loading, empty, error and offline states. */
 const contentOnly = { grep: /@content/ };
 
+const variants: Project<ScreenshotOptions>[] = [
+  { name: 'phone', use: { deviceModel: phone } },
+  { name: 'dark', ...contentOnly, use: { deviceModel: phone, colorScheme: 'dark' } },
+  { name: 'german-320', ...contentOnly, use: { deviceModel: smallPhone, locale: 'de-DE' } },
+  { name: 'tablet-landscape', ...contentOnly, use: { deviceModel: tablet } },
+  { name: 'tablet-portrait', ...contentOnly, use: { deviceModel: tabletPortrait } },
+];
+
+/** Runs last, so that the orders it places appear in no other screenshot. */
+const CHECKOUT_SPEC = 'checkout.spec.ts';
+
 export default defineConfig<ScreenshotOptions>({
   ...browserTestConfig,
   testDir: '.',
@@ -19,10 +30,7 @@ export default defineConfig<ScreenshotOptions>({
   use: { ...browserTestConfig.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
   webServer: [browserTestConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '../..' })),
   projects: [
-    { name: 'phone', use: { deviceModel: phone } },
-    { name: 'dark', ...contentOnly, use: { deviceModel: phone, colorScheme: 'dark' } },
-    { name: 'german-320', ...contentOnly, use: { deviceModel: smallPhone, locale: 'de-DE' } },
-    { name: 'tablet-landscape', ...contentOnly, use: { deviceModel: tablet } },
-    { name: 'tablet-portrait', ...contentOnly, use: { deviceModel: tabletPortrait } },
+    ...variants.map((variant) => ({ ...variant, testIgnore: CHECKOUT_SPEC })),
+    ...variants.map((variant) => ({ ...variant, testMatch: CHECKOUT_SPEC })),
   ],
 });

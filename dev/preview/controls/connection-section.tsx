@@ -22,14 +22,20 @@ export function ConnectionSection({ controls }: { controls: FakeDeviceControls }
   const isConnected = useStore(controls.store, (state) => state.isConnected);
   const { faults, updateFaults } = useServerFaults();
 
+  // The app probes the server whatever the device reports, so the server has to become unreachable too.
+  async function setConnected(shouldConnect: boolean): Promise<void> {
+    await updateFaults({ mode: shouldConnect ? 'none' : 'offline' });
+    controls.setNetworkConnected(shouldConnect);
+  }
+
   return (
     <section>
       <h2>Connection</h2>
       <SelectField
-        label="Network flag"
+        label="Network"
         value={isConnected ? 'online' : 'offline'}
         optionLabels={{ online: 'Online', offline: 'Offline' }}
-        onChange={(flag) => controls.setNetworkConnected(flag === 'online')}
+        onChange={(flag) => void setConnected(flag === 'online')}
       />
       {faults === null && <p role="alert">The development server does not answer.</p>}
       {faults && (
@@ -38,13 +44,13 @@ export function ConnectionSection({ controls }: { controls: FakeDeviceControls }
             label="Server fault"
             value={faults.mode}
             optionLabels={MODE_LABELS}
-            onChange={(mode) => updateFaults({ mode })}
+            onChange={(mode) => void updateFaults({ mode })}
           />
           <SelectField
             label="Server delay"
             value={String(faults.delayMs)}
             optionLabels={DELAY_LABELS}
-            onChange={(delayMs) => updateFaults({ delayMs: Number(delayMs) })}
+            onChange={(delayMs) => void updateFaults({ delayMs: Number(delayMs) })}
           />
         </>
       )}

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { FakeDeviceControls } from '@/dev/fakes/create-fake-device';
 import { FONT_ASSETS } from '@/design-system';
+import { selectLanguage, type Language } from '@/lib/i18n/dictionaries';
 
 import { BiometricsSection } from './biometrics-section';
 import { CameraSection } from './camera-section';
@@ -23,6 +24,11 @@ export function ControlsPage(): ReactElement {
 
   function relaunchApp(): void {
     setLaunchCount(launchCount + 1);
+  }
+
+  function changeLanguage(language: Language): void {
+    controls?.setLanguageCodes([language]);
+    relaunchApp();
   }
 
   function resetDevice(): void {
@@ -58,6 +64,14 @@ export function ControlsPage(): ReactElement {
             optionLabels={{ light: 'Light', dark: 'Dark' }}
             onChange={setColorScheme}
           />
+          {controls && (
+            <SelectField
+              label="Language"
+              value={selectLanguage(controls.store.getState().languageCodes)}
+              optionLabels={{ en: 'English', de: 'German' }}
+              onChange={changeLanguage}
+            />
+          )}
           <div className="actions">
             <button onClick={relaunchApp}>Relaunch app</button>
             <button onClick={resetDevice}>Reset device</button>

@@ -10,7 +10,7 @@ const FAULTS_URL = `${API_BASE_URL}/dev/faults`;
 type ServerFaults = {
   /** Undefined while loading, and null if the development server does not answer. */
   faults: Faults | null | undefined;
-  updateFaults: (changes: Partial<Faults>) => void;
+  updateFaults: (changes: Partial<Faults>) => Promise<void>;
 };
 
 function readFaults(request: Promise<AxiosResponse<Faults>>): Promise<Faults | null> {
@@ -24,8 +24,8 @@ export function useServerFaults(): ServerFaults {
     void readFaults(axios.get(FAULTS_URL)).then(setFaults);
   }, []);
 
-  function updateFaults(changes: Partial<Faults>): void {
-    void readFaults(axios.put(FAULTS_URL, { ...faults, ...changes })).then(setFaults);
+  async function updateFaults(changes: Partial<Faults>): Promise<void> {
+    setFaults(await readFaults(axios.put(FAULTS_URL, { ...faults, ...changes })));
   }
 
   return { faults, updateFaults };

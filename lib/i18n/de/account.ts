@@ -4,7 +4,7 @@ export const account: typeof en.account = {
   title: 'Konto',
   identity: (customerNumber, username) => `Kundennr. ${customerNumber} · ${username}`,
   preferences: 'Einstellungen',
-  defaultBranch: 'Meine Niederlassung',
+  defaultBranch: 'Niederlassung',
   language: 'Sprache',
   deviceLanguage: 'Gerätesprache',
   hidePrices: 'Preise ausblenden',

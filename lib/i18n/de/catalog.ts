@@ -5,7 +5,7 @@ export const catalog: typeof en.catalog = {
   browse: 'Zum Katalog',
   breadcrumb: 'Kategoriepfad',
   productNoun: () => 'Artikel',
-  allProducts: 'Alle Artikel dieser Kategorie',
+  allProducts: 'Alle Artikel',
   emptyTitle: 'Noch keine Kategorien',
   emptyMessage: 'Sie finden trotzdem jeden Artikel per Suchbegriff, Artikelnummer oder Barcode.',
   startSearch: 'Suche starten',

@@ -27,6 +27,6 @@ export const errors: typeof en.errors = {
   unknownLink: 'Zu diesem Link gibt es in Ferrule keine Seite.',
   goHome: 'Zur Startseite',
   crashTitle: 'Etwas ist schiefgelaufen',
-  crashMessage: 'Warenkorb und Merklisten sind gespeichert. Laden Sie neu, um weiterzumachen.',
+  crashMessage: 'Warenkorb und Merklisten sind gespeichert.',
   reload: 'Neu laden',
 };

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const feedback: typeof en.feedback = {
   title: 'Feedback',
-  introduction: 'Was würde das Bestellen leichter machen, oder was ging schief?',
+  introduction: 'Was können wir besser machen?',
   category: 'Kategorie',
   categories: { idea: 'Idee', bug: 'Fehler', other: 'Sonstiges' },
   message: 'Nachricht',

@@ -14,7 +14,7 @@ export const product: typeof en.product = {
   quantityOf: (name) => `Menge für ${name}`,
   increaseQuantityOf: (name) => `Menge für ${name} erhöhen`,
   decreaseQuantityOf: (name) => `Menge für ${name} verringern`,
-  quantityRoundedUp: (typed, pack) => `Von ${typed} auf volle VPE (${pack}) aufgerundet.`,
+  quantityRoundedUp: (typed, pack) => `Von ${typed} aufgerundet (VPE ${pack}).`,
   quantityCapped: (maximum) => `Auf die Höchstmenge von ${maximum} begrenzt.`,
   addToCart: 'In den Warenkorb',
   addNamedToCart: (name) => `${name} in den Warenkorb legen`,

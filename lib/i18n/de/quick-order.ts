@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const quickOrder: typeof en.quickOrder = {
   title: 'Schnellerfassung',
-  introTitle: 'Ihre Liste, Ihre Worte',
+  introTitle: 'Vom Zettel zum Auftrag',
   intro: 'Einfach aus Nachricht oder Tabelle einfügen. Wir finden die Artikel, Sie prüfen.',
   materialList: 'Materialliste',
   placeholder: '100m NYM 3x1,5\n10x LS B16\nWago 221-413, 2 Pack',
@@ -14,7 +14,7 @@ export const quickOrder: typeof en.quickOrder = {
   findArticles: 'Artikel finden',
   findingArticles: 'Artikel werden gesucht …',
   tips: {
-    words: { title: 'Eigene Worte', text: 'Eine Position pro Zeile, Menge davor oder dahinter' },
+    words: { title: 'Freitext', text: 'Eine Position pro Zeile, Menge davor oder dahinter' },
     numbers: { title: 'Nummern', text: 'Artikelnummer, EAN oder Herstellernummer' },
     files: { title: 'Dateien', text: 'CSV oder Excel (xlsx), mit oder ohne Kopfzeile' },
   },
@@ -49,9 +49,10 @@ export const quickOrder: typeof en.quickOrder = {
     ambiguousQuantity: 'Welche Menge meinen Sie?',
     quantityTooLarge: 'Die Menge ist zu groß. Bestellbar sind höchstens 99.999.',
     roundedIdentifier: 'Die Tabelle hat diese Nummer gekürzt. Bitte geben Sie sie vollständig ein.',
-    discontinued: 'Der Artikel ist ausgelaufen.',
+    discontinued: 'Der Artikel ist nicht mehr lieferbar.',
   },
-  chooseSuccessor: 'Der Artikel ist ausgelaufen. Tippen Sie auf den Nachfolger, um ihn zu übernehmen.',
+  chooseSuccessor:
+    'Der Artikel ist nicht mehr lieferbar. Tippen Sie auf den Nachfolger, um ihn zu übernehmen.',
   noQuantity: 'Ihre Liste nennt keine Menge. Bitte prüfen.',
   unitMismatch: (length) =>
     `In Ihrer Liste stehen ${length}, der Artikel ist aber keine Meterware. Bitte Menge prüfen.`,

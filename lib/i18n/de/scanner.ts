@@ -8,12 +8,12 @@ export const scanner: typeof en.scanner = {
   turnTorchOn: 'Licht einschalten',
   turnTorchOff: 'Licht ausschalten',
   hints: {
-    lookup: 'Auf Barcode oder Regaletikett richten.',
+    lookup: 'Auf Barcode oder Etikett richten.',
     capture: 'Jeder Scan legt eine VPE in den Warenkorb.',
     busy: 'Wird gesucht …',
     added: 'Erfasst. Nächsten Code scannen.',
     pending: 'Vorgemerkt. Nächsten Code scannen.',
-    failure: 'Erneut oder anderen Code scannen.',
+    failure: 'Bitte erneut scannen.',
   },
 
   cameraRequestTitle: 'Kamera zum Scannen erlauben',

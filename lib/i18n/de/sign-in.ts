@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const signIn: typeof en.signIn = {
   title: 'Bei Ferrule anmelden',
-  tagline: 'Ihre Preise, aktuelle Bestände und das ganze Sortiment, auf jeder Baustelle.',
+  tagline: 'Ihre Preise, Bestände und das ganze Sortiment auf jeder Baustelle.',
   customerNumber: 'Kundennummer',
   customerNumberRequired: 'Bitte Kundennummer eingeben. Sie steht auf jeder Rechnung.',
   username: 'Benutzername',
@@ -53,7 +53,7 @@ export const signIn: typeof en.signIn = {
     contactRepresentative: 'Ihr Ansprechpartner vor Ort richtet Ihnen gern ein Konto ein.',
   },
   consent: {
-    title: 'Helfen Sie uns, Ferrule zu verbessern?',
+    title: 'Nutzungsdaten teilen?',
     message: 'Mit Ihrer Erlaubnis messen wir, wie die App genutzt wird. Auch ohne sie funktioniert alles.',
     points: {
       usage: { title: 'Was wir messen', subtitle: 'Welche Seiten und Funktionen genutzt werden' },

@@ -56,7 +56,7 @@ export const checkout = {
   },
   reviewAndResend: 'Review and send again',
   later: 'Later',
-  thanks: 'Thank you. You can follow its progress under Orders.',
+  thanks: 'Thank you. You can follow it under Orders.',
   orderNumber: 'Order number',
   viewOrder: 'View order',
 };

@@ -29,6 +29,6 @@ export const errors = {
   unknownLink: 'This link does not lead anywhere in Ferrule.',
   goHome: 'Go to Home',
   crashTitle: 'Something went wrong',
-  crashMessage: 'Your cart and your lists are safe. Reload to carry on.',
+  crashMessage: 'Your cart and your lists are safe.',
   reload: 'Reload',
 };

@@ -6,8 +6,11 @@ export const home = {
   offerSummary: (articleCount: number, date: string): string =>
     `${articleCount} ${articleCount === 1 ? 'article' : 'articles'} · until ${date}`,
   emptyOfferTitle: 'No articles left in this offer',
+  emptyOfferMessage: 'You will find similar articles in the catalogue.',
   newProducts: 'New products',
   seeAllNewProducts: 'See all new products',
+  range: 'Our range',
+  seeAllCategories: 'See all categories',
   buyAgain: 'Buy again',
   seeAllBuyAgain: 'See all products to buy again',
   lastOrdered: (quantity: string): string => `Last ordered: ${quantity}`,

@@ -1,6 +1,6 @@
 export const search = {
   fieldLabel: 'Search products',
-  placeholder: 'Article number or keyword',
+  placeholder: 'Article no. or keyword',
   categoryPlaceholder: 'Search this category',
   newProductsPlaceholder: 'Search new products',
   clearField: 'Clear search',

@@ -37,8 +37,7 @@ export const signIn = {
   },
   registration: {
     title: 'You need a customer account',
-    message:
-      'Ferrule is for trade and industry customers. Register online, or let your local branch set you up.',
+    message: 'Ferrule is for trade and industry customers. Register online or at your local branch.',
     benefits: {
       prices: { title: 'Your own net prices', subtitle: 'The terms agreed with us, on every article' },
       stock: { title: 'Live stock', subtitle: 'For delivery and for pickup at your branch' },
@@ -50,12 +49,12 @@ export const signIn = {
   },
   consent: {
     title: 'Help us improve Ferrule?',
-    message: 'With your permission we measure how the app is used. Everything works the same if you decline.',
+    message: 'If you allow it, we measure how the app is used. It works the same if you decline.',
     points: {
       usage: { title: 'What we measure', subtitle: 'Which screens and features are used' },
       identifier: {
         title: 'A random identifier',
-        subtitle: 'Made for this device and sent only to our own server',
+        subtitle: 'For this device, sent only to our server',
       },
       choice: { title: 'Your choice', subtitle: 'Change it at any time in Account' },
     },

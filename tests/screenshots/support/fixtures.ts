@@ -41,6 +41,8 @@ export const test = browserTest.extend<ScreenshotOptions & Fixtures>({
   async network({ page }, provide) {
     const network = createNetworkDriver(page);
     await provide(network);
+    // Removing a route releases the requests that it holds. They must not reach the server.
+    await page.context().setOffline(true);
     await network.clearRoutes();
   },
 

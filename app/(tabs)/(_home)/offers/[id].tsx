@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalogAction } from '@/components/catalog/use-catalog-action';
-import { OfferBanner } from '@/components/home/offer-banner';
+import { OFFER_BANNER_HEIGHT, OfferBanner } from '@/components/home/offer-banner';
 import { GroupedFlashList } from '@/components/list/grouped-flash-list';
 import { ProductListSkeleton } from '@/components/product/product-list-skeleton';
 import { ProductRow } from '@/components/product/product-row';
 import { ConnectionBanner } from '@/components/state/connection-banner';
 import { ListQueryContent } from '@/components/state/list-query-content';
-import { EmptyState, Screen, spacing, useLayout } from '@/design-system';
+import { EmptyState, Screen, Skeleton, spacing, useLayout } from '@/design-system';
 import { useOffer } from '@/lib/home/use-offer';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useOpenProduct } from '@/lib/product/product-preview';
@@ -29,10 +29,15 @@ export default function OfferScreen(): ReactNode {
       <Stack.Screen options={{ title: t.home.offer }} />
       <ListQueryContent
         query={offerQuery}
-        skeleton={<ProductListSkeleton />}
+        skeleton={<OfferSkeleton />}
         isEmpty={(offer) => offer.products.length === 0}
         emptyState={
-          <EmptyState icon="pricetag-outline" title={t.home.emptyOfferTitle} action={catalogAction} />
+          <EmptyState
+            icon="pricetag-outline"
+            title={t.home.emptyOfferTitle}
+            message={t.home.emptyOfferMessage}
+            action={catalogAction}
+          />
         }
       >
         {(offer) => (
@@ -53,4 +58,13 @@ export default function OfferScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.md }, wideBanner: { minHeight: 280 } });
+function OfferSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={OFFER_BANNER_HEIGHT} radius="offer" />
+      <ProductListSkeleton />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.md }, wideBanner: { minHeight: 248 } });

@@ -5,7 +5,7 @@ import { OrderReceipt } from '@/components/checkout/order-receipt';
 import { useReturnToCart } from '@/components/checkout/use-return-to-cart';
 import { ListSkeleton } from '@/components/list/list-skeleton';
 import { QueryContent } from '@/components/state/query-content';
-import { Button, Screen } from '@/design-system';
+import { Button, Row, Screen } from '@/design-system';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useOrder } from '@/lib/order/use-orders';
@@ -31,13 +31,14 @@ export default function ConfirmationScreen(): ReactNode {
   }, [checkout, device, isUnacknowledged]);
 
   const footer = (
-    <>
+    <Row wrap gap="sm">
+      <Button label={t.common.done} flex={2} variant="tonal" onPress={() => router.dismissTo('/cart')} />
       <Button
+        flex={3}
         label={t.checkout.viewOrder}
         onPress={() => router.replace({ pathname: '/orders/[id]', params: { id: orderId } })}
       />
-      <Button label={t.common.done} variant="tonal" onPress={() => router.dismissTo('/cart')} />
-    </>
+    </Row>
   );
 
   return (
