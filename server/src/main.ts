@@ -1,23 +1,21 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { systemClock } from '@/domain/clock';
 import { parseConfig } from './config';
 import { createApp } from './create-app';
 import { openDatabases } from './db/databases';
 import { exitWithError } from './exit-with-error';
+import { createHttpServer } from './http/create-http-server';
 import { createLogger } from './logger';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
-
-// Longer than a reverse proxy's idle timeout, or the proxy would reuse a socket that is being closed.
-const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = createLogger(config);
   const databases = openDatabases(config.dataDirectory);
   const app = createApp({ config, databases, clock: systemClock, logger });
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = createHttpServer(app);
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 
   await once(server.listen(config.port, config.host), 'listening');

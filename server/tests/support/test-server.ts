@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { pino } from 'pino';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { parseConfig } from '../../src/config';
 import { createApp } from '../../src/create-app';
 import { openDatabases } from '../../src/db/databases';
+import { createHttpServer } from '../../src/http/create-http-server';
 import { ApiKeyService } from '../../src/modules/api-keys/service';
 import { createTemporaryDirectory } from './temporary-directory';
 
@@ -19,7 +19,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
   const clock = createTestClock('2027-03-15T09:00:00.000Z');
   const logLines: string[] = [];
   const logger = pino({}, { write: (line) => logLines.push(line) });
-  const httpServer = createServer(createApp({ config, databases, clock, logger }));
+  const httpServer = createHttpServer(createApp({ config, databases, clock, logger }));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {
     httpServer.close();
