@@ -88,9 +88,11 @@ function normalizeNumber(source: string): string {
 
 function foldLetters(lowerCaseText: string): string {
   if (/^\p{ASCII}*$/u.test(lowerCaseText)) return lowerCaseText;
-  return lowerCaseText
+  const foldedText = lowerCaseText
     .normalize('NFC')
     .replaceAll(/[äöüßµμ]/g, (letter) => TRANSLITERATIONS[letter] ?? letter)
     .normalize('NFKD')
     .replaceAll(/\p{M}/gu, '');
+  // A few letters decompose to nothing but a mark, and the index reserves the empty token.
+  return foldedText === '' ? lowerCaseText : foldedText;
 }

@@ -8,16 +8,13 @@ import type { Term } from './query/term';
 import { VariantCache } from './query/variant-cache';
 import { listBrowsedProducts } from './results/browse';
 import { buildFacets, type Facets } from './results/build-facets';
-import { Matcher } from './results/matcher';
+import { Matcher, type ProductPredicate } from './results/matcher';
 import { ProductFilter } from './results/product-filter';
 import { createSortKey, type SortKey } from './results/rank';
 import type { Buyer, SearchRequest } from './search-request';
 
 /** Partial matches fill up the first page to this many rows. */
 const MIN_ROW_COUNT = 30;
-/** The best partial matches are looked for among this share of the catalog, taken from the rarest terms. */
-const CANDIDATE_SHARE = 0.012;
-const MIN_CANDIDATE_LIMIT = 2000;
 
 export type RankedProduct = { productId: number; unmatchedTerms: string[] };
 
@@ -45,7 +42,7 @@ export class SearchEngine {
     const missingRowCount = page === 1 ? Math.min(size, MIN_ROW_COUNT) - resultPage.totalCount : 0;
     return {
       ...resultPage,
-      partialMatches: this.findPartialMatches(matchedQuery, missingRowCount, filter),
+      partialMatches: this.findPartialMatches(matchedQuery, missingRowCount, filter.createPredicate()),
       correctedQuery: formatCorrectedQuery(this.index.text, query, matchedQuery.terms),
     };
   }
@@ -59,7 +56,7 @@ export class SearchEngine {
     });
     return [
       ...fullMatches.map((productIndex) => this.toRankedProduct(productIndex, matchedQuery.terms)),
-      ...this.findPartialMatches(matchedQuery, limit - fullMatches.length),
+      ...this.findPartialMatches(matchedQuery, limit - fullMatches.length, () => true),
     ];
   }
 
@@ -81,8 +78,7 @@ export class SearchEngine {
   private matchQuery(query: string): MatchedQuery {
     const terms = limitTermCount(repairTerms(this.index, parseQuery(query)), query);
     const expandedQuery = expandQuery(this.index, query, terms);
-    const candidateLimit = Math.max(MIN_CANDIDATE_LIMIT, CANDIDATE_SHARE * this.index.products.ids.length);
-    this.matcher.match(expandedQuery, candidateLimit);
+    this.matcher.match(expandedQuery);
     return { terms, expandedQuery };
   }
 
@@ -105,24 +101,25 @@ export class SearchEngine {
   private findPartialMatches(
     { terms, expandedQuery }: MatchedQuery,
     limit: number,
-    filter?: ProductFilter,
+    isAccepted: ProductPredicate,
   ): RankedProduct[] {
     if (limit <= 0 || terms.length < 2) return [];
-    const partialMatches = this.rankPartialMatches(terms, limit, filter);
-    if (partialMatches.length === limit || !this.matcher.isTruncated) return partialMatches;
+    const partialMatches = this.rankPartialMatches(terms, limit, isAccepted);
+    if (partialMatches.length === limit) return partialMatches;
 
-    // The filters rejected nearly all candidates, so the products beyond the limit are needed too.
-    this.matcher.match(expandedQuery, Infinity);
-    return this.rankPartialMatches(terms, limit, filter);
+    // The filters may have rejected nearly all candidates, so others that pass them get their turn.
+    this.matcher.match(expandedQuery, isAccepted);
+    return this.rankPartialMatches(terms, limit, isAccepted);
   }
 
-  private rankPartialMatches(terms: readonly Term[], limit: number, filter?: ProductFilter): RankedProduct[] {
+  private rankPartialMatches(
+    terms: readonly Term[],
+    limit: number,
+    isAccepted: ProductPredicate,
+  ): RankedProduct[] {
     for (const [termIndex, term] of terms.entries())
       this.matcher.addNearMisses(expandNearMisses(this.index, term), termIndex);
-    const productIndexes = this.matcher.selectBestPartialMatches(
-      limit,
-      (productIndex) => filter?.accepts(productIndex) ?? true,
-    );
+    const productIndexes = this.matcher.selectBestPartialMatches(limit, isAccepted);
     return productIndexes.map((productIndex) => this.toRankedProduct(productIndex, terms));
   }
 

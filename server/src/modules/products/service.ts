@@ -39,8 +39,13 @@ export class ProductService {
     };
   }
 
-  addPricesAndStock(rows: ProductRow[], { priceList, branchId }: BuyerContext): ProductWithStock[] {
-    const getStock = this.stock.loadStockLookup(rows, branchId);
+  /** A caller that knows which rows have no stock saves their lookup by passing the others. */
+  addPricesAndStock(
+    rows: ProductRow[],
+    { priceList, branchId }: BuyerContext,
+    rowsWithStock = rows,
+  ): ProductWithStock[] {
+    const getStock = this.stock.loadStockLookup(rowsWithStock, branchId);
     return rows.map((row) => Object.assign(toProduct(row, priceList), { stock: getStock(row) }));
   }
 
@@ -50,7 +55,8 @@ export class ProductService {
   }
 
   listProductsByBarcode(code: string, buyer: BuyerContext): ProductWithStock[] {
-    return this.addPricesAndStock(this.productRepository.listByBarcode(code), buyer);
+    const listByBarcode = this.productRepository.loadBarcodeLookup([code]);
+    return this.addPricesAndStock(listByBarcode(code), buyer);
   }
 
   listNewProducts(limit: number, buyer: BuyerContext): ProductWithStock[] {

@@ -3,9 +3,10 @@ import type { Databases } from '../../db/databases';
 import type { RankedProduct } from '../../search/search-engine';
 import type { SearchRequest } from '../../search/search-request';
 import type { ProductRepository } from '../products/repository';
+import type { ProductWithStock } from '../products/schemas';
 import type { BuyerContext, ProductService } from '../products/service';
 import type { StockService } from '../stock/service';
-import { LiveIndex } from './live-index';
+import { LiveIndex, type LoadedIndex } from './live-index';
 import { MAX_RESULT_DEPTH, type SearchQuery, type SearchResponse } from './schemas';
 
 export class SearchService {
@@ -21,31 +22,30 @@ export class SearchService {
   }
 
   searchProducts(query: SearchQuery, buyer: BuyerContext): SearchResponse {
-    const { engine, availability, rows: rowCache, customerPrices } = this.liveIndex.getCurrent();
-    const { totalCount, productIds, facets, partialMatches, correctedQuery } = engine.search(
+    const index = this.liveIndex.getCurrent();
+    const { totalCount, productIds, facets, partialMatches, correctedQuery } = index.engine.search(
       toSearchRequest(query),
       {
-        prices: customerPrices.memo(buyer.priceList),
-        inStockAtBranch: availability.getBranchStock(buyer.branchId),
-        deliverable: availability.deliverable,
+        prices: index.customerPrices.memo(buyer.priceList),
+        inStockAtBranch: index.availability.getBranchStock(buyer.branchId),
+        deliverable: index.availability.deliverable,
       },
     );
 
-    // Products are never deleted, so there is a row for every id.
-    const rows = rowCache.listByIds([...productIds, ...partialMatches.map((match) => match.productId)]);
-    const products = this.products.addPricesAndStock(rows, buyer);
-    const hasNextPage =
-      (query.page + 1) * query.size <= MAX_RESULT_DEPTH && query.page * query.size < totalCount;
+    const products = this.loadProducts(
+      index,
+      [...productIds, ...partialMatches.map((match) => match.productId)],
+      buyer,
+    );
+    const partialProducts = products.slice(productIds.length);
     return {
       totalCount,
       items: products.slice(0, productIds.length),
-      nextPage: hasNextPage ? query.page + 1 : null,
+      nextPage: getNextPage(query, totalCount),
       facets,
-      partialMatches: products
-        .slice(productIds.length)
-        .map((product, position) =>
-          Object.assign(product, { unmatchedTerms: partialMatches[position]?.unmatchedTerms ?? [] }),
-        ),
+      partialMatches: partialProducts.map((product, position) =>
+        Object.assign(product, { unmatchedTerms: partialMatches[position]?.unmatchedTerms ?? [] }),
+      ),
       correctedQuery,
     };
   }
@@ -61,6 +61,20 @@ export class SearchService {
   findIdsByPartNumber(partNumber: string): number[] {
     return this.liveIndex.getCurrent().engine.findIdsByPartNumber(partNumber);
   }
+
+  /** Returns one product for each id, because products are never deleted. */
+  private loadProducts(index: LoadedIndex, productIds: number[], buyer: BuyerContext): ProductWithStock[] {
+    const rows = index.rows.listByIds(productIds);
+    const rowsWithStock = rows.filter((row) =>
+      index.availability.hasStock(row.articleNumber, buyer.branchId),
+    );
+    return this.products.addPricesAndStock(rows, buyer, rowsWithStock);
+  }
+}
+
+function getNextPage({ page, size }: SearchQuery, totalCount: number): number | null {
+  const hasNextPage = page * size < totalCount && (page + 1) * size <= MAX_RESULT_DEPTH;
+  return hasNextPage ? page + 1 : null;
 }
 
 function toSearchRequest(query: SearchQuery): SearchRequest {

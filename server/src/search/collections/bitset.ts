@@ -22,6 +22,20 @@ export class Bitset {
   }
 }
 
+/** Sorts distinct integers below `capacity` in place, in linear time. */
+export function sortDistinct(values: Uint32Array, capacity: number): Uint32Array {
+  const members = new Bitset(capacity);
+  for (let index = 0; index < values.length; index += 1) members.set(values[index] ?? 0, true);
+
+  let count = 0;
+  for (let value = 0; value < capacity; value += 1) {
+    if (!members.has(value)) continue;
+    values[count] = value;
+    count += 1;
+  }
+  return values;
+}
+
 function getByteIndex(value: number): number {
   return value >>> 3;
 }

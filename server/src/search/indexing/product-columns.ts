@@ -1,3 +1,4 @@
+import { normalizeGtin } from '@/domain/barcode-gtin';
 import {
   createSortedMultimap,
   type MultimapEntry,
@@ -7,7 +8,6 @@ import { createStringTable, findEqualRange, type StringTable } from '../collecti
 import { normalizePartNumber, removePunctuation } from '../normalize';
 import type { IndexedProduct } from './read-catalog';
 
-const GTIN_LENGTH = 14;
 const STOCK_ITEM_POINTS = 1;
 const SHORT_NAME_POINTS = 2;
 /** A name earns `SHORT_NAME_POINTS` for each of these lengths that it stays below. */
@@ -39,10 +39,6 @@ export function findByArticleNumber(columns: ProductColumns, articleNumber: stri
   return start < end ? start : undefined;
 }
 
-export function getGtinKey(ean: string): string {
-  return ean.padStart(GTIN_LENGTH, '0');
-}
-
 export class ProductColumnsBuilder {
   private readonly ids: number[] = [];
   private readonly articleNumbers: string[] = [];
@@ -61,7 +57,7 @@ export class ProductColumnsBuilder {
     this.isNew.push(Number(product.isNew));
     this.isDiscontinued.push(Number(product.isDiscontinued));
     this.baseScores.push(calculateBaseScore(product));
-    for (const ean of product.eans) this.gtins.push({ key: getGtinKey(ean), value: productIndex });
+    for (const ean of product.eans) this.gtins.push({ key: normalizeGtin(ean), value: productIndex });
     if (product.isDiscontinued) return;
 
     if (product.isNew) this.newProducts.push(productIndex);

@@ -3,14 +3,18 @@ import { type Column, getTableColumns } from 'drizzle-orm';
 import { type CategoryRow, type ProductRow, products } from '../../db/schema/catalog';
 
 export type IndexedCategory = Pick<CategoryRow, 'id' | 'parentId' | 'name'>;
-export type IndexedProduct = Omit<ProductRow, 'description' | 'imageNames'>;
+export type IndexedProduct = Omit<
+  ProductRow,
+  'description' | 'imageNames' | 'sourcePriceUnit' | 'isNetPrice'
+>;
 
 /** Streams the products in article number order. Drizzle's driver can only load all rows at once. */
 export function* readProducts(connection: Sqlite.Database): Generator<IndexedProduct> {
-  const { description, imageNames, ...columns } = getTableColumns(products);
-  const { columnList, decodeRow } = createRowDecoder<IndexedProduct>(columns);
+  const { description, imageNames, sourcePriceUnit, isNetPrice, ...columns } = getTableColumns(products);
+  const decodeRow = createRowDecoder<IndexedProduct>(columns);
+  const columnNames = Object.values(columns).map((column) => column.name);
   const statement = connection.prepare<[], unknown[]>(
-    `SELECT ${columnList} FROM products ORDER BY article_number`,
+    `SELECT ${columnNames.join()} FROM products ORDER BY article_number`,
   );
   for (const values of statement.raw().iterate()) yield decodeRow(values);
 }
@@ -21,25 +25,19 @@ export function readCategories(connection: Sqlite.Database): IndexedCategory[] {
     .all();
 }
 
-/** Converts raw result rows as Drizzle does, without its checks for each value, which triple the cost. */
-export function createRowDecoder<Row>(columns: Record<keyof Row, Column>): {
-  columnList: string;
-  decodeRow: (values: unknown[]) => Row;
-} {
+/** Returns a function that converts the values of `columns` to a row, as Drizzle's queries do. */
+function createRowDecoder<Row>(columns: Record<keyof Row, Column>): (values: unknown[]) => Row {
   const fields = Object.entries<Column>(columns).map(([key, column], position) => ({
     key,
     column,
     position,
   }));
   const emptyRow: Record<string, unknown> = Object.fromEntries(fields.map(({ key }) => [key, null]));
-
-  function decodeRow(values: unknown[]): Row {
+  return (values) => {
     const row = { ...emptyRow };
     for (const { key, column, position } of fields) {
       if (values[position] !== null) row[key] = column.mapFromDriverValue(values[position]);
     }
     return row as Row;
-  }
-
-  return { columnList: fields.map(({ column }) => column.name).join(', '), decodeRow };
+  };
 }

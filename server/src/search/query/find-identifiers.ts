@@ -1,9 +1,10 @@
+import { hasGtinFormat, normalizeGtin } from '@/domain/barcode-gtin';
 import { findValues } from '../collections/sorted-multimap';
 import { findPrefixRange } from '../collections/string-table';
-import { findByArticleNumber, getGtinKey, type ProductColumns } from '../indexing/product-columns';
+import { findByArticleNumber, type ProductColumns } from '../indexing/product-columns';
 import { encodeOccurrence } from '../indexing/text-index';
 import { normalizePartNumber } from '../normalize';
-import { isPartNumber } from './quantities';
+import { isPartNumber } from './shapes';
 import type { Term } from './term';
 import { createVariant, QUALITY, type Variant } from './variant';
 
@@ -63,7 +64,7 @@ function findByArticleNumberPrefix(columns: ProductColumns, text: string): numbe
 function findByEan(columns: ProductColumns, text: string): number[] {
   // Labels print an EAN in groups of digits.
   const digits = text.replaceAll(' ', '');
-  return /^\d{8,14}$/.test(digits) ? [...findValues(columns.gtins, getGtinKey(digits))] : [];
+  return hasGtinFormat(digits) ? [...findValues(columns.gtins, normalizeGtin(digits))] : [];
 }
 
 function toOccurrences(columns: ProductColumns, productIndexes: readonly number[]): Uint32Array {

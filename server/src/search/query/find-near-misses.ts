@@ -3,7 +3,7 @@ import { isNumber } from '../normalize';
 import { findPhrase } from './find-phrases';
 import { findNotation } from './find-variants';
 import { findToken, isCatalogWord } from './find-words';
-import { getShape } from './quantities';
+import { getShape } from './shapes';
 import { getWord } from './term';
 import { createVariant, QUALITY, type Variant } from './variant';
 

@@ -8,13 +8,12 @@ import {
   type LiteralMatches,
 } from './find-phrases';
 import { findCompoundsAround, findCompoundsEndingIn, findInflections } from './find-words';
-import { isBreakerRating, isPartNumber, listNotations } from './quantities';
+import { listNotations } from './notations';
+import { isBreakerRating, isPartNumber, MIN_PART_NUMBER_LENGTH } from './shapes';
 import { getWord, isLongWord } from './term';
 import { createVariant, QUALITY, type Variant } from './variant';
 import { findSynonyms } from './vocabulary';
 
-/** In shorter texts, separators matter: "1-6" is not "16". */
-const MIN_UNSEPARATED_LENGTH = 5;
 /** Longer runs of letters are words, which only split into other words. */
 const MAX_DESIGNATION_LENGTH = 7;
 
@@ -42,9 +41,8 @@ export function findEquivalentVariants(index: TextIndex, tokens: readonly string
 
 /** An abbreviation such as "REG" or "vio" is not looked for within other words. */
 function findSynonym(index: TextIndex, synonym: readonly string[]): Variant[] {
-  if (isLongWord(getWord(synonym) ?? ''))
-    return listVariants(index, synonym, findPhrase(index, synonym), false);
-  return createVariant(QUALITY.whole, findNotation(index, synonym));
+  if (!isLongWord(getWord(synonym) ?? '')) return createVariant(QUALITY.whole, findNotation(index, synonym));
+  return listVariants(index, synonym, findPhrase(index, synonym), false);
 }
 
 function listSynonyms(index: TextIndex, tokens: readonly string[]): string[][] {
@@ -54,15 +52,16 @@ function listSynonyms(index: TextIndex, tokens: readonly string[]): string[][] {
 }
 
 function findLiteralMatches(index: TextIndex, tokens: readonly string[]): LiteralMatches {
-  // "Typ A" and "Typ AC" are different safety devices, so the one is no prefix of the other.
-  if (/^type? a$/.test(tokens.join(' '))) return { whole: findPhrase(index, tokens).whole, continued: [] };
   if (isBreakerRating(tokens)) return findBreakerRating(index, tokens);
-  if (tokens.some((token) => token.length > MAX_DESIGNATION_LENGTH && !isNumber(token)))
-    return findWords(index, tokens);
 
+  const hasWord = tokens.some((token) => token.length > MAX_DESIGNATION_LENGTH && !isNumber(token));
+  if (hasWord) return findWords(index, tokens);
+
+  // In a shorter text, separators matter: "1-60" is not "160".
   const text = tokens.join('');
-  if (text.length >= MIN_UNSEPARATED_LENGTH && isPartNumber(tokens))
-    return findIgnoringSeparators(index, text);
+  const isLongPartNumber = text.length >= MIN_PART_NUMBER_LENGTH && isPartNumber(tokens);
+  if (isLongPartNumber) return findIgnoringSeparators(index, text);
+
   const isAbbreviation = tokens.length === 1 && !isLongWord(text);
   if (isAbbreviation || tokens.some(isNumber)) return findPhrase(index, tokens);
 
@@ -101,8 +100,8 @@ function listVariants(
   ];
   const prefixVariants = createVariant(QUALITY.prefix, matches.continued);
   const word = getWord(tokens) ?? '';
-  if (word.length < MIN_SUFFIX_LENGTH)
-    return isPrefix ? [...wholeVariants, ...prefixVariants] : wholeVariants;
+  const canBeCompoundPart = word.length >= MIN_SUFFIX_LENGTH;
+  if (!canBeCompoundPart) return isPrefix ? [...wholeVariants, ...prefixVariants] : wholeVariants;
   return [
     ...wholeVariants,
     ...createVariant(QUALITY.inflection, findInflections(index, word)),
@@ -112,6 +111,7 @@ function listVariants(
   ];
 }
 
+/** A notation that ends in a number matches only where no unit follows. */
 export function findNotation(index: TextIndex, notation: readonly string[]): Uint32Array[] {
   const endsInNumber = isNumber(notation.at(-1) ?? '');
   return endsInNumber

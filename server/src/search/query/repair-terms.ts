@@ -3,7 +3,7 @@ import { isNumber, locateTokens, tokenize } from '../normalize';
 import { correctTypo } from './correct-typo';
 import { type CachedIndex, findTermVariants } from './expand-query';
 import { isCatalogWord, isPartOfCatalogWord } from './find-words';
-import { isBreakerRating, isQuantity } from './quantities';
+import { isBreakerRating, isLabeledValue, isQuantity } from './shapes';
 import { createTerm, getWord, groupUnseparatedTokens, type Term } from './term';
 import { isTradeWord } from './vocabulary';
 
@@ -64,9 +64,10 @@ function sliceTerm(term: Term, start: number, end: number): Term {
   };
 }
 
-/** Splits "T5-8W-840" at its separators and "nym3x1,5" after its letters. A quantity stays whole. */
+/** Splits "T5-8W-840" at its separators and "nym3x1,5" after its letters. */
 function repairDesignation(index: CachedIndex, term: Term): Term[] {
-  if (isQuantity(term.tokens) || isBreakerRating(term.tokens) || hasMatches(index, term)) return [term];
+  const isIndivisible = [isQuantity, isBreakerRating, isLabeledValue].some((isKind) => isKind(term.tokens));
+  if (isIndivisible || hasMatches(index, term)) return [term];
 
   const locatedTokens = locateTokens(term.text);
   const groups = groupUnseparatedTokens(locatedTokens);

@@ -1,5 +1,5 @@
 import type { SearchIndex } from '../indexing/search-index';
-import { isPartNumber, isQuantity } from './quantities';
+import { isPartNumber, isQuantity } from './shapes';
 import { getWord, type Term } from './term';
 import { findSynonyms, isProperty } from './vocabulary';
 

@@ -23,11 +23,15 @@ export function createTerm(locatedTokens: readonly LocatedToken[], source: strin
   return {
     text: source.slice(start, locatedTokens.at(-1)?.end),
     start: sourceOffset + start,
-    tokens: locatedTokens.map(({ token }) => token),
+    tokens: listTokens(locatedTokens),
     isPrefix: false,
     isCorrected: false,
     isFragment: false,
   };
+}
+
+export function listTokens(locatedTokens: readonly LocatedToken[]): string[] {
+  return locatedTokens.map(({ token }) => token);
 }
 
 /** Returns the only token if it consists of letters. */

@@ -1,5 +1,8 @@
-import { Bitset } from '../collections/bitset';
+import { Bitset, sortDistinct } from '../collections/bitset';
 import { selectTop } from '../collections/select-top';
+
+/** From this many matches on, it pays to read their columns in product index order instead of at random. */
+const MIN_SORTED_COUNT = 30_000;
 
 /**
  * The products that match at least one term, each with its score and one bit per matched term.
@@ -72,7 +75,9 @@ export class CandidateSet {
       matching[count] = this.productIndexes[slot] ?? 0;
       count += 1;
     }
-    return matching.subarray(0, count);
+    return count < MIN_SORTED_COUNT
+      ? matching.subarray(0, count)
+      : sortDistinct(matching.subarray(0, count), this.slots.length);
   }
 
   /** Returns the `limit` eligible members with the highest scores. */

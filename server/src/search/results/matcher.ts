@@ -6,10 +6,16 @@ import { CandidateSet } from './candidate-set';
 
 const NO_TERM = 0;
 
+/** The best partial matches are looked for among this share of the catalog. */
+const CANDIDATE_SHARE = 0.012;
+const MIN_CANDIDATE_LIMIT = 2000;
+/** Products that match nothing but the most frequent term rank last, so a few of them are enough. */
+const MAX_LAST_TERM_CANDIDATE_COUNT = 200;
+
+export type ProductPredicate = (productIndex: number) => boolean;
+
 /** Scores the products for one query at a time. Its results are valid until the next call of `match`. */
 export class Matcher {
-  /** Whether `candidateLimit` may have left out partial matches. It never leaves out a full match. */
-  isTruncated = false;
   private readonly candidates: CandidateSet;
   private allTermsMask = NO_TERM;
   private clauseId = 0;
@@ -18,24 +24,22 @@ export class Matcher {
     this.candidates = new CandidateSet(products.ids.length);
   }
 
-  /**
-   * Every full match has the rarest term, so all its products become candidates. The other terms add
-   * candidates only up to `candidateLimit`, rare ones first, and from then on just score those there are.
-   */
-  match({ exactClause, termClauses, adjacencyClauses }: ExpandedQuery, candidateLimit: number): void {
+  /** With `isAdmitted`, only the products for which it holds become candidates. */
+  match({ exactClause, termClauses, adjacencyClauses }: ExpandedQuery, isAdmitted?: ProductPredicate): void {
     this.candidates.clear();
     this.clauseId = 0;
     this.allTermsMask = getTermBit(termClauses.length) - 1;
 
-    this.addClause(exactClause, this.allTermsMask, Infinity);
+    this.addCandidates(exactClause, Infinity, isAdmitted);
+    this.scoreCandidates(exactClause, this.allTermsMask);
     const rarestFirst = [...termClauses.entries()].toSorted(
       ([, left], [, right]) => left.occurrenceCount - right.occurrenceCount,
     );
     for (const [order, [termIndex, clause]] of rarestFirst.entries()) {
-      this.addClause(clause, getTermBit(termIndex), order === 0 ? Infinity : candidateLimit);
+      this.addCandidates(clause, this.getCandidateLimit(order, termClauses.length), isAdmitted);
+      this.scoreCandidates(clause, getTermBit(termIndex));
     }
-    for (const clause of adjacencyClauses) this.addClause(clause, NO_TERM, 0);
-    this.isTruncated = termClauses.length > 1 && this.candidates.size >= candidateLimit;
+    for (const clause of adjacencyClauses) this.scoreCandidates(clause, NO_TERM);
   }
 
   /** Raises the score of the candidates that occur in `clause` and do not match the term. */
@@ -48,7 +52,7 @@ export class Matcher {
     return this.candidates.listMatching(this.allTermsMask);
   }
 
-  selectBestPartialMatches(limit: number, isAccepted: (productIndex: number) => boolean): number[] {
+  selectBestPartialMatches(limit: number, isAccepted: ProductPredicate): number[] {
     return this.candidates.selectBest(
       limit,
       (productIndex) =>
@@ -64,30 +68,41 @@ export class Matcher {
     return this.candidates.getScore(productIndex);
   }
 
-  private addClause(clause: Clause, termMask: number, candidateLimit: number): void {
-    this.clauseId += 1;
-    for (const alternative of clause.alternatives) {
-      this.addCandidates(alternative.occurrences, candidateLimit);
-      this.scoreCandidates(alternative, termMask);
-    }
+  /**
+   * Every full match has the rarest term, so all its products become candidates. Limiting the other
+   * terms can leave out a partial match, but never a full one.
+   */
+  private getCandidateLimit(order: number, termCount: number): number {
+    if (order === 0) return Infinity;
+    const limit = Math.max(MIN_CANDIDATE_LIMIT, CANDIDATE_SHARE * this.products.ids.length);
+    const isLastTerm = order === termCount - 1;
+    return isLastTerm ? Math.min(limit, this.candidates.size + MAX_LAST_TERM_CANDIDATE_COUNT) : limit;
   }
 
-  private addCandidates(occurrences: Uint32Array, candidateLimit: number): void {
+  private addCandidates(clause: Clause, limit: number, isAdmitted?: ProductPredicate): void {
     const { candidates, products } = this;
-    for (let position = 0; position < occurrences.length && candidates.size < candidateLimit; position += 1) {
-      const productIndex = getProductIndex(occurrences[position] ?? 0);
-      if (!candidates.has(productIndex)) candidates.add(productIndex, products.baseScores[productIndex] ?? 0);
+    for (const { occurrences } of clause.alternatives) {
+      for (let position = 0; position < occurrences.length && candidates.size < limit; position += 1) {
+        const productIndex = getProductIndex(occurrences[position] ?? 0);
+        if (candidates.has(productIndex) || (isAdmitted && !isAdmitted(productIndex))) continue;
+        candidates.add(productIndex, products.baseScores[productIndex] ?? 0);
+      }
     }
   }
 
-  private scoreCandidates(alternative: Alternative, termMask: number): void {
+  private scoreCandidates(clause: Clause, termMask: number): void {
+    this.clauseId += 1;
+    for (const alternative of clause.alternatives) this.scoreMatches(alternative, termMask);
+  }
+
+  private scoreMatches(alternative: Alternative, termMask: number): void {
     const { candidates, clauseId } = this;
     const { occurrences } = alternative;
     for (let position = 0; position < occurrences.length; position += 1) {
       const occurrence = occurrences[position] ?? 0;
       const productIndex = getProductIndex(occurrence);
-      if (candidates.has(productIndex))
-        candidates.recordMatch(productIndex, clauseId, termMask, scoreOccurrence(occurrence, alternative));
+      if (!candidates.has(productIndex)) continue;
+      candidates.recordMatch(productIndex, clauseId, termMask, scoreOccurrence(occurrence, alternative));
     }
   }
 
