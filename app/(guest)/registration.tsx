@@ -1,8 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Introduction } from '@/components/sign-in/introduction';
 import { RegistrationLinks } from '@/components/sign-in/registration-links';
-import { Column, IconTile, ListGroup, ListRow, Screen, Text } from '@/design-system';
+import { IconTile, ListGroup, ListRow, Screen } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 export default function RegistrationScreen(): ReactNode {
@@ -12,14 +13,7 @@ export default function RegistrationScreen(): ReactNode {
   return (
     <Screen edges={['bottom']} width="form" gap="xl" isScrollable footer={<RegistrationLinks />}>
       <Stack.Screen options={{ title: t.signIn.becomeCustomer }} />
-      <Column gap="sm">
-        <Text role="heading" variant="display">
-          {title}
-        </Text>
-        <Text variant="bodyLarge" tone="secondary">
-          {message}
-        </Text>
-      </Column>
+      <Introduction title={title} message={message} hasBrandMark={false} />
       <ListGroup>
         <ListRow leading={<IconTile icon="pricetags-outline" />} {...benefits.prices} />
         <ListRow leading={<IconTile icon="cube-outline" />} {...benefits.stock} />

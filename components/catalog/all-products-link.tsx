@@ -33,5 +33,5 @@ export function AllProductsLink({ category }: { category: Category }): ReactNode
 
 const styles = StyleSheet.create({
   container: { paddingBottom: spacing.md },
-  icon: { alignItems: 'center', width: PRODUCT_IMAGE_SIZES.medium, paddingVertical: spacing.xs },
+  icon: { alignItems: 'center', width: PRODUCT_IMAGE_SIZES.medium },
 });

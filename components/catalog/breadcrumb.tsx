@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
   // The links' touch targets already provide the space above and below the line.
   container: { overflow: 'hidden', marginVertical: -spacing.sm },
   // Its shadow fades the text that scrolls into the gutter.
-  fade: { position: 'absolute', top: 0, bottom: 0, width: 1, pointerEvents: 'none' },
+  fade: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 1, pointerEvents: 'none' },
   content: { alignItems: 'center', gap: spacing.xs },
 });

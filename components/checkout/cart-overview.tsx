@@ -27,7 +27,7 @@ export function CartOverview(): ReactNode {
           lines
             .slice(0, isCompact ? MAX_IMAGE_COUNT - 1 : MAX_IMAGE_COUNT)
             .map((line) => <ProductImage key={line.id} imageUrl={line.imageUrl} size="small" />)}
-        <Row flex={1} justify="end" gap="sm" paddingHorizontal="xs">
+        <Row flex={1} justify={isLargeText ? 'between' : 'end'} gap="sm" paddingHorizontal="xs">
           <Text weight="medium">{itemCount}</Text>
           <Icon name="chevron-forward" tone="secondary" />
         </Row>

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { Icon, IconButton, Row, Text, Touchable } from '@/design-system';
+import { Icon, IconButton, Row, Text, Touchable, useLayout } from '@/design-system';
 import { useSelectedBranch, useSelectedBranchId } from '@/lib/branch/use-branches';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useUserServices } from '@/lib/services/services-context';
@@ -12,6 +12,7 @@ import { SearchLauncher } from '../search/search-launcher';
 export function HomeHeader(): ReactNode {
   const { branchStore } = useUserServices();
   const { t } = useI18n();
+  const { isLargeText } = useLayout();
   const router = useRouter();
   const branchId = useSelectedBranchId();
   const branch = useSelectedBranch();
@@ -26,7 +27,7 @@ export function HomeHeader(): ReactNode {
           onPress={() => setIsBranchSheetOpen(true)}
         >
           <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {branch ? `${t.home.yourBranch} · ${branch.openingHours}` : t.home.yourBranch}
+            {branch && !isLargeText ? `${t.home.yourBranch} · ${branch.openingHours}` : t.home.yourBranch}
           </Text>
           <Row gap="xs">
             <Text variant="title" numberOfLines={1}>

@@ -13,7 +13,7 @@ export const OFFER_BANNER_HEIGHT = 160;
 export function OfferBanner({ offer }: { offer: Schemas['Offer'] }): ReactNode {
   const { colors } = useTheme();
   const { t, formatDate } = useI18n();
-  const { isCompact } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const source = useImageSource(offer.imageUrl, 1280);
 
   return (
@@ -25,8 +25,12 @@ export function OfferBanner({ offer }: { offer: Schemas['Offer'] }): ReactNode {
         transition={durationsMs.medium}
         style={StyleSheet.absoluteFill}
       />
-      <Scrim />
-      <View style={styles.caption}>
+      {isLargeText ? (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.overlay }]} />
+      ) : (
+        <Scrim />
+      )}
+      <View style={[styles.caption, !isLargeText && styles.besideImage]}>
         <Text variant={isCompact ? 'heading' : 'title'} tone="onDark">
           {offer.title}
         </Text>
@@ -60,7 +64,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.md,
-    width: '64%',
     padding: spacing.lg,
   },
+  besideImage: { width: '64%' },
 });

@@ -10,7 +10,7 @@ export function DetailHeading({ label, value, badge, children }: DetailHeadingPr
   return (
     <View style={styles.heading}>
       <Column accessible>
-        <Row justify="between" gap="sm">
+        <Row justify="between" gap="xs" wrap>
           <Text variant="caption" tone="secondary">
             {label}
           </Text>

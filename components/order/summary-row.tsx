@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Column, Row, Text, Touchable } from '@/design-system';
+import { Column, Row, Text, Touchable, useLayout } from '@/design-system';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 type SummaryRowProps = {
@@ -14,17 +14,19 @@ type SummaryRowProps = {
 /** An order or a quote in its list. */
 export function SummaryRow({ title, subtitle, totalCents, badge, onPress }: SummaryRowProps): ReactNode {
   const { formatMoney } = useI18n();
+  const { isLargeText } = useLayout();
+  const TitleContainer = isLargeText ? Column : Row;
   return (
     <Touchable feedback="highlight" onPress={onPress}>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
-        <Row align="start" gap="md">
-          <Text weight="semibold" flex={1} numberOfLines={2}>
+        <TitleContainer align="start" gap="xs">
+          <Text weight="semibold" flex={isLargeText ? undefined : 1} numberOfLines={2}>
             {title}
           </Text>
           <Text variant="heading" flex={0}>
             {formatMoney(totalCents)}
           </Text>
-        </Row>
+        </TitleContainer>
         <Row justify="between" gap="xs" wrap>
           <Text variant="caption" tone="secondary">
             {subtitle}

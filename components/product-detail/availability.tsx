@@ -1,6 +1,17 @@
 import { useState, type ReactNode } from 'react';
 
-import { Badge, Column, Icon, ListGroup, Notice, Row, Text, Touchable, type IconName } from '@/design-system';
+import {
+  Badge,
+  Column,
+  Icon,
+  ListGroup,
+  Notice,
+  Row,
+  Text,
+  Touchable,
+  useLayout,
+  type IconName,
+} from '@/design-system';
 import { isConnectionError } from '@/lib/api/api-error';
 import { useSelectedBranch, useSelectedBranchId } from '@/lib/branch/use-branches';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -72,9 +83,11 @@ export function Availability({ product, stockQuery }: AvailabilityProps): ReactN
 type AvailabilityRowProps = { icon: IconName; title: string; subtitle: ReactNode; badge: ReactNode };
 
 function AvailabilityRow({ icon, title, subtitle, badge }: AvailabilityRowProps): ReactNode {
+  const { isCompact } = useLayout();
+
   return (
     <Row gap="md" padding="md">
-      <Icon name={icon} size="lg" tone="secondary" />
+      {!isCompact && <Icon name={icon} size="lg" tone="secondary" />}
       <Row flex={1} justify="between" gap="xs" wrap>
         <Text>
           <Text weight="semibold">{title}</Text>

@@ -50,7 +50,13 @@ function GroupTile({ group, rowCount, isSelected, onPress }: GroupTileProps): Re
       isDisabled={rowCount === 0}
       onPress={onPress}
     >
-      <View style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}>
+      <View
+        style={[
+          styles.tile,
+          isLargeText && styles.singleLine,
+          { backgroundColor: colors.surface, borderColor },
+        ]}
+      >
         <Row gap="xs">
           <Icon name={icon} size="sm" tone={rowCount > 0 ? tone : 'secondary'} />
           <Text variant="title">{formatNumber(rowCount)}</Text>
@@ -71,4 +77,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.card,
   },
+  singleLine: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
 });

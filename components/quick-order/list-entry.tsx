@@ -45,7 +45,7 @@ export function ListEntry(): ReactNode {
         value={text}
         onChangeText={setText}
         multiline
-        numberOfLines={7}
+        numberOfLines={6}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Divider, Row, useLayout } from '@/design-system';
+import { Button, Divider, Row } from '@/design-system';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { ProductPreview } from '@/lib/product/product-preview';
@@ -24,7 +24,6 @@ export function ScannerPanel({
   onOpenProduct,
 }: ScannerPanelProps): ReactNode {
   const { t } = useI18n();
-  const { isCompact } = useLayout();
   const cartLineCount = useCart((cart) => cart.lines.length);
   const [isEntryRequested, setIsEntryRequested] = useState(false);
   const { failure, lastCapture } = scanner;
@@ -59,7 +58,7 @@ export function ScannerPanel({
       ) : (
         <Row wrap gap="sm">
           <Button
-            flex={isCompact ? undefined : 1}
+            flex={1}
             variant="tonal"
             icon="keypad"
             label={t.scanner.enterCode}

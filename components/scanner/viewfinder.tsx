@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes, spacing, Spinner, Text, useTheme } from '@/design-system';
+import { radii, sizes, spacing, Spinner, Text, useLayout, useTheme } from '@/design-system';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import type { Scanner } from '@/lib/scanner/use-scanner';
@@ -11,10 +11,12 @@ const MAX_FRAME_WIDTH = 290;
 const MAX_FRAME_HEIGHT = 180;
 
 // Both are fractions of the window height.
-const FRAME_HEIGHT_RATIO = 0.22;
+const FRAME_HEIGHT_RATIO = 0.24;
 const FRAME_CENTER_RATIO = 0.4;
 
 type HintKey = keyof Dictionary['scanner']['hints'];
+
+const RESULT_HINT_KEYS = new Set<HintKey>(['added', 'pending', 'failure']);
 
 const FRAME_COLOR_NAMES = {
   lookup: 'onDark',
@@ -35,8 +37,11 @@ export function Viewfinder({ scanner }: { scanner: Scanner }): ReactNode {
   const { colors } = useTheme();
   const { t } = useI18n();
   const { height } = useWindowDimensions();
+  const { isCompact } = useLayout();
   const insets = useSafeAreaInsets();
   const hintKey = getHintKey(scanner);
+  // The panel reports the same result and needs the space.
+  const isHintHidden = isCompact && RESULT_HINT_KEYS.has(hintKey);
   const frameHeight = Math.min(height * FRAME_HEIGHT_RATIO, MAX_FRAME_HEIGHT);
   const frameTop = height * FRAME_CENTER_RATIO - frameHeight / 2 - insets.top;
 
@@ -46,12 +51,14 @@ export function Viewfinder({ scanner }: { scanner: Scanner }): ReactNode {
       <View
         style={[styles.frame, { height: frameHeight, borderColor: colors[FRAME_COLOR_NAMES[hintKey]] }]}
       />
-      <View style={[styles.hint, { backgroundColor: colors.overlay }]}>
-        {scanner.isBusy && <Spinner tone="onDark" />}
-        <Text tone="onDark" align="center">
-          {t.scanner.hints[hintKey]}
-        </Text>
-      </View>
+      {!isHintHidden && (
+        <View style={[styles.hint, { backgroundColor: colors.overlay }]}>
+          {scanner.isBusy && <Spinner tone="onDark" />}
+          <Text tone="onDark" align="center">
+            {t.scanner.hints[hintKey]}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -4,6 +4,10 @@ textarea {
   outline: none;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 * {
   scrollbar-width: none;
   -webkit-font-smoothing: antialiased;

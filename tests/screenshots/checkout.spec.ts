@@ -33,7 +33,11 @@ test('delivery addresses', async ({ app, captureScreen, t }) => {
   await captureScreen('checkout-new-address-invalid', t.checkout.addressForm.cityRequired);
 });
 
-test('order in flight', async ({ app, captureScreen, network, t }) => {
+test('order refused and sent again', async ({ app, captureScreen, network, t }) => {
+  await network.injectFault('refusal', /^\/orders$/);
+  await app.pressButton(t.checkout.submit);
+  await captureScreen('checkout-refused', t.checkout.refusedTitle);
+
   await network.injectFault('hang', /^\/orders$/);
   await app.pressButton(t.checkout.submit);
   await captureScreen('checkout-sending');
@@ -45,4 +49,13 @@ test('order with an unknown outcome', async ({ app, captureScreen, network, t })
   await captureScreen('checkout-outcome-unknown', t.checkout.unknownTitle);
   await network.clearRoutes();
   await captureScreen('checkout-not-received-dialog', t.checkout.notReceived.title);
+});
+
+test('order whose response is lost', async ({ app, captureScreen, network, t }) => {
+  await network.injectFault('dropResponse', /^\/orders/);
+  await app.pressButton(t.checkout.submit);
+  await app.waitForText(t.checkout.unknownTitle);
+  await app.openTab('home');
+  await network.clearRoutes();
+  await captureScreen('checkout-placed-dialog', t.checkout.placed.title);
 });

@@ -36,3 +36,12 @@ test('empty offer', async ({ app, captureScreen, network, startSession, t }) => 
   await app.pressRow(OFFER_TITLE);
   await captureScreen('offer-empty', t.home.emptyOfferTitle);
 });
+
+test('failed refresh', async ({ app, captureScreen, network, startSession, t }) => {
+  await startSession();
+  await app.waitForText(t.home.newProducts);
+  await network.injectFault('serverError', /^\/home/);
+  await app.pressButton(t.home.changeBranch('Kassel'));
+  await app.selectOption('Fulda');
+  await captureScreen('home-refresh-failed', t.common.retry);
+});

@@ -30,6 +30,11 @@ test('finding and repeating an order', async ({ app, captureScreen, startSession
   await app.openTab('orders');
   await app.submitSearch('zzzqq');
   await captureScreen('orders-no-match', t.order.noMatchTitle);
+  await app.submitSearch('Car park');
+  await app.pressRow(t.order.statuses.cancelled);
+  await captureScreen('order-cancelled');
+  await app.goBack();
+
   await app.submitSearch('Bakery ovens');
   await app.pressRow('K-1031');
   await app.pressButton(t.order.reorder);

@@ -51,3 +51,10 @@ test('special articles', async ({ app, captureScreen }) => {
     await app.goBack();
   }
 });
+
+test('article data @content', async ({ app, captureScreen, openApp, t }) => {
+  await openApp(`/product/${KNOWN_ARTICLES.breaker.articleNumber}`);
+  await captureScreen('product-from-link', t.productDetail.technicalData);
+  await app.scrollToText(t.productDetail.listPrice);
+  await captureScreen('product-data');
+});

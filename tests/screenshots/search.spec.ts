@@ -45,3 +45,11 @@ test('search offline', async ({ app, captureScreen, network, t }) => {
   await app.submitSearch('led bulb');
   await captureScreen('search-offline', t.search.offlineTitle);
 });
+
+test('next page fails', async ({ app, captureScreen, network, t }) => {
+  await app.submitSearch('led bulb');
+  await app.waitForText(t.search.sortOrders.relevance);
+  await network.injectFault('serverError');
+  await app.scrollToText(t.common.retry);
+  await captureScreen('search-next-page-error');
+});

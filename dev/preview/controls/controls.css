@@ -62,8 +62,8 @@
 
 .panel section {
   display: grid;
-  gap: 6px;
-  padding: 12px 16px;
+  gap: 4px;
+  padding: 10px 16px;
 }
 
 .panel section + section {

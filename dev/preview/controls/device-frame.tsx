@@ -47,7 +47,7 @@ export function DeviceFrame({ model, colorScheme, onAppLoad }: DeviceFrameProps)
           width: model.width,
           height: model.height,
           borderRadius: model.cornerRadius,
-          scale,
+          transform: `scale(${scale})`,
           colorScheme,
         }}
       >

@@ -44,7 +44,7 @@ export const checkout: typeof en.checkout = {
   unknownMessage: 'Noch ist unklar, ob er angekommen ist. Sie erfahren es, sobald der Shop antwortet.',
   checkNow: 'Jetzt prüfen',
   placed: {
-    title: 'Auftrag eingegangen',
+    title: 'Auftrag erteilt',
     message: (number) => `Wir haben Ihren Auftrag erhalten. Er hat die Nummer ${number}.`,
   },
   placedEarlier: {
@@ -58,7 +58,7 @@ export const checkout: typeof en.checkout = {
   },
   reviewAndResend: 'Prüfen und senden',
   later: 'Später',
-  thanks: 'Vielen Dank. Den Status sehen Sie unter „Aufträge“.',
+  thanks: 'Vielen Dank für Ihre Bestellung.',
   orderNumber: 'Auftragsnummer',
   viewOrder: 'Auftrag ansehen',
 };

@@ -47,7 +47,7 @@ export const productDetail: typeof en.productDetail = {
     netPrice: 'Nettopreis',
     weight: 'Metallzahl',
     basePrice: 'Metallbasis',
-    quotation: (date) => `Notierung vom ${date}`,
+    quotation: (date) => `Notierung ${date}`,
     procurement: 'Bezugskosten',
   },
 };

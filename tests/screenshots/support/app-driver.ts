@@ -1,7 +1,9 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { KnownArticle } from '@/dev/seed/known-articles';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
+
+const SCROLL_DISTANCE = 1500;
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
@@ -47,6 +49,15 @@ export function createAppDriver(page: Page, t: Dictionary) {
     await page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
+  /** Uses the wheel, because a virtualized list renders its end only once it comes near. */
+  async function scrollToText(text: string) {
+    await page.locator('body').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, SCROLL_DISTANCE);
+      await expect(page.getByText(text, { exact: true }).last()).toBeInViewport({ ratio: 1, timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 20_000 });
+  }
+
   /** Goes through quick order and ends on the cart. */
   async function fillCart(items: [article: KnownArticle, qty: number][]) {
     const rows = items.map(([article, qty]) => `${article.articleNumber};${qty}`);
@@ -68,6 +79,7 @@ export function createAppDriver(page: Page, t: Dictionary) {
     goBack,
     closeSheet,
     waitForText,
+    scrollToText,
     fillCart,
   };
 }

@@ -23,6 +23,12 @@ export function createNetworkDriver(page: Page) {
     offline: (route: Route) => route.abort(),
     serverError: (route: Route) =>
       route.fulfill({ status: 500, json: { code: 'INTERNAL_ERROR', message: 'Injected fault' } }),
+    refusal: (route: Route) =>
+      route.fulfill({ status: 422, json: { code: 'VALIDATION_FAILED', message: 'Injected fault' } }),
+    async dropResponse(route: Route) {
+      await route.fetch();
+      await route.abort();
+    },
   };
 
   return {
