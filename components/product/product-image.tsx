@@ -23,13 +23,16 @@ type ProductImageProps = { imageUrl: string | null | undefined; size: ImageSize 
 /** Shows a neutral placeholder if there is no image or it fails to load. */
 export function ProductImage({ imageUrl, size }: ProductImageProps): ReactNode {
   const { colors, isDark } = useTheme();
-  const source = useImageSource(imageUrl, PIXEL_WIDTHS[size]);
-  const [failedSource, setFailedSource] = useState<string | null>(null);
+  const fullSource = useImageSource(imageUrl, PIXEL_WIDTHS[size]);
+  // Offline, the cache may hold only the thumbnail that a list row has loaded.
+  const thumbnailSource = useImageSource(imageUrl, PIXEL_WIDTHS.small);
+  const [failedSources, setFailedSources] = useState<(string | null)[]>([]);
+  const source = [fullSource, thumbnailSource].find((url) => !failedSources.includes(url));
   const backgroundColor = size === 'gallery' && !isDark ? colors.surface : colors.imageTile;
 
   return (
     <View aria-hidden style={[styles.tile, styles[size], { backgroundColor }]}>
-      {source === null || source === failedSource ? (
+      {!source ? (
         <ThemeOverride scheme="light">
           <Icon name="cube-outline" size={size in PRODUCT_IMAGE_SIZES ? 'lg' : 'xl'} tone="secondary" />
         </ThemeOverride>
@@ -40,7 +43,7 @@ export function ProductImage({ imageUrl, size }: ProductImageProps): ReactNode {
           cachePolicy="memory-disk"
           contentFit="contain"
           transition={durationsMs.fast}
-          onError={() => setFailedSource(source)}
+          onError={() => setFailedSources([fullSource, source])}
           style={styles.image}
         />
       )}

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   frame: {
     width: '100%',
     maxWidth: MAX_FRAME_WIDTH,
+    marginBottom: spacing.md,
     borderWidth: 3,
     borderRadius: radii.sheet,
   },
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
-    marginVertical: spacing.md,
+    marginBottom: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,

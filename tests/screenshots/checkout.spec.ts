@@ -17,8 +17,8 @@ test.beforeEach(async ({ app, startSession, t }) => {
 test('checkout @content', async ({ app, captureScreen, t }) => {
   await captureScreen('checkout-delivery');
   await app.selectOption(t.cart.pickupIn('Kassel'));
-  await app.fillField(t.checkout.reference, 'K-1042 Auefeld gym');
   await captureScreen('checkout-pickup');
+  await app.fillField(t.checkout.reference, 'K-1042 Auefeld gym');
   await app.pressButton(t.checkout.submit);
   await captureScreen('confirmation', t.checkout.placed.title);
 });

@@ -14,8 +14,8 @@ const variants: Project<ScreenshotOptions>[] = [
   { name: 'phone', use: { deviceModel: phone } },
   { name: 'dark', ...contentOnly, use: { deviceModel: phone, colorScheme: 'dark' } },
   { name: 'german-320', ...contentOnly, use: { deviceModel: smallPhone, locale: 'de-DE' } },
-  { name: 'tablet-landscape', ...contentOnly, use: { deviceModel: tablet } },
-  { name: 'tablet-portrait', ...contentOnly, use: { deviceModel: tabletPortrait } },
+  { name: 'tablet-landscape', ...contentOnly, use: { deviceModel: tablet, deviceScaleFactor: 1 } },
+  { name: 'tablet-portrait', ...contentOnly, use: { deviceModel: tabletPortrait, deviceScaleFactor: 1 } },
 ];
 
 /** Runs last, so that the orders it places appear in no other screenshot. */

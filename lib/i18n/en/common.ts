@@ -18,7 +18,7 @@ export const common = {
   itemCount: (count: number): string => (count === 1 ? '1 item' : `${count.toLocaleString('en-GB')} items`),
   offline: 'You are offline.',
   offlineWithData: (time: string): string => `You are offline. Showing data as of ${time}.`,
-  refreshFailed: (time: string): string => `Could not refresh. Showing data as of ${time}.`,
+  refreshFailed: (time: string): string => `Could not refresh. Data as of ${time}.`,
   chooseBranch: 'Choose a branch',
   tabs: { home: 'Home', catalog: 'Catalogue', watchLists: 'Lists', orders: 'Orders', cart: 'Cart' },
 };
