@@ -3,8 +3,8 @@ export { DesignSystemProvider } from './design-system-provider';
 export { FONT_ASSETS } from './theme/font-assets';
 export { ThemeOverride, useTheme } from './theme/theme';
 export { durationsMs, radii, sizes, spacing } from './theme/tokens';
-export type { StatusTone, Tone } from './theme/tones';
-export { FONT_FAMILIES, type TextVariant } from './theme/typography';
+export type { StatusTone } from './theme/tones';
+export { FONT_FAMILIES } from './theme/typography';
 export { useLayout } from './theme/use-layout';
 export { useStackOptions } from './theme/use-stack-options';
 
