@@ -2,17 +2,18 @@ import { MAX_HEADER_LINE_NUMBER, normalizeColumnName } from '../text-files/csv-r
 import type { TableRow } from './table';
 
 const NUMBER_SUFFIX = '(?:nummer|number|num|nr|no|code|id)';
+const UNIT_SUFFIX = '(?:in)?(?:stk|stück|pcs|m|me)?';
 
 /** Patterns for normalized column names. Of several columns with one role, the earlier pattern wins. */
 const COLUMN_NAMES = {
   identifier: [
-    `(?:lieferanten|supplier)?(?:art|artikel|article)${NUMBER_SUFFIX}(?:lieferant)?|sku`,
+    `(?:lief|lieferant(?:en)?|großhändler|ihre|supplier|vendor|your)?(?:art|artikel|article)${NUMBER_SUFFIX}(?:lieferant|großhändler)?|sku`,
     `(?:ean|gtin|upc|barcode)+(?:13|14|${NUMBER_SUFFIX})?`,
-    `(?:bestell|best|material|mat|produkt|product|item|stock|katalog|catalog|catalogue|cat|part|teile)${NUMBER_SUFFIX}|code`,
+    `(?:lieferanten|supplier|vendor)?(?:bestell|best|order|e|material|mat|produkt|product|item|stock|katalog|catalog|catalogue|cat|part|teile)${NUMBER_SUFFIX}|code`,
   ],
   partNumber: [
     `(?:hersteller|herst|werks|manufacturers?|mfr|mfg)(?:art|artikel|teile|part)?${NUMBER_SUFFIX}|mpn|han`,
-    'typ|type|herstellertyp|modell?',
+    `(?:hersteller)?(?:type?|modell?)${NUMBER_SUFFIX}?`,
   ],
   manufacturer: ['hersteller(?:name)?|fabrikat|marke|manufacturer(?:name)?|mfr|brand|make'],
   description: [
@@ -20,12 +21,13 @@ const COLUMN_NAMES = {
     'artikel|article|produkt|product|item|material|part|benennung|ware',
   ],
   quantity: [
-    'bestellmenge|order(?:ed)?(?:qty|quantity)|(?:qty|quantity)(?:ordered|required)',
-    '(?:gesamt|total)?(?:menge|anzahl|anz|qty|quantity|st(?:ü|ue)ckzahl)(?:in)?(?:stk|stück|pcs|m|me|gesamt)?',
+    `(?:bestell|best|order|ordered|bedarfs|fehl|benötigte|req|required)(?:menge|qty|quantity)${UNIT_SUFFIX}`,
+    '(?:qty|quantity)(?:ordered|toorder|required|reqd?|needed)',
+    `(?:gesamt|total)?(?:menge|mge|anzahl|anz|qty|quantity|st(?:ü|ue)ckzahl)(?:gesamt)?${UNIT_SUFFIX}`,
     'st(?:ü|ue)ck|stc?k|pcs|pieces|bedarf|bestellt|bestellen|benötigt|needed|required|count|units',
     'amount',
   ],
-  unit: ['(?:mengen|bestell)?einheit|einh|me|eh|unit|uom|unitofmeasure'],
+  unit: ['(?:mengen|bestell)?einheit|einh|me|eh|unit|uo?m|unitofmeasure'],
   price: ['.*(?:preis|price|wert|betrag|summe|total|cost|netto|brutto).*|ek|vk|ep|gp'],
 };
 
@@ -74,6 +76,12 @@ export function hasColumnName(cells: string[]): boolean {
 export function isHeader(cells: string[]): boolean {
   const { itemCount, otherCount } = countColumnNames(cells);
   return itemCount > 0 && itemCount + otherCount > 1;
+}
+
+/** True for a line of free text that consists of column names. */
+export function isHeaderLine(line: string): boolean {
+  const words = line.split(' ');
+  return isHeader(words) && words.slice(1).every((word) => hasColumnName([word]));
 }
 
 export function findHeader(rows: TableRow[]): TableRow | undefined {

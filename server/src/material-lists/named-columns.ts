@@ -50,13 +50,20 @@ function parseCells(cells: string[], layout: Layout): ListItem {
   const description = texts.join(' ');
 
   const hasOnlyText = codes.length === 0 && partNumber === undefined;
-  if (hasOnlyText && columns.quantity.length === 0) return { ...parseLine(description), manufacturer };
+  if (hasOnlyText && columns.quantity.length === 0) {
+    const item = parseLine(description);
+    return {
+      ...item,
+      manufacturer,
+      quantity: item.quantity.text ? item.quantity : suggestQuantity(cells, layout),
+    };
+  }
   const identifiers = [...codes, ...texts.filter(isSingleCode), ...(hasOnlyText ? [description] : [])];
   const quantity = readQuantity(cells, layout);
   // Exports fill their unit column with "Stk" by default, so only packs and "2x" multiply a length.
   const isMultiplier = quantity.unit === 'pack' || /[x×]$/i.test(quantity.text);
   const metersEach = isMultiplier ? findMetersEach(description, quantity) : undefined;
-  return { identifiers, partNumber, manufacturer, description, quantity: { ...quantity, metersEach } };
+  return { identifiers, partNumber, manufacturer, description, quantity: { metersEach, ...quantity } };
 }
 
 /** Returns a parser for the rows of `table`, which stand below `headerCells`. */

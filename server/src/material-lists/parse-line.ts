@@ -1,14 +1,14 @@
 import { findUnit } from '../search/units';
 import { cleanLine } from './clean-line';
 import type { ListItem } from './list-item';
-import { parseQuantity, type Quantity, UNSTATED_QUANTITY } from './quantity';
+import { createAmbiguousQuantity, parseQuantity, type Quantity, UNSTATED_QUANTITY } from './quantity';
 import { UNIT_SPELLINGS } from './units';
 
-const NUMBER = String.raw`(?<number>\d{1,9}(?:[.,'’]\d{1,3}){0,2})`;
+const NUMBER = String.raw`(?<number>\d{1,2} 000(?!\d)|\d{1,9}(?:[.,'’]\d{1,3}){0,2})`;
 const INTEGER = String.raw`(?<number>-?(?:0|[1-9]\d{0,5})(?:[.,]\d{3})?)`;
 const WORD_END = String.raw`\.?(?=$|[ ,;:)])`;
 const COUNT_UNIT = `(?<unit>${UNIT_SPELLINGS.piece}|${UNIT_SPELLINGS.pack})${WORD_END}`;
-const LENGTH_UNIT = `(?<unit>${UNIT_SPELLINGS.meter})${WORD_END}`;
+const LENGTH_UNIT = `(?<unit>${UNIT_SPELLINGS.meter}|${UNIT_SPELLINGS.kilometer})${WORD_END}`;
 const TIMES = '(?<unit>[x×*])';
 const CODE = String.raw`(?=\S*\d)[^\s;]{5,}`;
 
@@ -22,6 +22,8 @@ const SECOND_DIMENSION = String.raw`(?! ?[\d.,]+ ?m\b)(?:\d{1,4}(?![\d-])| \d{1,
 const QUANTITY_PATTERNS = Object.values({
   '5 10410016': String.raw`^(?<number>\d{1,4}(?:[.,]\d{1,3})?)(?:[;,]? |;)(?=\d{5,}$|\d+-[\d-]+$)`,
   '10410016 5': String.raw`(?<=^${CODE}[ ;])(?<number>-?\d[\d.,]{0,9})$`,
+  '10410016 (5)': String.raw`(?<=^${CODE} )\(${INTEGER}\)$`,
+  '2x 50er Pack Wago': String.raw`^${NUMBER}(?: ?[x×] ?| )\d+er[ -]?${COUNT_UNIT}`,
   '10x LS B16': `^${NUMBER} ?${TIMES}(?!${SECOND_DIMENSION})(?!(?<= x)\\p{L})`,
   '2 Ringe NYM': `^${NUMBER} ?${COUNT_UNIT}`,
   'Wago 221-413, 2 Pack': String.raw`${NUMBER_START}(?<!(?:à|a|je) )${NUMBER} ?${COUNT_UNIT}(?=\)?$| (?:à|a|je) )`,
@@ -40,7 +42,10 @@ const QUANTITY_PATTERNS = Object.values({
 const LENGTH = new RegExp(`(?<=^|[ (])${NUMBER} ?${LENGTH_UNIT}`, 'iu');
 
 /** The punctuation and the linking words that a removed quantity leaves behind. */
-const QUANTITY_REMAINDERS = /\( ?\)|^[ ,;:=–-]*(?:(?:of|von|à|a|je|x) )?|[ ,;:=–-]{1,5}$/gi;
+const QUANTITY_REMAINDERS = /\( ?\)|^[ ,;:=–-]*(?:(?:of|von|à|a|je|x) )?|(?: x)?[ ,;:=–-]{1,5}$/gi;
+
+const LEADING_ARTICLE_NUMBER = /^\d{6,}(?= )/;
+export const TRAILING_NUMBER = / ([1-9]\d{0,3})$/;
 
 /** True for the number in "16 A Sicherung" or "2 fach Rahmen". */
 function isTechnicalValue(match: RegExpExecArray): boolean {
@@ -62,11 +67,22 @@ export function findMetersEach(description: string, { unit }: Quantity): number 
   return parseQuantity(LENGTH.exec(description)?.[0] ?? '').amount ?? undefined;
 }
 
+function listIdentifiers(description: string): string[] {
+  return [description, ...(LEADING_ARTICLE_NUMBER.exec(description) ?? [])];
+}
+
+/** An article number is matched without confirmation, so a number after its description has to be asked for. */
+function suggestQuantity(text: string): Quantity {
+  const numberText = LEADING_ARTICLE_NUMBER.test(text) && TRAILING_NUMBER.exec(text)?.[1];
+  return numberText ? createAmbiguousQuantity([numberText], null) : UNSTATED_QUANTITY;
+}
+
 /** Splits a line of free text into the item and its quantity. */
 export function parseLine(line: string): ListItem {
   const text = cleanLine(line);
   const match = findQuantityMatch(text);
-  if (!match) return { identifiers: [text], description: text, quantity: UNSTATED_QUANTITY };
+  if (!match)
+    return { identifiers: listIdentifiers(text), description: text, quantity: suggestQuantity(text) };
 
   const textBefore = text.slice(0, match.index).trim();
   const textAfter = text.slice(match.index + match[0].length).trim();
@@ -74,7 +90,7 @@ export function parseLine(line: string): ListItem {
   const { number = '', unit = '' } = match.groups ?? {};
   const quantity = parseQuantity(`${number} ${unit}`.trim());
   return {
-    identifiers: [description],
+    identifiers: listIdentifiers(description),
     description,
     quantity: { ...quantity, metersEach: findMetersEach(description, quantity) },
   };

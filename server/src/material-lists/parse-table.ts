@@ -6,7 +6,11 @@ import { parseLine } from './parse-line';
 import type { Table, TableRow } from './table';
 import { createUnnamedColumnParser } from './unnamed-columns';
 
-const TOTAL_ROW = /^\W*(?:(?:gesamt|zwischen|netto)?summe|gesamt|(?:sub|grand |net )?total)(?:\P{L}|EUR)*$/iu;
+const TOTAL_ROW =
+  /^\W*(?:(?:gesamt|zwischen|netto)?(?:summe|betrag)|gesamt|mwst|vat|(?:sub|grand |net )?total)(?:\P{L}|EUR)*$/iu;
+
+/** A form has more numbered rows than the user filled in. */
+const UNUSED_FORM_ROW = /^\d{1,3}\.?[;,|]*$/;
 
 function toListRow({ rowNumber, rawText }: TableRow, item: ListItem): ListRow {
   return { rowNumber, rawText, ...item };
@@ -34,7 +38,9 @@ export async function parseTable({ source, rows }: Table): Promise<ListRow[]> {
 
   const headerIndex = rows.indexOf(header);
   // A list that was laid out for print repeats its header on each page.
-  const bodyRows = rows.slice(headerIndex).filter((row) => row.rawText !== header.rawText);
+  const bodyRows = rows
+    .slice(headerIndex)
+    .filter(({ rawText }) => rawText !== header.rawText && !UNUSED_FORM_ROW.test(rawText));
   const parseCells = createNamedColumnParser({ source, rows: bodyRows }, header.cells);
   return [...parseRowsAboveHeader(rows.slice(0, headerIndex)), ...(await parseRows(bodyRows, parseCells))];
 }

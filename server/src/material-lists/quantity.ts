@@ -9,7 +9,12 @@ export const QUANTITY_PROBLEMS = [
   'quantityTooLarge',
 ] as const;
 
+const METERS_PER_KILOMETER = 1000;
+
 const QUANTITY_TEXT = /^(?:ca\.? ?)?(?<number>\d(?:[\d.,' ’]*\d)?(?:e[+-]\d\d)?) ?(?<unit>\D*)$/i;
+
+/** Several rings of one length, such as 2x100m. */
+const MULTIPLIED_LENGTH = /^(?<count>\d{1,3} ?[x×]) ?(?<meters>\d{1,4}) ?m$/i;
 
 /** A number with a leading zero or with five digits is more likely an article number. */
 const SHORT_NUMBER_START = /^(?!0\d)\d{1,4}(?!\d)/;
@@ -43,6 +48,9 @@ function listAmounts(numberText: string, listSeparator: DecimalSeparator | null)
 export function parseQuantity(text: string, decimalSeparator: DecimalSeparator | null = null): Quantity {
   if (text === '') return { ...UNSTATED_QUANTITY, problem: 'missingQuantity' };
 
+  const { count, meters } = MULTIPLIED_LENGTH.exec(text)?.groups ?? {};
+  if (count) return { ...parseQuantity(count), text, metersEach: Number(meters) };
+
   const { number = '', unit = '' } = QUANTITY_TEXT.exec(text)?.groups ?? {};
   const quantity = { ...UNSTATED_QUANTITY, text, unit: findQuantityUnit(unit) };
   const amounts = unit === '' || quantity.unit ? listAmounts(number, decimalSeparator) : [];
@@ -75,11 +83,14 @@ type SalesUnit = { unit: string; packSize: number };
 export function convertQuantity({ amount, unit, metersEach }: Quantity, product: SalesUnit): number | null {
   if (amount === null) return null;
   const productUnit = findQuantityUnit(product.unit);
+  if (unit === 'kilometer' && productUnit === 'meter') return Math.round(amount * METERS_PER_KILOMETER);
   if (metersEach && productUnit === 'meter') return amount * metersEach;
   return unit === 'pack' && productUnit !== 'pack' ? amount * product.packSize : amount;
 }
 
 /** True for a length of a product that is not sold by length: 100 m are not 100 rings. */
 export function hasUnitMismatch({ unit }: Quantity, product: SalesUnit): boolean {
-  return unit === 'meter' && findQuantityUnit(product.unit) !== 'meter';
+  const productUnit = findQuantityUnit(product.unit);
+  const isLength = unit === 'meter' || unit === 'kilometer';
+  return isLength && productUnit !== 'meter' && productUnit !== unit;
 }

@@ -4,9 +4,7 @@ import type { ListRow } from './list-item';
 import { parseTable } from './parse-table';
 import { readTextTable } from './read-text';
 import { readWorkbookTables } from './read-workbook';
-
-/** Titles, headers and totals do not count as rows. This allowance refuses a far longer list unparsed. */
-const MAX_SKIPPED_ROW_COUNT = 200;
+import { assertTableSize } from './table';
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
 
@@ -20,7 +18,7 @@ export async function readMaterialList(bytes: Buffer): Promise<ListRow[]> {
 
   const rows: ListRow[] = [];
   for (const table of tables) {
-    assertWithinLimit(table.rows.length - MAX_SKIPPED_ROW_COUNT, MAX_MATERIAL_LIST_ROW_COUNT, 'rows');
+    assertTableSize(table.rows);
     rows.push(...(await parseTable(table)));
     assertWithinLimit(rows.length, MAX_MATERIAL_LIST_ROW_COUNT, 'rows');
   }

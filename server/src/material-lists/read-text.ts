@@ -4,6 +4,7 @@ import { CsvSyntaxError, findCsvHeader, MAX_HEADER_LINE_NUMBER, readCsvRows } fr
 import { decodeText, detectEncoding } from '../text-files/decode-text';
 import { LINE_BREAK } from '../text-files/normalize-text';
 import { isHeader } from './columns';
+import { normalizeFreeText } from './free-text';
 import { assertWithinLimit, MaterialListError } from './list-error';
 import { createTableRow, hasContent, MAX_LINE_COUNT, type Table, type TableRow } from './table';
 
@@ -19,7 +20,7 @@ function findDelimiter(lines: string[]): string | undefined {
     .filter((line) => line.trim() !== '')
     .slice(0, MAX_HEADER_LINE_NUMBER)
     .map((line) => line.slice(0, SAMPLE_LINE_LENGTH));
-  const header = findCsvHeader(sampleLines.join('\n'), isHeader);
+  const header = findCsvHeader(sampleLines.filter((line) => !/^\d/.test(line)).join('\n'), isHeader);
   if (header) return header.delimiter;
 
   const bareLines = sampleLines.map((line) => line.trim().replace(NON_DELIMITERS, ''));
@@ -39,6 +40,11 @@ async function readDelimitedRows(lines: string[], delimiter: string): Promise<Ta
   }
 }
 
+async function readFreeTextRows(lines: string[]): Promise<TableRow[]> {
+  const rows = await mapInTimeSlices(lines.entries(), ([index, line]) => createTableRow(index + 1, [line]));
+  return normalizeFreeText(rows.filter(hasContent));
+}
+
 /** Reads pasted text or a CSV file. */
 export async function readTextTable(bytes: Buffer): Promise<Table> {
   const encoding = await detectEncoding([bytes]);
@@ -50,8 +56,6 @@ export async function readTextTable(bytes: Buffer): Promise<Table> {
   assertWithinLimit(Math.max(...lines.map((line) => line.length)), MAX_LINE_LENGTH, 'characters in one line');
 
   const delimiter = findDelimiter(lines);
-  const rows = delimiter
-    ? await readDelimitedRows(lines, delimiter)
-    : await mapInTimeSlices(lines.entries(), ([index, line]) => createTableRow(index + 1, [line]));
+  const rows = delimiter ? await readDelimitedRows(lines, delimiter) : await readFreeTextRows(lines);
   return { source: 'text', rows: rows.filter(hasContent) };
 }

@@ -1,4 +1,4 @@
-import readExcelFile, { type Row, type Sheet } from 'read-excel-file/universal';
+import type { Row, Sheet } from 'read-excel-file/universal';
 import { mapInTimeSlices } from '../map-in-time-slices';
 import { findColumns, findHeader } from './columns';
 import { MaterialListError } from './list-error';
@@ -15,6 +15,8 @@ function formatCell(value: Row[number]): string {
 }
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  // Loaded on first use, which shortens start-up.
+  const { default: readExcelFile } = await import('read-excel-file/universal');
   try {
     return await readExcelFile(await repackWithinLimits(bytes));
   } catch (error) {

@@ -1,11 +1,17 @@
+import { MAX_MATERIAL_LIST_ROW_COUNT } from '@/domain/material-list-limits';
 import { type DecimalSeparator, detectDecimalSeparator } from '../text-files/decimal-number';
 import { normalizeLine } from '../text-files/normalize-text';
 import { unwrapIdentifier } from '../text-files/spreadsheet-identifier';
+import { assertWithinLimit } from './list-error';
 
 /** Counts empty lines too. */
 export const MAX_LINE_COUNT = 10_000;
 export const MAX_COLUMN_COUNT = 100;
 const MAX_TEXT_LENGTH = 500;
+const POSITION_STEPS = [1, 10];
+
+/** Titles, headers and totals do not count as rows. This allowance refuses a far longer list unparsed. */
+const MAX_SKIPPED_ROW_COUNT = 200;
 
 export const CURRENCY = /[€$£]|\b(?:EUR|CHF)\b/;
 
@@ -34,9 +40,18 @@ export function createTableRow(rowNumber: number, rawCells: string[], delimiter 
   return { rowNumber, rawText: cells.join(delimiter).slice(0, MAX_TEXT_LENGTH).trim(), cells };
 }
 
+export function assertTableSize(rows: TableRow[]): void {
+  assertWithinLimit(rows.length - MAX_SKIPPED_ROW_COUNT, MAX_MATERIAL_LIST_ROW_COUNT, 'rows');
+}
+
 /** False for an empty row, a rule such as "-----", and markup. */
 export function hasContent({ rawText }: TableRow): boolean {
   return /[\p{L}\p{N}]/u.test(rawText) && !MARKUP_LINE.test(rawText);
+}
+
+/** True for 1, 2, 3 and for 10, 20, 30. */
+export function isPositionSequence(numbers: number[]): boolean {
+  return POSITION_STEPS.some((step) => numbers.every((number, index) => number === (index + 1) * step));
 }
 
 /**

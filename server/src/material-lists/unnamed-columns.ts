@@ -3,13 +3,12 @@ import { cleanLine } from './clean-line';
 import { isSingleCode, type ListItem } from './list-item';
 import { parseLine } from './parse-line';
 import { createAmbiguousQuantity, looksLikeQuantity, parseQuantity, type Quantity } from './quantity';
-import { CURRENCY, findDecimalSeparator, type Table } from './table';
+import { CURRENCY, findDecimalSeparator, isPositionSequence, type Table } from './table';
 import { appendUnit, findQuantityUnit } from './units';
 
 const PRICE = /^[\d.,]+[.,]\d\d$/;
 const NON_ZERO_CENTS = /[.,](?!00)\d\d$/;
 const DATE = /^(?:\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./](?:\d\d){1,2})$/;
-const POSITION_STEPS = [1, 10];
 const SAMPLE_ROW_COUNT = 50;
 
 function getQuantityText(cells: string[], index: number): string {
@@ -39,7 +38,7 @@ function hasPositionColumn(rows: string[][]): boolean {
   const numberedRows = rows.filter(([firstCell = '']) => /^\d+\.?$/.test(firstCell));
   return (
     numberedRows.some((cells) => cells.slice(1).some(containsQuantity)) &&
-    POSITION_STEPS.some((step) => numberedRows.every(([cell], index) => Number(cell) === (index + 1) * step))
+    isPositionSequence(numberedRows.map(([firstCell]) => Number(firstCell)))
   );
 }
 

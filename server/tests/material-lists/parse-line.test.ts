@@ -15,6 +15,15 @@ describe('parseLine', () => {
     ['2 Ringe NYM 5x2,5', 'NYM 5x2,5', 2, 'pack'],
     ['zwei Rollen Isoband', 'Isoband', 2, 'pack'],
     ['3 boxes of cable ties', 'cable ties', 3, 'pack'],
+    ['two boxes of cable ties', 'cable ties', 2, 'pack'],
+    ['1 Kiste Dübel 6mm', 'Dübel 6mm', 1, 'pack'],
+    ['2 x 50er Pack Wago', 'Wago', 2, 'pack'],
+    ['3 Stangen Rohr M20', 'Rohr M20', 3, 'piece'],
+    ['10no. 1G back box', '1G back box', 10, 'piece'],
+    ['6 off 32A RCBO', '32A RCBO', 6, 'piece'],
+    ['x10 LS B16', 'LS B16', 10, 'piece'],
+    ['1 000 m NYM', 'NYM', 1000, 'meter'],
+    ['1,5 km NYY', 'NYY', 1.5, 'kilometer'],
     ['10 Steckdosen weiß', 'Steckdosen weiß', 10, null],
     ['4 Xenon Lampen', 'Xenon Lampen', 4, null],
     ['5 048210', '048210', 5, null],
@@ -33,6 +42,8 @@ describe('parseLine', () => {
     ['FI 40A 4pol: 3', 'FI 40A 4pol', 3, null],
     ['Dose tief, Menge: 25', 'Dose tief', 25, null],
     ['048210 120', '048210', 120, null],
+    ['048210 (120)', '048210', 120, null],
+    ['#048210 120', '048210', 120, null],
     ['048210x120', '048210', 120, 'piece'],
     ['3 048210 120 Klemme', '048210 Klemme', 120, null],
     ['MBN116,10', 'MBN116', 10, null],
@@ -52,6 +63,8 @@ describe('parseLine', () => {
     'Isolierband 19 mm x 20 m',
     '16 A Sicherung',
     '2 fach Rahmen',
+    'two way switch',
+    '2NO Hilfsschalter',
     '3-polig LS C16',
     '20340 Kupplung',
     'Kupplung 310',
@@ -73,12 +86,17 @@ describe('parseLine', () => {
     '1/8/27, 7:12 AM - Jan: 10x LS B16',
     'Bitte noch 10x LS B16 bestellen, danke!',
     '"10x LS B16"',
+    'LS B16 10x 2,84 € 28,40 €',
   ])('ignores the text around the item in "%s"', (line) => {
     expect(parseLine(line)).toMatchObject({ description: 'LS B16', quantity: { amount: 10 } });
   });
 
   it('removes the label of an article number', () => {
     expect(parseLine('5x Art.-Nr. 048210').identifiers).toEqual(['048210']);
+  });
+
+  it('takes a leading article number as an identifier', () => {
+    expect(parseLine('048210 Klemme 3-fach 50 Stk').identifiers).toContain('048210');
   });
 
   it.each(['2x100m NYM 3x1,5', '2 Ringe NYM 3x1,5 100 m', 'NYM 3x1,5 2 Ringe à 100m', 'NYM 3x1,5 2x100m'])(
@@ -90,6 +108,7 @@ describe('parseLine', () => {
 
   it.each([
     ['1.000 m NYM 3x1.5', 'ambiguousQuantity'],
+    ['048210 Kupplung 310', 'ambiguousQuantity'],
     ['048210 0', 'invalidQuantity'],
     ['048210 -5', 'invalidQuantity'],
     ['048210 100000', 'quantityTooLarge'],

@@ -1,6 +1,8 @@
+import { Readable } from 'node:stream';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { readMaterialList } from '../../src/material-lists/read-material-list';
+import { readTrimmedXml } from '../../src/material-lists/workbook-xml';
 import { createRowsXml, createWorkbook } from '../support/workbook';
 
 /** Returns each row's first identifier with its quantity or the quantity's problem. */
@@ -18,6 +20,13 @@ describe('text and CSV', () => {
   it.each([
     ['a German header', 'Artikelnummer;Menge\r\n048210;120\r\nMBN116;5\r\n'],
     ['an English header', 'Qty,Item #\n120,048210\n5,MBN116'],
+    [
+      'an abbreviated header',
+      'Pos.;Lief.-Art.-Nr.;Text;Best.-Menge\n10;048210;Klemme;120,00\n20;MBN116;LS;5,00',
+    ],
+    ['a header above free text', 'Artikelnummer Menge\n048210 120\nMBN116 5'],
+    ['the unused rows of a form', 'Nr.;Artikel;Menge\n1;048210;120\n2;MBN116;5\n3;;\n4;;'],
+    ['both items in one line', '120m 048210 und 5x MBN116'],
     ['tabs', 'Pos.\tArt.-Nr.\tAnzahl\tPreis\n1\t048210\t120\t2,84\n2\tMBN116\t5\t12'],
     ['title rows', 'Bestellnummer;4711\nBaustelle Auefeld;\n;\nArtikel;Menge\n048210;120\nMBN116;5'],
     ['a repeated header', 'EAN;Menge\n048210;120\nEAN;Menge\nMBN116;5'],
@@ -62,6 +71,29 @@ describe('text and CSV', () => {
     ]);
   });
 
+  it.each(['2x Patchkabel, 5 m', '2x Patchkabel, 5 m grau', '2x LS, 16 A, 1 polig', '10x Dose, 5 für oben'])(
+    'reads "%s" as one item',
+    async (line) => {
+      expect(await readItems(line)).toHaveLength(1);
+    },
+  );
+
+  it('takes a bare number as the quantity if it ends every line', async () => {
+    expect(await readItems('NYM 3x1,5 100\nSchalterdose 25\nLS B16 10')).toEqual([
+      ['NYM 3x1,5', 100],
+      ['Schalterdose', 25],
+      ['LS B16', 10],
+    ]);
+  });
+
+  it('does not take position numbers for quantities', async () => {
+    expect(await readItems('1 NYM 3x1,5 300 m\n2 12 Stk Steckdose\n3 NYY 5x6 40 m')).toEqual([
+      ['NYM 3x1,5', 300],
+      ['Steckdose', 12],
+      ['NYY 5x6', 40],
+    ]);
+  });
+
   it('numbers rows by their line in the file', async () => {
     const rows = await readMaterialList(Buffer.from('Site A\nItem;Qty\n"Box\ndeep";1\n\nLid;2'));
 
@@ -92,6 +124,7 @@ describe('text and CSV', () => {
     ['a range', 'Artikel;Menge\n048210;2-3', 'invalidQuantity'],
     ['an unquoted delimiter', 'Item,Qty\n048210,1,000', 'invalidQuantity'],
     ['a column of unknown name', 'Artikelnummer;Text;Soll\n048210;Kabel;120', 'ambiguousQuantity'],
+    ['a column of unknown name beside a text', 'Material;Soll;Einheit\n048210;120;m', 'ambiguousQuantity'],
     ['two numbers without a header', '048210;120;50', 'ambiguousQuantity'],
   ])('does not guess the quantity from %s', async (_name, text, problem) => {
     expect(await readItems(text)).toEqual([['048210', problem]]);
@@ -123,6 +156,14 @@ describe('xlsx', () => {
 
   it('accepts empty rows down to the end of the sheet', async () => {
     expect(await readItems(createWorkbook(`${LIST_SHEET}<row r="1048576"/>`))).toEqual(EXPECTED_ITEMS);
+  });
+
+  it('removes empty distant rows and cells before the grid is allocated', async () => {
+    const xml = '<sheetData><row r="1"><c r="A1"/><c r="XFD1"/></row><row r="1048576"></row></sheetData>';
+
+    expect(await readTrimmedXml(Readable.from([xml]))).toBe(
+      '<sheetData><row r="1"><c r="A1"/></row></sheetData>',
+    );
   });
 
   it('refuses a value in a distant cell', async () => {
