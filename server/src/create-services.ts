@@ -80,7 +80,7 @@ export function createServices(dependencies: AppDependencies): Services {
   const addresses = new AddressService(commerce);
   const branches = new BranchService(commerce);
   const categories = new CategoryService(catalog);
-  const orderHistory = new OrderHistoryService(commerce);
+  const orderHistory = new OrderHistoryService(commerce, orderRepository);
   const pricing = new PricingService(commerce, clock);
   const sessions = new SessionService(commerce, clock);
   const users = new UserService(commerce, branches);

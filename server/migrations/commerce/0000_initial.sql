@@ -108,10 +108,12 @@ CREATE TABLE `order_lines` (
 --> statement-breakpoint
 CREATE TABLE `order_search_texts` (
 	`order_sequence` integer PRIMARY KEY NOT NULL,
+	`customer_number` text NOT NULL,
 	`text` text NOT NULL,
 	FOREIGN KEY (`order_sequence`) REFERENCES `orders`(`sequence`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `order_search_texts_customer` ON `order_search_texts` (`customer_number`,`order_sequence`,`text`);--> statement-breakpoint
 CREATE TABLE `order_status_changes` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`order_sequence` integer NOT NULL,
@@ -199,17 +201,10 @@ CREATE TABLE `quotes` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `quotes_change_sequence_unique` ON `quotes` (`change_sequence`);--> statement-breakpoint
 CREATE INDEX `quotes_customer` ON `quotes` (`customer_number`,`valid_until`);--> statement-breakpoint
-CREATE TABLE `branch_stock` (
-	`article_number` text NOT NULL,
-	`branch_id` text NOT NULL,
-	`qty` integer NOT NULL,
-	PRIMARY KEY(`article_number`, `branch_id`),
-	FOREIGN KEY (`branch_id`) REFERENCES `branches`(`id`) ON UPDATE no action ON DELETE no action
-);
---> statement-breakpoint
-CREATE TABLE `delivery_stock` (
+CREATE TABLE `stock` (
 	`article_number` text PRIMARY KEY NOT NULL,
-	`qty` integer NOT NULL
+	`delivery_qty` integer NOT NULL,
+	`branch_quantities` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `watch_list_items` (

@@ -6,7 +6,7 @@ export type Feed<Item> = { items: Item[]; nextCursor: string };
 
 export const cursorSchema = z
   .string()
-  .regex(/^\d{0,15}$/, 'Expected the nextCursor of an earlier response')
+  .regex(/^\d{1,15}$/, 'Expected the nextCursor of an earlier response')
   .transform(Number)
   .optional()
   .describe('`nextCursor` of the previous response');

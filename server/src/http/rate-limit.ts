@@ -4,7 +4,9 @@ import { ApiError } from './errors';
 
 export const MINUTE_MS = 60_000;
 
-type RateLimit = Partial<Pick<Options, 'windowMs' | 'keyGenerator' | 'skip' | 'skipSuccessfulRequests'>> & {
+type RateLimit = Partial<
+  Pick<Options, 'windowMs' | 'keyGenerator' | 'skip' | 'skipSuccessfulRequests' | 'skipFailedRequests'>
+> & {
   limit: number;
 };
 
@@ -19,6 +21,16 @@ export function createRateLimiter({ limit, windowMs = MINUTE_MS, ...options }: R
     handler: (_request, _response, next) => {
       next(new ApiError('RATE_LIMITED', `Rate limit exceeded: limit=${limit}, windowMs=${windowMs}`));
     },
+  });
+}
+
+/** Counts a user's running requests: with both `skip` options, a request leaves the count when it ends. */
+export function createConcurrencyLimiter(limit: number): RequestHandler {
+  return createRateLimiter({
+    limit,
+    keyGenerator: getUserKey,
+    skipSuccessfulRequests: true,
+    skipFailedRequests: true,
   });
 }
 

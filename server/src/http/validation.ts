@@ -21,11 +21,16 @@ export type ParsedRequest<Schemas extends RequestSchemas> = {
 export function parseRequest(schemas: RequestSchemas, request: Request): Record<string, unknown> {
   const parsedRequest: Record<string, unknown> = {};
   for (const part of REQUEST_PARTS) {
-    const result = schemas[part]?.safeParse(request[part]);
+    const result = schemas[part]?.safeParse(part === 'query' ? readQuery(request) : request[part]);
     if (result?.error) throw toValidationError(result.error, part);
     parsedRequest[part] = result?.data;
   }
   return parsedRequest;
+}
+
+/** A parameter without a value, as in `?branchId=`, counts as absent. */
+function readQuery({ query }: Request): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
 function toValidationError(error: z.ZodError, part: string): ValidationError {

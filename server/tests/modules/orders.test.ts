@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   ADDRESS,
+  BREAKER,
   CABLE,
   createOrder,
   createUserClient,
@@ -43,6 +44,7 @@ describe('GET /orders', () => {
     { q: 'ärztehaus', expected: ['SO-100001'] },
     { q: CABLE.articleNumber, expected: ['SO-100002'] },
     { q: 'b16 breaker', expected: ['SO-100001'] },
+    { q: 'breaker cable', expected: [] },
     { q: '%', expected: [] },
   ])('finds $expected for $q', async ({ q, expected }) => {
     const { client } = await startSeededServer();
@@ -65,6 +67,15 @@ describe('GET /orders', () => {
     const { items } = await getBody(client, '/orders', { idempotencyKey: 'key-1' });
 
     expect(items).toMatchObject([{ number: 'SO-100001' }]);
+  });
+
+  it('treats parameters without a value as absent', async () => {
+    const { client } = await startSeededServer();
+    await createOrder(client);
+
+    const { items } = await getBody(client, '/orders?q=&cursor=&idempotencyKey=');
+
+    expect(items).toHaveLength(1);
   });
 
   it("includes a colleague's orders", async () => {
@@ -165,6 +176,18 @@ describe('GET /integration/orders', () => {
     const response = await restored.erp.get('/integration/orders').query({ cursor: nextCursor });
 
     expect(listInvalidFields(response)).toEqual(['cursor']);
+  });
+
+  it('leaves an order to the next page if the page would exceed 2,000 lines', async () => {
+    const { client, erp } = await startSeededServer();
+    const lines = Array.from({ length: 2000 }, () => ({ articleNumber: BREAKER.articleNumber, qty: 1 }));
+    await createOrder(client, { lines, expectedTotalCents: 568_000 });
+    await createOrder(client);
+    const { nextCursor } = await getBody(erp, '/integration/orders');
+
+    const { items } = await getBody(erp, '/integration/orders', { cursor: nextCursor });
+
+    expect(items).toMatchObject([{ number: 'SO-100002' }]);
   });
 
   it('keeps the cursor while there is no new order', async () => {

@@ -97,6 +97,8 @@ describe('POST /quick-order/resolve', () => {
   it.each([
     ['multiplies rings by their stated length', '2 Ringe nym 3x1,5 100m', { qty: 200 }],
     ['multiplies rings in a table too', 'Item;Qty;Unit\nnym 3x1,5 100m;2;Ringe', { qty: 200 }],
+    ['multiplies a length in a quantity cell', 'Item;Qty\nnym 3x1,5;2x100m', { qty: 200 }],
+    ['converts kilometers', 'Item;Qty;Unit\nnym 3x1,5;0,5;km', { qty: 500 }],
     ['takes one pack if no quantity is given', '048210', { status: 'matched', requestedQty: null, qty: 50 }],
     ['reduces 99,990 to whole packs', '048210 99990', { status: 'matched', qty: 99_950 }],
     ['refuses packs whose content exceeds the maximum', '2000 Pack 048210', { problem: 'quantityTooLarge' }],
@@ -163,6 +165,22 @@ describe('POST /quick-order/resolve', () => {
     const response = await sendList(await createClient(), '048210;50\n'.repeat(2001));
 
     expect(response.body).toEqual({ code: 'PAYLOAD_TOO_LARGE', message: 'The list has more than 2000 rows' });
+  });
+
+  it('refuses a ninth list while eight of the same user are running', async () => {
+    const client = await createClient();
+    const list = '048210;50\n'.repeat(2000);
+
+    const responses = await Promise.all(Array.from({ length: 9 }, () => sendList(client, list)));
+
+    expect(responses.filter((response) => response.status === 429)).toHaveLength(1);
+  });
+
+  it('accepts any number of lists one after another', async () => {
+    const client = await createClient();
+    for (let count = 0; count < 8; count++) await sendList(client, '048210;50');
+
+    expect(await resolveRows(client, '048210;50')).toHaveLength(1);
   });
 
   it('refuses an image', async () => {

@@ -4,10 +4,12 @@ import path from 'node:path';
 import sharp from 'sharp';
 import type { Response } from 'supertest';
 import { expect } from 'vitest';
+import { apiKeys } from '../../src/db/schema/credentials';
 import { errorResponseSchema } from '../../src/http/errors';
 import { importCatalog } from '../../src/importers/import-catalog';
 import type { Session } from '../../src/modules/auth/schemas';
 import type { Order } from '../../src/modules/orders/schemas';
+import { getDataPaths } from '../../src/paths';
 import { createTemporaryDirectory } from './temporary-directory';
 import { type Client, startTestServer, type TestServer } from './test-server';
 
@@ -54,12 +56,29 @@ export const QUOTE_ORDER = {
   expectedTotalCents: 3200,
 };
 
-/** Starts a server with `BREAKER`, `CABLE`, the branch `kassel` and a `client` signed in as `LOGIN`. */
-export async function startSeededServer(environment?: Record<string, string>) {
-  const server = await startTestServer(environment);
+async function createSeedSnapshot() {
+  const server = await startTestServer();
   await importProducts(server, [BREAKER, CABLE]);
   await saveBranch(server.erp, 'kassel');
-  return { ...server, client: await createCustomerClient(server, LOGIN.customerNumber) };
+  await createCustomerClient(server, LOGIN.customerNumber);
+  const { accessToken } = await createSession(server.guest);
+  const { commerce, catalog } = server.databases;
+  // Each copy creates its own API key under the same name.
+  commerce.delete(apiKeys).run();
+  return { accessToken, commerce: commerce.$client.serialize(), catalog: catalog.$client.serialize() };
+}
+
+// Seeding takes longer than most tests, so each worker seeds once and each test gets a copy.
+let seedSnapshot: ReturnType<typeof createSeedSnapshot> | undefined;
+
+/** Starts a server with `BREAKER`, `CABLE`, the branch `kassel` and a `client` signed in as `LOGIN`. */
+export async function startSeededServer(environment?: Record<string, string>) {
+  const { accessToken, commerce, catalog } = await (seedSnapshot ??= createSeedSnapshot());
+  const dataDirectory = createTemporaryDirectory();
+  writeFileSync(getDataPaths(dataDirectory).commerceDatabase, commerce);
+  writeFileSync(getDataPaths(dataDirectory).catalogDatabase, catalog);
+  const server = await startTestServer({ ...environment, DATA_DIRECTORY: dataDirectory });
+  return { ...server, client: server.createClient(accessToken) };
 }
 
 export async function importProducts(

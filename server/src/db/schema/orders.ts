@@ -62,12 +62,18 @@ export const orderLines = sqliteTable(
 );
 
 /** One lower-case text per order, because SQLite's `LIKE` ignores case for ASCII letters only. */
-export const orderSearchTexts = sqliteTable('order_search_texts', {
-  orderSequence: integer('order_sequence')
-    .primaryKey()
-    .references(() => orders.sequence),
-  text: text('text').notNull(),
-});
+export const orderSearchTexts = sqliteTable(
+  'order_search_texts',
+  {
+    orderSequence: integer('order_sequence')
+      .primaryKey()
+      .references(() => orders.sequence),
+    customerNumber: text('customer_number').notNull(),
+    text: text('text').notNull(),
+  },
+  // The index includes the text, so that a search reads one customer's history from adjacent pages.
+  (table) => [index('order_search_texts_customer').on(table.customerNumber, table.orderSequence, table.text)],
+);
 
 export const orderStatusChanges = sqliteTable(
   'order_status_changes',

@@ -1,21 +1,9 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { branches } from './branches';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-// Both tables hold positive quantities only. A missing row means quantity 0.
-
-export const deliveryStock = sqliteTable('delivery_stock', {
+/** One row per article, because the ERP replaces an article's stock as a whole. No row means no stock. */
+export const stock = sqliteTable('stock', {
   articleNumber: text('article_number').primaryKey(),
-  qty: integer('qty').notNull(),
+  deliveryQty: integer('delivery_qty').notNull(),
+  /** The positive quantities, by branch id. */
+  branchQuantities: text('branch_quantities', { mode: 'json' }).$type<Record<string, number>>().notNull(),
 });
-
-export const branchStock = sqliteTable(
-  'branch_stock',
-  {
-    articleNumber: text('article_number').notNull(),
-    branchId: text('branch_id')
-      .notNull()
-      .references(() => branches.id),
-    qty: integer('qty').notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.articleNumber, table.branchId] })],
-);

@@ -3,6 +3,7 @@ import { identifierSchema, timestampSchema } from '../../http/schemas';
 
 const MAX_BATCH_EVENT_COUNT = 100;
 const MAX_PROPERTY_LENGTH = 200;
+const MAX_PROPERTIES_JSON_LENGTH = 1000;
 
 const propertyValueSchema = z.union([z.string().max(MAX_PROPERTY_LENGTH), z.number(), z.boolean()]);
 
@@ -10,7 +11,13 @@ const analyticsEventSchema = z
   .object({
     name: identifierSchema,
     occurredAt: timestampSchema,
-    properties: z.record(identifierSchema, propertyValueSchema).default({}),
+    properties: z
+      .record(identifierSchema, propertyValueSchema)
+      .refine(
+        (properties) => JSON.stringify(properties).length <= MAX_PROPERTIES_JSON_LENGTH,
+        `Expected at most ${MAX_PROPERTIES_JSON_LENGTH} characters of JSON`,
+      )
+      .default({}),
   })
   .meta({ id: 'AnalyticsEvent' });
 

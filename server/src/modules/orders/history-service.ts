@@ -1,72 +1,90 @@
-import { and, desc, eq, gt, inArray, lt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
 import { isFinalOrderStatus, ORDER_STATUSES } from '@/domain/order-status';
 import type { Database } from '../../db/databases';
-import { branches } from '../../db/schema/branches';
 import { orderLines, orders, orderSearchTexts } from '../../db/schema/orders';
+import type { OrderRepository } from './repository';
 import type { OrderLine, OrderPage, OrderQuery, OrderSummary } from './schemas';
 import { splitSearchWords } from './search-text';
-import { toOrderSummary } from './to-order-summary';
 
 const ORDER_PAGE_SIZE = 30;
 const ACTIVE_STATUSES = ORDER_STATUSES.filter((status) => !isFinalOrderStatus(status));
 
-/** Lists one customer's orders, newest first. */
+/** Lists one customer's orders, newest first. It selects them by index alone, and then loads their rows. */
 export class OrderHistoryService {
-  private readonly selectActiveOrders;
+  private readonly selectPage;
+  private readonly selectByStatus;
   private readonly selectRecentLines;
 
-  constructor(private readonly database: Database) {
-    const isOwn = eq(orders.customerNumber, sql.placeholder('customerNumber'));
-    // The unary plus makes SQLite filter by the status index instead of walking the whole history in order.
-    this.selectActiveOrders = database
-      .select({ order: orders, branchName: branches.name })
+  constructor(
+    database: Database,
+    private readonly orderRepository: OrderRepository,
+  ) {
+    const customerNumber = sql.placeholder('customerNumber');
+    const { orderSequence, text } = orderSearchTexts;
+    // The first word rejects most orders without the cost of the subquery.
+    const containsEveryWord = sql`instr(${text}, ${sql.placeholder('firstWord')}) and not exists (
+      select 1 from json_each(${sql.placeholder('otherWords')}) where not instr(${text}, value))`;
+    this.selectPage = database
+      .select({ sequence: orderSequence })
+      .from(orderSearchTexts)
+      .where(
+        and(
+          eq(orderSearchTexts.customerNumber, customerNumber),
+          lt(orderSequence, sql.placeholder('cursor')),
+          containsEveryWord,
+        ),
+      )
+      .orderBy(desc(orderSequence))
+      .limit(ORDER_PAGE_SIZE + 1)
+      .prepare();
+    this.selectByStatus = database
+      .select({ sequence: orders.sequence })
       .from(orders)
-      .leftJoin(branches, eq(branches.id, orders.branchId))
-      .where(and(isOwn, inArray(orders.status, ACTIVE_STATUSES)))
-      .orderBy(desc(sql`+${orders.sequence}`))
+      .where(and(eq(orders.customerNumber, customerNumber), eq(orders.status, sql.placeholder('status'))))
+      .orderBy(desc(orders.sequence))
       .limit(sql.placeholder('limit'))
       .prepare();
     this.selectRecentLines = database
       .select({ articleNumber: orderLines.articleNumber, qty: orderLines.qty })
       .from(orders)
       .innerJoin(orderLines, eq(orderLines.orderSequence, orders.sequence))
-      .where(and(isOwn, ne(orders.status, 'cancelled')))
+      .where(and(eq(orders.customerNumber, customerNumber), ne(orders.status, 'cancelled')))
       .orderBy(desc(orders.sequence), orderLines.position)
       .limit(sql.placeholder('limit'))
       .prepare();
   }
 
-  listOrders(customerNumber: string, { q = '', cursor, idempotencyKey }: OrderQuery): OrderPage {
-    const conditions = [
-      eq(orders.customerNumber, customerNumber),
-      cursor ? lt(orders.sequence, cursor) : undefined,
-      idempotencyKey ? eq(orders.idempotencyKey, idempotencyKey) : undefined,
-      ...splitSearchWords(q).map((word) => gt(sql`instr(${orderSearchTexts.text}, ${word})`, 0)),
-    ];
-    const rows = this.database
-      .select({ order: orders, branchName: branches.name })
-      .from(orders)
-      .leftJoin(orderSearchTexts, eq(orderSearchTexts.orderSequence, orders.sequence))
-      .leftJoin(branches, eq(branches.id, orders.branchId))
-      .where(and(...conditions))
-      .orderBy(desc(orders.sequence))
-      .limit(ORDER_PAGE_SIZE + 1)
-      .all();
-
-    const pageRows = rows.slice(0, ORDER_PAGE_SIZE);
+  listOrders(customerNumber: string, query: OrderQuery): OrderPage {
+    const sequences = this.listSequences(customerNumber, query);
+    const pageSequences = sequences.slice(0, ORDER_PAGE_SIZE);
     return {
-      items: pageRows.map(({ order, branchName }) => toOrderSummary(order, branchName)),
-      nextCursor: rows.length > ORDER_PAGE_SIZE ? String(pageRows.at(-1)?.order.sequence) : null,
+      items: this.orderRepository.listSummaries(pageSequences),
+      nextCursor: sequences.length > ORDER_PAGE_SIZE ? String(pageSequences.at(-1)) : null,
     };
   }
 
   listActiveOrders(customerNumber: string, limit: number): OrderSummary[] {
-    return this.selectActiveOrders
-      .all({ customerNumber, limit })
-      .map(({ order, branchName }) => toOrderSummary(order, branchName));
+    const sequences = ACTIVE_STATUSES.flatMap((status) =>
+      this.selectByStatus.all({ customerNumber, status, limit }),
+    )
+      .map((row) => row.sequence)
+      .toSorted((left, right) => right - left);
+    return this.orderRepository.listSummaries(sequences.slice(0, limit));
   }
 
   listRecentLines(customerNumber: string, limit: number): Pick<OrderLine, 'articleNumber' | 'qty'>[] {
     return this.selectRecentLines.all({ customerNumber, limit });
+  }
+
+  /** Returns one more than a page if there is a next page. */
+  private listSequences(customerNumber: string, { q = '', cursor, idempotencyKey }: OrderQuery): number[] {
+    if (idempotencyKey) {
+      const row = this.orderRepository.findByIdempotencyKey(customerNumber, idempotencyKey);
+      return row ? [row.sequence] : [];
+    }
+    const [firstWord = '', ...otherWords] = splitSearchWords(q);
+    return this.selectPage
+      .all({ customerNumber, cursor: cursor || Infinity, firstWord, otherWords: JSON.stringify(otherWords) })
+      .map((row) => row.sequence);
   }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, getTableColumns, gt, max, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, max, sql } from 'drizzle-orm';
 import type { OrderStatus } from '@/domain/order-status';
 import type { Database } from '../../db/databases';
 import { branches } from '../../db/schema/branches';
@@ -11,24 +11,29 @@ import {
   orderSearchTexts,
   orderStatusChanges,
 } from '../../db/schema/orders';
-import { prepareInsert, runInTransaction } from '../../db/statements';
+import { createRowDecoder, isInJsonArray, prepareInsert, runInTransaction } from '../../db/statements';
 import { selectPreviewImageUrls } from '../media/image-url';
-import type { Order, OrderLine } from './schemas';
+import type { Order, OrderLine, OrderSummary } from './schemas';
 import { buildSearchText } from './search-text';
 import { toOrderSummary } from './to-order-summary';
 
 const ORDER_NUMBER_PREFIX = 'SO-';
 const ORDER_NUMBER_OFFSET = 100_000;
 
+const SUMMARY_COLUMNS = { ...getTableColumns(orders), branchName: branches.name };
+const decodeSummaryRow = createRowDecoder(SUMMARY_COLUMNS);
+
 type NewOrder = Omit<OrderRow, 'sequence' | 'id' | 'number' | 'status' | 'lineCount' | 'imageUrls'>;
 
 export class OrderRepository {
   private readonly selectById;
   private readonly selectByIdempotencyKey;
+  private readonly selectBySequences;
   private readonly selectLastSequence;
   private readonly selectUserAndBranch;
   private readonly selectLines;
   private readonly selectStatusHistory;
+  private readonly decodeLine;
   private readonly insertOrderRow;
   private readonly insertLine;
   private readonly insertSearchText;
@@ -50,6 +55,13 @@ export class OrderRepository {
           eq(orders.idempotencyKey, sql.placeholder('idempotencyKey')),
         ),
       )
+      .prepare();
+    this.selectBySequences = database
+      .select(SUMMARY_COLUMNS)
+      .from(orders)
+      .leftJoin(branches, eq(branches.id, orders.branchId))
+      .where(isInJsonArray(orders.sequence, 'sequences'))
+      .orderBy(desc(orders.sequence))
       .prepare();
     this.selectLastSequence = database
       .select({ sequence: max(orders.sequence) })
@@ -74,6 +86,7 @@ export class OrderRepository {
       .where(eq(orderStatusChanges.orderSequence, sequence))
       .orderBy(orderStatusChanges.id)
       .prepare();
+    this.decodeLine = createRowDecoder(lineColumns);
     this.insertOrderRow = prepareInsert(database, orders);
     this.insertLine = prepareInsert(database, orderLines);
     this.insertSearchText = prepareInsert(database, orderSearchTexts);
@@ -85,6 +98,14 @@ export class OrderRepository {
 
   findByIdempotencyKey(customerNumber: string, idempotencyKey: string): OrderRow | undefined {
     return this.selectByIdempotencyKey.get({ customerNumber, idempotencyKey });
+  }
+
+  /** Returns the newest order first. */
+  listSummaries(sequences: number[]): OrderSummary[] {
+    return this.selectBySequences
+      .values({ sequences: JSON.stringify(sequences) })
+      .map(decodeSummaryRow)
+      .map((row) => toOrderSummary(row, row.branchName));
   }
 
   listSubmittedAfter(sequence: number, limit: number): OrderRow[] {
@@ -108,7 +129,7 @@ export class OrderRepository {
       requestedDate,
       address,
       branch,
-      lines: this.selectLines.all({ sequence }),
+      lines: this.selectLines.values({ sequence }).map(this.decodeLine),
       statusHistory: this.selectStatusHistory.all({ sequence }),
     };
   }
@@ -126,8 +147,12 @@ export class OrderRepository {
       imageUrls: selectPreviewImageUrls(lines.map((line) => line.imageUrl)),
     };
     this.insertOrderRow(row);
-    for (const [position, line] of lines.entries()) this.insertLine({ ...line, orderSequence, position });
-    this.insertSearchText({ orderSequence, text: buildSearchText(row, lines) });
+    for (const [position, line] of lines.entries()) this.insertLine({ orderSequence, position, ...line });
+    this.insertSearchText({
+      orderSequence,
+      customerNumber: row.customerNumber,
+      text: buildSearchText(row, lines),
+    });
     this.insertStatusChange(orderSequence, row.status, row.createdAt);
     return row;
   }

@@ -36,13 +36,13 @@ export const orderQuerySchema = z.object({
     .optional()
     .describe('Words to find in the number, the reference, the article numbers and the article names'),
   cursor: cursorSchema,
-  idempotencyKey: identifierSchema.optional(),
+  idempotencyKey: identifierSchema.optional().describe('Takes precedence over `q` and `cursor`'),
 });
 
 export const orderFeedQuerySchema = z.object({
   cursor: z
     .string()
-    .regex(/^\d{0,15}(\.[\w-]+)?$/, 'Expected the nextCursor of an earlier response')
+    .regex(/^\d{1,15}(\.[\w-]+)?$/, 'Expected the nextCursor of an earlier response')
     .optional()
     .describe('`nextCursor` of the previous response'),
 });

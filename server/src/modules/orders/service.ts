@@ -1,5 +1,7 @@
 import type { Clock } from '@/domain/clock';
+import { MAX_ORDER_LINE_COUNT } from '@/domain/limits';
 import { isValidStatusTransition, type OrderStatus } from '@/domain/order-status';
+import type { OrderRow } from '../../db/schema/orders';
 import { ApiError, NotFoundError, ValidationError } from '../../http/errors';
 import { type Feed, FEED_PAGE_SIZE } from '../../http/feed';
 import type { OrderRepository } from './repository';
@@ -30,7 +32,7 @@ export class OrderService {
       });
     }
 
-    const rows = this.orderRepository.listSubmittedAfter(Number(sequence), FEED_PAGE_SIZE);
+    const rows = limitLineCount(this.orderRepository.listSubmittedAfter(Number(sequence), FEED_PAGE_SIZE));
     const lastRow = rows.at(-1);
     return {
       items: rows.map((row) => this.orderRepository.loadDetail(row)),
@@ -50,4 +52,14 @@ export class OrderService {
     }
     this.orderRepository.updateStatus(row.sequence, status, this.clock.now().toISOString());
   }
+}
+
+/** Cuts a feed page to as many lines as one order can have, so that it delays no other request. */
+function limitLineCount(rows: OrderRow[]): OrderRow[] {
+  let lineCount = 0;
+  for (const [index, row] of rows.entries()) {
+    lineCount += row.lineCount;
+    if (lineCount > MAX_ORDER_LINE_COUNT && index > 0) return rows.slice(0, index);
+  }
+  return rows;
 }

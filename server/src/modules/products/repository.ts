@@ -1,16 +1,22 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { hasGtinFormat, normalizeGtin } from '@/domain/barcode-gtin';
 import type { Database } from '../../db/databases';
 import { productGtins, type ProductRow, products } from '../../db/schema/catalog';
-import { isInJsonArray } from '../../db/statements';
+import { createRowDecoder, isInJsonArray } from '../../db/statements';
+import { groupBy } from '../../group-by';
 
-const MAX_BARCODE_MATCH_COUNT = 100;
+const MAX_GTIN_MATCH_COUNT = 100;
+
+const decodeRow = createRowDecoder(getTableColumns(products));
+
+/** `code` is a GTIN or, from a shelf label, an article number. Eight digits can be either. */
+export type BarcodeLookup = (code: string) => ProductRow[];
 
 /** Reads catalog rows, which hold nothing that is specific to a customer. */
 export class ProductRepository {
   private readonly selectByIds;
   private readonly selectByArticleNumbers;
-  private readonly selectByGtin;
+  private readonly selectByGtins;
   private readonly selectNewest;
 
   constructor(catalog: Database) {
@@ -20,13 +26,17 @@ export class ProductRepository {
       .from(products)
       .where(isInJsonArray(products.articleNumber, 'articleNumbers'))
       .prepare();
-    this.selectByGtin = catalog
-      .select(getTableColumns(products))
+    const gtin = sql`gtins.value`;
+    const productIdsOfGtin = catalog
+      .select({ id: productGtins.productId })
       .from(productGtins)
-      .innerJoin(products, eq(products.id, productGtins.productId))
-      .where(eq(productGtins.gtin, sql.placeholder('gtin')))
+      .where(eq(productGtins.gtin, gtin))
+      .limit(MAX_GTIN_MATCH_COUNT);
+    this.selectByGtins = catalog
+      .select({ ...getTableColumns(products), gtin })
+      .from(sql`json_each(${sql.placeholder('gtins')}) as gtins`)
+      .innerJoin(products, inArray(products.id, productIdsOfGtin))
       .orderBy(products.isDiscontinued, products.articleNumber)
-      .limit(MAX_BARCODE_MATCH_COUNT)
       .prepare();
     // SQLite uses the partial index only for a literal 1, not for a bound value.
     this.selectNewest = catalog
@@ -39,11 +49,13 @@ export class ProductRepository {
   }
 
   findByArticleNumber(articleNumber: string): ProductRow | undefined {
-    return this.listByArticleNumbers([articleNumber])[0];
+    return this.indexByArticleNumber([articleNumber]).get(articleNumber);
   }
 
   indexByArticleNumber(articleNumbers: string[]): Map<string, ProductRow> {
-    const rows = this.selectByArticleNumbers.all({ articleNumbers: JSON.stringify(articleNumbers) });
+    const rows = this.selectByArticleNumbers
+      .values({ articleNumbers: JSON.stringify(articleNumbers) })
+      .map(decodeRow);
     return new Map(rows.map((row) => [row.articleNumber, row]));
   }
 
@@ -55,18 +67,25 @@ export class ProductRepository {
 
   /** Keeps the order of `ids` and skips unknown ones. */
   listByIds(ids: number[]): ProductRow[] {
-    const rows = this.selectByIds.all({ ids: JSON.stringify(ids) });
+    const rows = this.selectByIds.values({ ids: JSON.stringify(ids) }).map(decodeRow);
     const rowsById = new Map(rows.map((row) => [row.id, row]));
     return ids.flatMap((id) => rowsById.get(id) ?? []);
   }
 
-  /** `code` is a GTIN or, from a shelf label, an article number. Eight digits can be either. */
-  listByBarcode(code: string): ProductRow[] {
-    const gtinMatches = hasGtinFormat(code) ? this.selectByGtin.all({ gtin: normalizeGtin(code) }) : [];
-    return [...this.listByArticleNumbers([code]), ...gtinMatches.filter((row) => row.articleNumber !== code)];
+  /** Reads the products of all `codes` in two queries, and returns a lookup into the result. */
+  loadBarcodeLookup(codes: string[]): BarcodeLookup {
+    const rowsByArticleNumber = this.indexByArticleNumber(codes);
+    const gtins = JSON.stringify([...new Set(codes.filter(hasGtinFormat).map(normalizeGtin))]);
+    const valuesByGtin = groupBy(this.selectByGtins.values({ gtins }), (values) => values.at(-1));
+
+    return (code) => {
+      const gtinRows = (valuesByGtin.get(normalizeGtin(code)) ?? []).map(decodeRow);
+      const articleRow = rowsByArticleNumber.get(code);
+      return articleRow ? [articleRow, ...gtinRows.filter((row) => row.id !== articleRow.id)] : gtinRows;
+    };
   }
 
   listNewest(limit: number): ProductRow[] {
-    return this.selectNewest.all({ limit });
+    return this.selectNewest.values({ limit }).map(decodeRow);
   }
 }

@@ -1,7 +1,7 @@
 import type { ProductRow } from '../../db/schema/catalog';
 import { isDistinctiveCode, type ListItem } from '../../material-lists/list-item';
 import { isRoundedIdentifier } from '../../text-files/spreadsheet-identifier';
-import type { ProductRepository } from '../products/repository';
+import type { BarcodeLookup, ProductRepository } from '../products/repository';
 import type { SearchService } from '../search/service';
 
 const MAX_CANDIDATE_COUNT = 5;
@@ -25,6 +25,15 @@ function toMatchedProducts(products: ProductRow[]): MatchedProduct[] {
   return products.slice(0, MAX_CANDIDATE_COUNT).map((product) => ({ product, unmatchedTerms: [] }));
 }
 
+/** Labels print an EAN in groups of digits. */
+function removeDigitGrouping(identifier: string): string {
+  return /^[\d ]+$/.test(identifier) ? identifier.replaceAll(' ', '') : identifier;
+}
+
+function listPaddedCodes(code: string): string[] {
+  return /^\d+$/.test(code) ? STRIPPED_ZEROS.map((zeros) => zeros + code) : [];
+}
+
 /** Finds the products that a row of a material list may mean. */
 export class ItemMatcher {
   constructor(
@@ -32,9 +41,18 @@ export class ItemMatcher {
     private readonly search: SearchService,
   ) {}
 
-  matchItem(item: ListItem): ItemMatch {
+  /** Looks up the identifiers of all `items` at once, and returns a function that matches one of them. */
+  prepareMatching(items: ListItem[]): (item: ListItem) => ItemMatch {
+    const spellings = items
+      .flatMap((item) => item.identifiers.map(removeDigitGrouping))
+      .flatMap((code) => [code, code.toUpperCase(), ...listPaddedCodes(code)]);
+    const listByBarcode = this.productRepository.loadBarcodeLookup([...new Set(spellings)]);
+    return (item) => this.matchItem(item, listByBarcode);
+  }
+
+  private matchItem(item: ListItem, listByBarcode: BarcodeLookup): ItemMatch {
     for (const identifier of new Set(item.identifiers)) {
-      const products = this.listByIdentifier(identifier);
+      const products = this.listByIdentifier(identifier, listByBarcode);
       if (products.length > 0) return this.createExactMatch(identifier, products);
     }
 
@@ -56,21 +74,15 @@ export class ItemMatcher {
     return { identifier, kind: 'discontinued', products: toMatchedProducts(successors) };
   }
 
-  private listByIdentifier(identifier: string): ProductRow[] {
-    // Labels print an EAN in groups of digits.
-    const isNumeric = /^[\d ]+$/.test(identifier);
-    const code = isNumeric ? identifier.replaceAll(' ', '') : identifier;
+  private listByIdentifier(identifier: string, listByBarcode: BarcodeLookup): ProductRow[] {
+    const code = removeDigitGrouping(identifier);
     for (const spelling of new Set([code, code.toUpperCase()])) {
-      const products = this.productRepository.listByBarcode(spelling);
+      const products = listByBarcode(spelling);
       if (products.length > 0) return products;
     }
     if (!isDistinctiveCode(code)) return [];
 
-    const paddedCodes = isNumeric ? STRIPPED_ZEROS.map((zeros) => zeros + code) : [];
-    const products = [
-      ...paddedCodes.flatMap((paddedCode) => this.productRepository.listByBarcode(paddedCode)),
-      ...this.listByPartNumber(identifier),
-    ];
+    const products = [...listPaddedCodes(code).flatMap(listByBarcode), ...this.listByPartNumber(identifier)];
     return [...new Map(products.map((product) => [product.id, product])).values()];
   }
 

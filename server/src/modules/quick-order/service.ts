@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MAX_QUANTITY, normalizeQuantity } from '@/domain/quantity';
 import { ApiError, ValidationError } from '../../http/errors';
 import { mapInTimeSlices } from '../../map-in-time-slices';
@@ -10,9 +11,8 @@ import type { BuyerContext, ProductService } from '../products/service';
 import type { ItemMatch, ItemMatcher } from './item-matcher';
 import type { QuickOrderCandidate, QuickOrderRow } from './schemas';
 
-const ROWS_PER_STOCK_QUERY = 50;
-
-type MatchedRow = { row: ListRow; match: ItemMatch };
+/** The rows of a batch share their catalog and stock queries. */
+const BATCH_ROW_COUNT = 50;
 
 export class QuickOrderService {
   constructor(
@@ -20,27 +20,25 @@ export class QuickOrderService {
     private readonly products: ProductService,
   ) {}
 
-  async resolveList(bytes: Buffer, buyer: BuyerContext): Promise<QuickOrderRow[]> {
+  /** Stops early once `isAborted` tells that nobody waits for the result. */
+  async resolveList(bytes: Buffer, buyer: BuyerContext, isAborted: () => boolean): Promise<QuickOrderRow[]> {
     const rows = await readMaterialList(bytes).catch(throwApiError);
-    const matchedRows = await mapInTimeSlices(rows, (row) => ({ row, match: this.matcher.matchItem(row) }));
-    const batches = await mapInTimeSlices(splitIntoBatches(matchedRows), (batch) =>
-      this.resolveBatch(batch, buyer),
-    );
-    return batches.flat();
+    const resolvedRows: QuickOrderRow[] = [];
+    for (let start = 0; start < rows.length && !isAborted(); start += BATCH_ROW_COUNT) {
+      resolvedRows.push(...(await this.resolveBatch(rows.slice(start, start + BATCH_ROW_COUNT), buyer)));
+      await setImmediate();
+    }
+    return resolvedRows;
   }
 
-  private resolveBatch(batch: MatchedRow[], buyer: BuyerContext): QuickOrderRow[] {
-    const productRows = batch.flatMap(({ match }) => match.products.map(({ product }) => product));
+  private async resolveBatch(rows: ListRow[], buyer: BuyerContext): Promise<QuickOrderRow[]> {
+    const matchItem = this.matcher.prepareMatching(rows);
+    const matchedRows = await mapInTimeSlices(rows, (row) => ({ row, match: matchItem(row) }));
+    const productRows = matchedRows.flatMap(({ match }) => match.products.map(({ product }) => product));
     const productQueue = this.products.addPricesAndStock(productRows, buyer);
-    return batch.map(({ row, match }) =>
+    return matchedRows.map(({ row, match }) =>
       toQuickOrderRow(row, match, productQueue.splice(0, match.products.length)),
     );
-  }
-}
-
-function* splitIntoBatches(rows: MatchedRow[]): Generator<MatchedRow[]> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STOCK_QUERY) {
-    yield rows.slice(start, start + ROWS_PER_STOCK_QUERY);
   }
 }
 

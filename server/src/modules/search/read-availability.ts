@@ -2,21 +2,19 @@ import type { Database } from '../../db/databases';
 import type { ArticleAvailability } from '../../search/results/availability';
 import type { ArticleStock } from '../stock/schemas';
 
-type StockRow = { articleNumber: string; isDeliverable: number; branchIds: string | null };
+type StockRow = { articleNumber: string; deliveryQty: number; branchQuantities: string };
 
-// One row per article instead of one per branch keeps start-up short with many branches.
-const SELECT_STOCKED_ARTICLES = `
-  SELECT article_number AS articleNumber, qty IS NOT NULL AS isDeliverable, branchIds
-  FROM (SELECT article_number, json_group_array(branch_id) AS branchIds FROM branch_stock GROUP BY article_number)
-  FULL JOIN delivery_stock USING (article_number)`;
+const SELECT_STOCK = `
+  SELECT article_number AS articleNumber, delivery_qty AS deliveryQty, branch_quantities AS branchQuantities
+  FROM stock`;
 
-/** Streams every article that has stock anywhere. */
+/** Streams every article for which the ERP has sent stock. */
 export function* readAvailability(commerce: Database): Generator<ArticleAvailability> {
-  for (const row of commerce.$client.prepare<[], StockRow>(SELECT_STOCKED_ARTICLES).iterate()) {
+  for (const row of commerce.$client.prepare<[], StockRow>(SELECT_STOCK).iterate()) {
     yield {
       articleNumber: row.articleNumber,
-      isDeliverable: row.isDeliverable === 1,
-      branchIds: JSON.parse(row.branchIds ?? '[]'),
+      isDeliverable: row.deliveryQty > 0,
+      branchIds: Object.keys(JSON.parse(row.branchQuantities)),
     };
   }
 }

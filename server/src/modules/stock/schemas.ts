@@ -25,6 +25,7 @@ const articleStockSchema = z.object({
   deliveryQty: z.int().min(0),
   branches: z
     .array(z.object({ branchId: identifierSchema, qty: z.int().min(0) }))
+    .max(MAX_UPDATED_QUANTITY_COUNT)
     .superRefine(requireUnique('branchId')),
 });
 

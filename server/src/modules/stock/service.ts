@@ -1,8 +1,8 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Clock } from '@/domain/clock';
 import type { Database } from '../../db/databases';
 import type { ProductRow } from '../../db/schema/catalog';
-import { branchStock, deliveryStock } from '../../db/schema/stock';
+import { stock } from '../../db/schema/stock';
 import { isInJsonArray, prepareInsert, runInTransaction } from '../../db/statements';
 import type { BranchService } from '../branches/service';
 import type { ArticleStock, StockInfo } from './schemas';
@@ -13,49 +13,37 @@ type StockListener = (items: ArticleStock[]) => void;
 
 export class StockService {
   private readonly listeners: StockListener[] = [];
-  private readonly selectDeliveryStock;
-  private readonly selectBranchStock;
-  private readonly insertDeliveryStock;
-  private readonly insertBranchStock;
+  private readonly selectQuantities;
+  private readonly insertRow;
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly branches: BranchService,
   ) {
-    this.selectDeliveryStock = database
-      .select()
-      .from(deliveryStock)
-      .where(isInJsonArray(deliveryStock.articleNumber, 'articleNumbers'))
+    this.selectQuantities = database
+      .select({
+        articleNumber: stock.articleNumber,
+        deliveryQty: stock.deliveryQty,
+        branchQty: sql<number>`coalesce(${stock.branchQuantities} ->> ${sql.placeholder('branchPath')}, 0)`,
+      })
+      .from(stock)
+      .where(isInJsonArray(stock.articleNumber, 'articleNumbers'))
       .prepare();
-    this.selectBranchStock = database
-      .select({ articleNumber: branchStock.articleNumber, qty: branchStock.qty })
-      .from(branchStock)
-      .where(
-        and(
-          isInJsonArray(branchStock.articleNumber, 'articleNumbers'),
-          eq(branchStock.branchId, sql.placeholder('branchId')),
-        ),
-      )
-      .prepare();
-    this.insertDeliveryStock = prepareInsert(database, deliveryStock);
-    this.insertBranchStock = prepareInsert(database, branchStock);
+    this.insertRow = prepareInsert(database, stock);
   }
 
-  /** Reads the stock of all `products` in two queries, and returns a lookup into the result. */
+  /** Reads the stock of all `products` in one query, and returns a lookup into the result. */
   loadStockLookup(products: StockedProduct[], branchId: string): StockLookup {
     const articleNumbers = JSON.stringify(products.map((product) => product.articleNumber));
-    const deliveryQuantities = indexQuantities(this.selectDeliveryStock.all({ articleNumbers }));
-    const branchQuantities = indexQuantities(this.selectBranchStock.all({ articleNumbers, branchId }));
+    const rows = this.selectQuantities.all({ articleNumbers, branchPath: `$.${JSON.stringify(branchId)}` });
+    const rowsByArticleNumber = new Map(rows.map((row) => [row.articleNumber, row]));
     const fetchedAt = this.clock.now().toISOString();
-    return ({ articleNumber, leadTimeDays }) => ({
-      articleNumber,
-      deliveryQty: deliveryQuantities.get(articleNumber) ?? 0,
-      branchId,
-      branchQty: branchQuantities.get(articleNumber) ?? 0,
-      leadTimeDays,
-      fetchedAt,
-    });
+
+    return ({ articleNumber, leadTimeDays }) => {
+      const { deliveryQty = 0, branchQty = 0 } = rowsByArticleNumber.get(articleNumber) ?? {};
+      return { articleNumber, deliveryQty, branchId, branchQty, leadTimeDays, fetchedAt };
+    };
   }
 
   /** Returns the stock at one branch or, without `branchId`, at every branch. */
@@ -76,21 +64,14 @@ export class StockService {
 
     const articleNumbers = items.map((item) => item.articleNumber);
     runInTransaction(this.database, () => {
-      this.database.delete(deliveryStock).where(inArray(deliveryStock.articleNumber, articleNumbers)).run();
-      this.database.delete(branchStock).where(inArray(branchStock.articleNumber, articleNumbers)).run();
-      for (const item of items) this.insertArticleStock(item);
+      this.database.delete(stock).where(inArray(stock.articleNumber, articleNumbers)).run();
+      for (const item of items) this.insertRow(toStockRow(item));
     });
     for (const listener of this.listeners) listener(items);
   }
-
-  private insertArticleStock({ articleNumber, deliveryQty, branches }: ArticleStock): void {
-    if (deliveryQty > 0) this.insertDeliveryStock({ articleNumber, qty: deliveryQty });
-    for (const { branchId, qty } of branches) {
-      if (qty > 0) this.insertBranchStock({ articleNumber, branchId, qty });
-    }
-  }
 }
 
-function indexQuantities(rows: { articleNumber: string; qty: number }[]): Map<string, number> {
-  return new Map(rows.map((row) => [row.articleNumber, row.qty]));
+function toStockRow({ articleNumber, deliveryQty, branches }: ArticleStock): typeof stock.$inferSelect {
+  const entries = branches.filter(({ qty }) => qty > 0).map(({ branchId, qty }) => [branchId, qty] as const);
+  return { articleNumber, deliveryQty, branchQuantities: Object.fromEntries(entries) };
 }

@@ -43,7 +43,7 @@ export function createSystemRoutes(config: Config, databases: Databases): Route[
 
 /** Serves the OpenAPI document of `routes` and of this route. It is generated on the first request. */
 export function createOpenApiRoute(routes: Route[]): Route {
-  let document: unknown;
+  let document: Promise<unknown> | undefined;
   const openApiRoute: Route = defineRoute({
     method: 'get',
     path: '/openapi.json',

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/databases';
 import { watchListItems, type WatchListRow, watchLists } from '../../db/schema/watch-lists';
 import { isInJsonArray, runInTransaction } from '../../db/statements';
@@ -13,9 +13,14 @@ export class WatchListRepository {
   private readonly selectById;
   private readonly selectByCustomer;
   private readonly selectItems;
+  private readonly selectItemCount;
   private readonly upsertItem;
 
   constructor(private readonly database: Database) {
+    const isCurrentListOfCustomer = and(
+      eq(watchLists.customerNumber, sql.placeholder('customerNumber')),
+      eq(watchLists.isDeleted, false),
+    );
     this.selectById = database
       .select()
       .from(watchLists)
@@ -24,12 +29,7 @@ export class WatchListRepository {
     this.selectByCustomer = database
       .select()
       .from(watchLists)
-      .where(
-        and(
-          eq(watchLists.customerNumber, sql.placeholder('customerNumber')),
-          eq(watchLists.isDeleted, false),
-        ),
-      )
+      .where(isCurrentListOfCustomer)
       .orderBy(desc(watchLists.updatedAt), watchLists.id)
       .prepare();
     this.selectItems = database
@@ -41,6 +41,12 @@ export class WatchListRepository {
       .from(watchListItems)
       .where(and(isInJsonArray(watchListItems.listId, 'listIds'), isNotNull(watchListItems.qty)))
       .orderBy(watchListItems.createdAt, sql`${watchListItems}.rowid`)
+      .prepare();
+    this.selectItemCount = database
+      .select({ itemCount: count(watchListItems.qty) })
+      .from(watchLists)
+      .innerJoin(watchListItems, eq(watchListItems.listId, watchLists.id))
+      .where(isCurrentListOfCustomer)
       .prepare();
     const editedAt = sql.placeholder('editedAt');
     this.upsertItem = database
@@ -71,6 +77,11 @@ export class WatchListRepository {
 
   listItems(listIds: string[]): ItemRow[] {
     return this.selectItems.all({ listIds: JSON.stringify(listIds) });
+  }
+
+  /** Counts the items in all of the customer's lists. */
+  countItems(customerNumber: string): number {
+    return this.selectItemCount.get({ customerNumber })?.itemCount ?? 0;
   }
 
   insertList(list: Pick<WatchListRow, 'id' | 'customerNumber' | 'name'>, editedAt: string): void {

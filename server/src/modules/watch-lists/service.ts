@@ -1,12 +1,13 @@
 import type { Clock } from '@/domain/clock';
+import type { ProductRow } from '../../db/schema/catalog';
 import type { WatchListRow } from '../../db/schema/watch-lists';
 import { groupBy } from '../../group-by';
 import { type ApiError, NotFoundError, ValidationError } from '../../http/errors';
-import { getMainImageUrl, PREVIEW_IMAGE_COUNT, selectPreviewImageUrls } from '../media/image-url';
 import type { ProductRepository } from '../products/repository';
 import type { BuyerContext, ProductService } from '../products/service';
 import type { ItemRow, WatchListRepository } from './repository';
 import type { WatchList, WatchListSummary } from './schemas';
+import { listPreviewArticleNumbers, toSummary } from './to-summary';
 import { type Item, validateItems } from './validate-items';
 
 const MAX_LIST_COUNT = 1000;
@@ -26,7 +27,8 @@ export class WatchListService {
     const rows = this.watchListRepository.listByCustomer(customerNumber);
     const itemRows = this.watchListRepository.listItems(rows.map((row) => row.id));
     const itemRowsByListId = groupBy(itemRows, (item) => item.listId);
-    return rows.map((row) => this.toSummary(row, itemRowsByListId.get(row.id) ?? []));
+    const products = this.loadPreviewProducts([...itemRowsByListId.values()]);
+    return rows.map((row) => toSummary(row, itemRowsByListId.get(row.id) ?? [], products));
   }
 
   getWatchList(listId: string, buyer: BuyerContext): WatchList {
@@ -40,7 +42,7 @@ export class WatchListService {
       qty: quantities.get(product.articleNumber) ?? product.packSize,
       product,
     }));
-    return { ...this.toSummary(row, itemRows), items };
+    return { ...toSummary(row, itemRows, this.loadPreviewProducts([itemRows])), items };
   }
 
   /** Creating an existing list is a write to its name, so that the request can be replayed. */
@@ -81,17 +83,18 @@ export class WatchListService {
     const products = this.productRepository.indexByArticleNumber(
       edit.items.map((item) => item.articleNumber),
     );
-    const { validItems, errors } = validateItems(
-      edit.items,
-      products,
-      this.watchListRepository.listItems([id]),
-    );
+    const { validItems, errors } = validateItems(edit.items, products, {
+      listItems: this.watchListRepository.listItems([id]),
+      customerItemCount: this.watchListRepository.countItems(customerNumber),
+    });
     if (validItems.length > 0) this.watchListRepository.writeItems(id, validItems, this.getWriteTime(edit));
     return errors;
   }
 
   removeItem(customerNumber: string, edit: ListEdit & Pick<Item, 'articleNumber'>): void {
     const { id } = this.getOwnRow(customerNumber, edit.id);
+    // An unknown article is in no list, so its tombstone would only take space.
+    if (!this.productRepository.findByArticleNumber(edit.articleNumber)) return;
     const tombstone = { articleNumber: edit.articleNumber, qty: null };
     this.watchListRepository.writeItems(id, [tombstone], this.getWriteTime(edit));
   }
@@ -108,23 +111,11 @@ export class WatchListService {
   }
 
   private getSummary(customerNumber: string, listId: string): WatchListSummary {
-    return this.toSummary(
-      this.getOwnRow(customerNumber, listId),
-      this.watchListRepository.listItems([listId]),
-    );
+    const itemRows = this.watchListRepository.listItems([listId]);
+    return toSummary(this.getOwnRow(customerNumber, listId), itemRows, this.loadPreviewProducts([itemRows]));
   }
 
-  private toSummary({ id, name, createdAt, updatedAt }: WatchListRow, itemRows: ItemRow[]): WatchListSummary {
-    const articleNumbers = itemRows.slice(0, PREVIEW_IMAGE_COUNT).map((item) => item.articleNumber);
-    const imageUrls = this.productRepository.listByArticleNumbers(articleNumbers).map(getMainImageUrl);
-    return {
-      id,
-      name,
-      createdAt,
-      updatedAt,
-      itemCount: itemRows.length,
-      articleNumbers: itemRows.map((item) => item.articleNumber),
-      imageUrls: selectPreviewImageUrls(imageUrls),
-    };
+  private loadPreviewProducts(itemRowsOfLists: ItemRow[][]): Map<string, ProductRow> {
+    return this.productRepository.indexByArticleNumber(itemRowsOfLists.flatMap(listPreviewArticleNumbers));
   }
 }

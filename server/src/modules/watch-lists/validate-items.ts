@@ -5,22 +5,29 @@ import { type ApiError, NotFoundError, ValidationError } from '../../http/errors
 import type { ItemRow } from './repository';
 
 // A whole list has to fit into one order.
-const MAX_ITEM_COUNT = MAX_ORDER_LINE_COUNT;
+const MAX_LIST_ITEM_COUNT = MAX_ORDER_LINE_COUNT;
+// GET /watchlists names the items of all lists.
+const MAX_CUSTOMER_ITEM_COUNT = 30_000;
 
 export type Item = { articleNumber: string; qty: number };
 
+type StoredState = { listItems: ItemRow[]; customerItemCount: number };
 type ValidatedItems = { validItems: Item[]; errors: Map<string, ApiError> };
 
-/** Splits `items` into those that a list with `storedItems` can take, and errors by article number. */
+/** Splits `items` into those that the list can take, and errors by article number. */
 export function validateItems(
   items: Item[],
   products: Map<string, ProductRow>,
-  storedItems: ItemRow[],
+  { listItems, customerItemCount }: StoredState,
 ): ValidatedItems {
-  const listedArticleNumbers = new Set(storedItems.map((item) => item.articleNumber));
+  const listedArticleNumbers = new Set(listItems.map((item) => item.articleNumber));
+  const otherItemCount = customerItemCount - listItems.length;
+  const capacity = Math.min(MAX_LIST_ITEM_COUNT, MAX_CUSTOMER_ITEM_COUNT - otherItemCount);
   const result: ValidatedItems = { validItems: [], errors: new Map() };
   for (const item of items) {
-    const error = findItemError(item, products.get(item.articleNumber), listedArticleNumbers);
+    const isWithinCapacity =
+      listedArticleNumbers.size < capacity || listedArticleNumbers.has(item.articleNumber);
+    const error = findItemError(item, products.get(item.articleNumber), isWithinCapacity);
     if (error) {
       result.errors.set(item.articleNumber, error);
     } else {
@@ -34,7 +41,7 @@ export function validateItems(
 function findItemError(
   { articleNumber, qty }: Item,
   product: ProductRow | undefined,
-  listedArticleNumbers: Set<string>,
+  isWithinCapacity: boolean,
 ): ApiError | null {
   if (!product) return new NotFoundError('Product', articleNumber);
   if (!isValidQuantity(qty, product.packSize)) {
@@ -43,10 +50,10 @@ function findItemError(
       message: `${qty} is not a multiple of packSize ${product.packSize}`,
     });
   }
-  if (listedArticleNumbers.size >= MAX_ITEM_COUNT && !listedArticleNumbers.has(articleNumber)) {
+  if (!isWithinCapacity) {
     return new ValidationError({
       field: 'articleNumber',
-      message: `A watch list has at most ${MAX_ITEM_COUNT} items`,
+      message: `A watch list has at most ${MAX_LIST_ITEM_COUNT} items, and a customer ${MAX_CUSTOMER_ITEM_COUNT}`,
     });
   }
   return null;
