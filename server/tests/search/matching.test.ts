@@ -13,6 +13,10 @@ describe('notations', () => {
     ['2m', 'Kanal 2000 mm', 'Kanal 200 mm'],
     ['60x40mm', 'Kanal 40x60', 'Kanal 60x60'],
     ['5x16', 'Kabel 5x16', 'Kabel 16x5'],
+    ['0,5 - 4 mm²', 'Klemme bis 4qmm', 'Klemme bis 6qmm'],
+    ['20-26mm', 'Schelle 20-26', 'Schelle 26-32'],
+    ['Anschlussleitung', 'Anschl.leitung', 'Anschl.dose'],
+    ['Kabelbinderhalter', 'Kabelb.halter', 'Kabel-Halter'],
     ['48210', 'Wippe 048210', 'Wippe 148210'],
   ])('%s finds "%s" but not "%s"', (query, expectedName, otherName) => {
     const { searchNames } = createTestEngine([otherName, expectedName]);

@@ -15,7 +15,7 @@ import { readAvailability, toAvailability } from './read-availability';
 const MAX_CACHED_PRICE_LIST_COUNT = 100;
 
 /** Everything that refers to the product indexes of one import. */
-export type LoadedIndex = {
+type LoadedIndex = {
   buildId: string | undefined;
   engine: SearchEngine;
   availability: Availability;

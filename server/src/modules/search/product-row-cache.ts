@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { ProductRow } from '../../db/schema/catalog';
 import type { ProductRepository } from '../products/repository';
 
-const MAX_CACHED_ROW_COUNT = 4000;
+const MAX_CACHED_ROW_COUNT = 2000;
 
 /** The rows of recent results, which the next keystroke mostly shows again. Valid for one import. */
 export class ProductRowCache {

@@ -3,10 +3,9 @@ import type { Databases } from '../../db/databases';
 import type { RankedProduct } from '../../search/search-engine';
 import type { SearchRequest } from '../../search/search-request';
 import type { ProductRepository } from '../products/repository';
-import type { ProductWithStock } from '../products/schemas';
 import type { BuyerContext, ProductService } from '../products/service';
 import type { StockService } from '../stock/service';
-import { LiveIndex, type LoadedIndex } from './live-index';
+import { LiveIndex } from './live-index';
 import { MAX_RESULT_DEPTH, type SearchQuery, type SearchResponse } from './schemas';
 
 export class SearchService {
@@ -32,11 +31,9 @@ export class SearchService {
       },
     );
 
-    const products = this.loadProducts(
-      index,
-      [...productIds, ...partialMatches.map((match) => match.productId)],
-      buyer,
-    );
+    // Products are never deleted, so there is a row for every id.
+    const rows = index.rows.listByIds([...productIds, ...partialMatches.map((match) => match.productId)]);
+    const products = this.products.addPricesAndStock(rows, buyer);
     const partialProducts = products.slice(productIds.length);
     return {
       totalCount,
@@ -60,15 +57,6 @@ export class SearchService {
   /** Ignores case and separators, and skips discontinued products. */
   findIdsByPartNumber(partNumber: string): number[] {
     return this.liveIndex.getCurrent().engine.findIdsByPartNumber(partNumber);
-  }
-
-  /** Returns one product for each id, because products are never deleted. */
-  private loadProducts(index: LoadedIndex, productIds: number[], buyer: BuyerContext): ProductWithStock[] {
-    const rows = index.rows.listByIds(productIds);
-    const rowsWithStock = rows.filter((row) =>
-      index.availability.hasStock(row.articleNumber, buyer.branchId),
-    );
-    return this.products.addPricesAndStock(rows, buyer, rowsWithStock);
   }
 }
 

@@ -1,6 +1,7 @@
 import type Sqlite from 'better-sqlite3';
-import { type Column, getTableColumns } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import { type CategoryRow, type ProductRow, products } from '../../db/schema/catalog';
+import { createRowDecoder } from '../../db/statements';
 
 export type IndexedCategory = Pick<CategoryRow, 'id' | 'parentId' | 'name'>;
 export type IndexedProduct = Omit<
@@ -11,7 +12,7 @@ export type IndexedProduct = Omit<
 /** Streams the products in article number order. Drizzle's driver can only load all rows at once. */
 export function* readProducts(connection: Sqlite.Database): Generator<IndexedProduct> {
   const { description, imageNames, sourcePriceUnit, isNetPrice, ...columns } = getTableColumns(products);
-  const decodeRow = createRowDecoder<IndexedProduct>(columns);
+  const decodeRow = createRowDecoder(columns);
   const columnNames = Object.values(columns).map((column) => column.name);
   const statement = connection.prepare<[], unknown[]>(
     `SELECT ${columnNames.join()} FROM products ORDER BY article_number`,
@@ -23,21 +24,4 @@ export function readCategories(connection: Sqlite.Database): IndexedCategory[] {
   return connection
     .prepare<[], IndexedCategory>('SELECT id, parent_id AS parentId, name FROM categories')
     .all();
-}
-
-/** Returns a function that converts the values of `columns` to a row, as Drizzle's queries do. */
-function createRowDecoder<Row>(columns: Record<keyof Row, Column>): (values: unknown[]) => Row {
-  const fields = Object.entries<Column>(columns).map(([key, column], position) => ({
-    key,
-    column,
-    position,
-  }));
-  const emptyRow: Record<string, unknown> = Object.fromEntries(fields.map(({ key }) => [key, null]));
-  return (values) => {
-    const row = { ...emptyRow };
-    for (const { key, column, position } of fields) {
-      if (values[position] !== null) row[key] = column.mapFromDriverValue(values[position]);
-    }
-    return row as Row;
-  };
 }

@@ -31,8 +31,8 @@ export class TextIndexBuilder {
 
   /** A discontinued product is not searchable, and neither are tokens beyond `MAX_POSITION`. */
   addProduct(product: IndexedProduct): void {
-    const fields = product.isDiscontinued ? [] : [product.name, ...listDetails(product)];
-    const tokensByField = fields.map(tokenize);
+    const fields = product.isDiscontinued ? [] : listSearchedFields(product);
+    const tokensByField = dropRepeatedFields(fields.map(tokenize));
     this.headingLengths.push(getHeadingLength(tokensByField[0] ?? [], product.manufacturer));
     for (const word of findWordsWithUmlauts(fields.join(' '))) this.wordsWithUmlauts.add(word);
 
@@ -111,11 +111,22 @@ function listSuffixes(token: string, tokenId: number): MultimapEntry[] {
 }
 
 /** Descriptions and category names stay out, because they name other products and sizes too. */
-function listDetails({ name, manufacturer, manufacturerPartNo, attributes }: IndexedProduct): string[] {
-  const isInName = (detail: string): boolean => ` ${name} `.includes(` ${detail} `);
-  return [manufacturer, manufacturerPartNo, ...Object.values(attributes)].filter(
-    (detail) => detail !== '' && !isInName(detail),
-  );
+function listSearchedFields(product: IndexedProduct): string[] {
+  return [
+    product.name,
+    product.manufacturer,
+    product.manufacturerPartNo,
+    ...Object.values(product.attributes),
+  ];
+}
+
+/** A field that the name already contains would only make the index larger. */
+function dropRepeatedFields([nameTokens = [], ...otherFields]: string[][]): string[][] {
+  const name = ` ${nameTokens.join(' ')} `;
+  return [
+    nameTokens,
+    ...otherFields.filter((tokens) => tokens.length > 0 && !name.includes(` ${tokens.join(' ')} `)),
+  ];
 }
 
 /**

@@ -7,7 +7,7 @@ import {
   findPhraseNotFollowedBy,
   type LiteralMatches,
 } from './find-phrases';
-import { findCompoundsAround, findCompoundsEndingIn, findInflections } from './find-words';
+import { findAbbreviations, findCompoundsAround, findCompoundsEndingIn, findInflections } from './find-words';
 import { listNotations } from './notations';
 import { isBreakerRating, isPartNumber, MIN_PART_NUMBER_LENGTH } from './shapes';
 import { getWord, isLongWord } from './term';
@@ -105,6 +105,7 @@ function listVariants(
   return [
     ...wholeVariants,
     ...createVariant(QUALITY.inflection, findInflections(index, word)),
+    ...createVariant(QUALITY.abbreviation, findAbbreviations(index, word)),
     ...createVariant(QUALITY.compoundEnd, findCompoundsEndingIn(index, word)),
     ...prefixVariants,
     ...createVariant(QUALITY.compoundMiddle, findCompoundsAround(index, word)),

@@ -2,10 +2,12 @@ import { getAdjacentLists, getList } from '../collections/packed-lists';
 import { findValues } from '../collections/sorted-multimap';
 import { findEqualRange, findPrefixRange, getStringLength } from '../collections/string-table';
 import type { TextIndex } from '../indexing/text-index';
+import { findPhrase } from './find-phrases';
 import { listInflections } from './inflection';
 
 /** Fewer letters around a match are an ending, not a word: "Schütz" is no part of "geschützt". */
 const MIN_INNER_PART_LENGTH = 4;
+const MIN_ABBREVIATED_WORD_LENGTH = 14;
 
 export function findToken(index: TextIndex, token: string): Uint32Array {
   return getAdjacentLists(index.occurrences, findEqualRange(index.tokens, token));
@@ -31,6 +33,27 @@ export function findCompoundsAround(index: TextIndex, word: string): Uint32Array
     .subarray(start, end)
     .filter((_, offset) => getStringLength(keys, start + offset) >= word.length + MIN_INNER_PART_LENGTH);
   return Array.from(tokenIds, (tokenId) => getList(index.occurrences, tokenId));
+}
+
+/** Catalogs shorten the first part of a long compound: "Anschlussleitung" finds "Anschl.leitung". */
+export function findAbbreviations(index: TextIndex, word: string): Uint32Array[] {
+  if (word.length < MIN_ABBREVIATED_WORD_LENGTH) return [];
+  const offsets = Array.from(
+    { length: word.length - 2 * MIN_INNER_PART_LENGTH + 1 },
+    (_, step) => MIN_INNER_PART_LENGTH + step,
+  );
+  const isToken = (text: string): boolean => findToken(index, text).length > 0;
+  const lastPartOffsets = offsets.filter((offset) => isToken(word.slice(offset)));
+
+  // An abbreviation stops before a vowel, which tells it from a first part that is a whole word.
+  const cutOffsets = offsets.filter(
+    (offset) => /[aeiou]/.test(word.charAt(offset)) && isToken(word.slice(0, offset)),
+  );
+  return cutOffsets.flatMap((cutOffset) =>
+    lastPartOffsets
+      .filter((offset) => offset > cutOffset)
+      .flatMap((offset) => findPhrase(index, [word.slice(0, cutOffset), word.slice(offset)]).whole),
+  );
 }
 
 /** Whether the catalog has `word` or one of its forms as a token. */

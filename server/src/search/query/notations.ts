@@ -20,6 +20,7 @@ const RESIDUAL_CURRENTS = [
   { milliamperes: '500', amperes: '0.5' },
 ];
 
+const RANGE_SHAPE = /^(nx)?nnu$/;
 const DIMENSIONS = /^(?<sizes>(?:[a-z]+ )?[\d.]+(?: [xg] [\d.]+)+)(?: q?mm)?$/;
 /** From this size on, two numbers are width and height rather than core count and cross-section. */
 const MIN_SWAPPABLE_SIZE = 15;
@@ -38,6 +39,7 @@ function listNotationTexts(tokens: readonly string[]): string[] {
   const shape = getShape(tokens);
   if (shape === 'n') return listNumberNotations(first);
   if (shape === 'nu') return [...convertUnit(first, second), ...listUnitNotations(first, second)];
+  if (RANGE_SHAPE.test(shape)) return listRangeNotations(tokens);
 
   const sizes = DIMENSIONS.exec(tokens.join(' '))?.groups?.sizes;
   return sizes === undefined ? [] : listDimensionNotations(sizes);
@@ -88,11 +90,19 @@ function listUnitNotations(number: string, unit: string): string[] {
       return [`${number} v ac`, `ac ${number} v`];
     case 'vdc':
       return [`${number} v dc`, `dc ${number} v`, `${number} v ac dc`, `${number} vac dc`];
+    case 'adrig':
+      return [`${number} x`, `${number} g`];
     case 'fach':
       return [`${number} f`, `${number} leiter`];
     default:
       return [];
   }
+}
+
+/** Catalogs drop the unit of a range, or give only its upper end: "bis 4 mm²" for "0,14-4 mm²". */
+function listRangeNotations(tokens: readonly string[]): string[] {
+  const withoutUnit = tokens.slice(0, -1).join(' ');
+  return tokens.at(-1) === 'qmm' ? [withoutUnit, tokens.slice(-2).join(' ')] : [withoutUnit];
 }
 
 function listDimensionNotations(sizes: string): string[] {

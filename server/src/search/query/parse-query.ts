@@ -7,11 +7,13 @@ import { isStopWord } from './vocabulary';
 const MAX_TERM_COUNT = 24;
 
 const QUANTITY_SEPARATOR = /^(\s+|-)$/;
+const RANGE_SEPARATOR = /^ \p{Dash} $/u;
 const LABEL_SEPARATOR = /^[\s.:-]+$/;
 const PART_NUMBER_SEPARATOR = /^[\p{Dash}/.+()]+$/u;
 
 // Shapes as `getShape` writes them, with a space between the two groups.
 const NUMBER_BEFORE_UNIT = /^[nx]*n u$/;
+const TWO_NUMBERS = /^n nu?$/;
 const SPACED_TIMES_SIGN = /n x(n|$)|nx n/;
 
 /** Type A and type AC are different safety devices, so the one is never completed to the other. */
@@ -45,10 +47,11 @@ function continuesTerm(left: string[], separator: string, right: string[]): bool
   );
 }
 
-/** "40 A", "3-polig", "3 x 1,5" */
+/** "40 A", "3-polig", "3 x 1,5", "0,5 - 4" */
 function continuesQuantity(left: string[], separator: string, right: string[]): boolean {
-  if (!QUANTITY_SEPARATOR.test(separator)) return false;
   const shape = `${getShape(left)} ${getShape(right)}`;
+  if (RANGE_SEPARATOR.test(separator)) return TWO_NUMBERS.test(shape);
+  if (!QUANTITY_SEPARATOR.test(separator)) return false;
   return NUMBER_BEFORE_UNIT.test(shape) || SPACED_TIMES_SIGN.test(shape);
 }
 

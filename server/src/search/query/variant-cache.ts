@@ -5,8 +5,8 @@ import { findEquivalentVariants, findLiteralVariants } from './find-variants';
 import { countOccurrences, type Variant } from './variant';
 
 // Sizes are counted in occurrences of four bytes each.
-const MAX_CACHE_SIZE = 2_000_000;
-const MAX_ENTRY_SIZE = 200_000;
+const MAX_CACHE_SIZE = 1_000_000;
+const MAX_ENTRY_SIZE = 50_000;
 const ENTRY_OVERHEAD = 300;
 
 /** Remembers recent lookups, because each keystroke sends the earlier terms of a query again. */

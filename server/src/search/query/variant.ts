@@ -9,6 +9,7 @@ export const QUALITY = {
   final: 1.05,
   whole: 1,
   inflection: 0.98,
+  abbreviation: 0.98,
   notation: 0.98,
   synonym: 0.98,
   /** The last part of a German compound says what the thing is. */

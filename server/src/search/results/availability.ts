@@ -19,12 +19,6 @@ export class Availability {
     return branchStock;
   }
 
-  hasStock(articleNumber: string, branchId: string): boolean {
-    const productIndex = findByArticleNumber(this.products, articleNumber);
-    if (productIndex === undefined) return false;
-    return this.deliverable.has(productIndex) || this.getBranchStock(branchId).has(productIndex);
-  }
-
   /** Replaces everything known about the article. One that is not in the catalog is ignored. */
   update({ articleNumber, isDeliverable, branchIds }: ArticleAvailability): void {
     const productIndex = findByArticleNumber(this.products, articleNumber);

@@ -19,6 +19,7 @@ export class CandidateSet {
   private readonly termMasks: Int32Array;
   private readonly scores: Int32Array;
   private readonly lastClauseIds: Uint8Array;
+  private readonly resultBuffer: Uint32Array;
 
   constructor(productCount: number) {
     this.members = new Bitset(productCount);
@@ -27,6 +28,7 @@ export class CandidateSet {
     this.termMasks = new Int32Array(productCount);
     this.scores = new Int32Array(productCount);
     this.lastClauseIds = new Uint8Array(productCount);
+    this.resultBuffer = new Uint32Array(productCount);
   }
 
   clear(): void {
@@ -66,18 +68,16 @@ export class CandidateSet {
     return this.scores[this.slots[productIndex] ?? 0] ?? 0;
   }
 
-  /** Returns the members that match every term of `termMask`. */
+  /** Returns the members that match every term of `termMask`. The next call overwrites the result. */
   listMatching(termMask: number): Uint32Array {
-    const matching = new Uint32Array(this.size);
     let count = 0;
     for (let slot = 0; slot < this.size; slot += 1) {
       if (((this.termMasks[slot] ?? 0) & termMask) !== termMask) continue;
-      matching[count] = this.productIndexes[slot] ?? 0;
+      this.resultBuffer[count] = this.productIndexes[slot] ?? 0;
       count += 1;
     }
-    return count < MIN_SORTED_COUNT
-      ? matching.subarray(0, count)
-      : sortDistinct(matching.subarray(0, count), this.slots.length);
+    const matching = this.resultBuffer.subarray(0, count);
+    return count < MIN_SORTED_COUNT ? matching : sortDistinct(matching, this.slots.length);
   }
 
   /** Returns the `limit` eligible members with the highest scores. */
