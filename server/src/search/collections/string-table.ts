@@ -1,7 +1,12 @@
 import { findPartitionPoint, type IndexRange } from './binary-search';
 
-/** Sorted strings in one piece of text, so that the garbage collector sees one object instead of a million. */
-export type StringTable = { text: string; offsets: Uint32Array };
+const MAX_BYTE = 0xff;
+
+/**
+ * Sorted strings, with the UTF-16 code units of string i from `offsets[i]` to `offsets[i + 1]`.
+ * Typed arrays are outside the JavaScript heap, which grows to a multiple of its content between collections.
+ */
+export type StringTable = { codeUnits: Uint8Array | Uint16Array; offsets: Uint32Array };
 
 export function createStringTable(sortedStrings: readonly string[]): StringTable {
   const offsets = new Uint32Array(sortedStrings.length + 1);
@@ -10,11 +15,16 @@ export function createStringTable(sortedStrings: readonly string[]): StringTable
     offset += value.length;
     offsets[index + 1] = offset;
   }
-  return { text: sortedStrings.join(''), offsets };
+  return { codeUnits: toCodeUnits(sortedStrings.join('')), offsets };
 }
 
 export function getString(table: StringTable, index: number): string {
-  return table.text.slice(table.offsets[index], table.offsets[index + 1]);
+  const end = table.offsets[index + 1] ?? 0;
+  let text = '';
+  for (let offset = table.offsets[index] ?? 0; offset < end; offset += 1) {
+    text += String.fromCharCode(table.codeUnits[offset] ?? 0);
+  }
+  return text;
 }
 
 export function getStringLength(table: StringTable, index: number): number {
@@ -54,8 +64,13 @@ function comparePrefix(table: StringTable, index: number, prefix: string): numbe
   const offset = table.offsets[index] ?? 0;
   const length = Math.min(getStringLength(table, index), prefix.length);
   for (let position = 0; position < length; position += 1) {
-    const difference = table.text.charCodeAt(offset + position) - prefix.charCodeAt(position);
+    const difference = (table.codeUnits[offset + position] ?? 0) - prefix.charCodeAt(position);
     if (difference !== 0) return difference;
   }
   return length - prefix.length;
+}
+
+function toCodeUnits(text: string): StringTable['codeUnits'] {
+  const codeUnits = new Uint16Array(text.length).map((_, index) => text.charCodeAt(index));
+  return codeUnits.every((codeUnit) => codeUnit <= MAX_BYTE) ? new Uint8Array(codeUnits) : codeUnits;
 }

@@ -7,7 +7,7 @@ import { searchIndexSections as sections } from '../../db/schema/search-index';
 import type { SearchIndex } from './search-index';
 
 /** Increase it whenever the normalizer or a type within `SearchIndex` changes. */
-const FORMAT_VERSION = 4;
+const FORMAT_VERSION = 5;
 
 export class IndexStorage {
   private readonly database: BetterSQLite3Database;

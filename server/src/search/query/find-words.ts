@@ -61,9 +61,11 @@ export function isCatalogWord(index: TextIndex, word: string): boolean {
   return [word, ...listInflections(word)].some((form) => findToken(index, form).length > 0);
 }
 
-/** Whether a token of the catalog contains `word`, or ends in one of its forms. */
+/** Whether a token of the catalog contains `word`, ends in one of its forms or abbreviates it. */
 export function isPartOfCatalogWord(index: TextIndex, word: string): boolean {
   const ranges = [findPrefixRange(index.tokens, word), findPrefixRange(index.wordSuffixes.keys, word)];
   if (ranges.some(({ start, end }) => start < end)) return true;
-  return isCatalogWord(index, word) || findCompoundsEndingIn(index, word).length > 0;
+  return [findInflections, findCompoundsEndingIn, findAbbreviations].some((findOccurrences) =>
+    findOccurrences(index, word).some((occurrences) => occurrences.length > 0),
+  );
 }
