@@ -1,5 +1,6 @@
 type PostalAddress = { street: string | null; postcode: string; city: string };
 
 export function formatAddress({ street, postcode, city }: PostalAddress): string {
-  return street ? `${street}, ${postcode} ${city}` : `${postcode} ${city}`;
+  const locality = `${postcode}\u00A0${city}`;
+  return street ? `${street}, ${locality}` : locality;
 }

@@ -3,7 +3,11 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { HttpMethod, PathWithMethod, RequestOptions, ResponseBody } from './api-types';
 import type { paths } from './schema';
 
-export type SendRequest = (config: AxiosRequestConfig) => Promise<AxiosResponse>;
+export type RequestConfig = Omit<AxiosRequestConfig, 'headers'> & {
+  headers?: Record<string, string | undefined>;
+};
+
+export type SendRequest = (config: RequestConfig) => Promise<AxiosResponse>;
 
 /** Makes the `options` argument optional for an operation without required input. */
 type OptionsArgument<Options> = object extends Options ? [options?: Options] : [options: Options];

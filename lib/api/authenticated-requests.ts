@@ -1,6 +1,6 @@
-import { CanceledError, HttpStatusCode, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { CanceledError, HttpStatusCode, type AxiosResponse } from 'axios';
 
-import { createApiClient, type SendRequest } from './api-client';
+import { createApiClient, type RequestConfig, type SendRequest } from './api-client';
 import { getErrorStatus } from './api-error';
 import type { Schemas } from './api-types';
 
@@ -25,7 +25,7 @@ export function createAuthenticatedSender(options: AuthenticationOptions): SendR
   let tokens = options.initialTokens;
   let pendingRefresh: Promise<void> | null = null;
 
-  async function sendInSession(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  async function sendInSession(config: RequestConfig): Promise<AxiosResponse> {
     if (sessionSignal.aborted) throw new CanceledError(`Session ended before request: url=${config.url}`);
     const headers = { ...config.headers, Authorization: `Bearer ${tokens.accessToken}` };
     const response = await sendRequest({ ...config, headers });

@@ -11,7 +11,7 @@ import { createAccountStore, type AccountStore } from './account-store';
 import { deleteTokens, readTokens, writeTokens } from './token-storage';
 
 /** Why the app, and not the user, ended a session. */
-export type SignOutReason = 'sessionExpired' | 'biometricsFailed' | 'enrolmentChanged';
+type SignOutReason = 'sessionExpired' | 'biometricsFailed' | 'enrolmentChanged';
 
 export type SessionState = {
   status: 'restoring' | 'signedOut' | 'locked' | 'signedIn';

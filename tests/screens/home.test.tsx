@@ -33,7 +33,7 @@ describe('Home', () => {
     };
     await server.erp.put('/integration/offers/{id}', { path: { id: 'breakers' }, body });
 
-    act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
     expect(await screen.findByText('Breaker days')).toBeVisible();
   });

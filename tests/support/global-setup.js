@@ -1,7 +1,7 @@
 const { execFileSync } = require('node:child_process');
 const { mkdtempSync } = require('node:fs');
 const { tmpdir } = require('node:os');
-const { join } = require('node:path');
+const path = require('node:path');
 
 const { buildSync } = require('esbuild');
 
@@ -17,8 +17,8 @@ module.exports = function prepareTestServer() {
     platform: 'node',
   });
 
-  const testDirectory = mkdtempSync(join(tmpdir(), 'ferrule-jest-'));
-  const seedArguments = ['--data-directory', join(testDirectory, 'seed'), '--size', 'small'];
+  const testDirectory = mkdtempSync(path.join(tmpdir(), 'ferrule-jest-'));
+  const seedArguments = ['--data-directory', path.join(testDirectory, 'seed'), '--size', 'small'];
   execFileSync(process.execPath, ['server/.dev-build/seed.js', ...seedArguments]);
   process.env.FERRULE_TEST_DIRECTORY = testDirectory;
   process.env.TZ = 'Europe/Berlin';
