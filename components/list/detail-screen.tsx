@@ -40,7 +40,7 @@ export function DetailScreen({
   );
 
   return (
-    <Screen edges={isEmbedded ? ['top'] : []} header={header} footer={footer}>
+    <Screen edges={isEmbedded ? ['top'] : []} width="detail" header={header} footer={footer}>
       {children}
     </Screen>
   );

@@ -19,7 +19,7 @@ export function SummaryRow({ title, subtitle, totalCents, badge, onPress }: Summ
   return (
     <Touchable feedback="highlight" onPress={onPress}>
       <Column gap="xs" paddingHorizontal="lg" paddingVertical="md">
-        <TitleContainer align="start" gap="xs">
+        <TitleContainer align="start" gap={isLargeText ? 'none' : 'md'}>
           <Text weight="semibold" flex={isLargeText ? undefined : 1} numberOfLines={2}>
             {title}
           </Text>

@@ -88,7 +88,7 @@ function SurchargeBreakdown({ product, quotation }: MetalSurchargeProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   // The link's touch target extends into the space above and below the line.
   overlapping: { marginVertical: -spacing.md },
 });

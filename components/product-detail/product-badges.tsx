@@ -28,5 +28,11 @@ export function ProductBadges({ product }: { product: Schemas['Product'] }): Rea
 }
 
 const styles = StyleSheet.create({
-  badges: { position: 'absolute', inset: spacing.md, gap: spacing.xs, pointerEvents: 'box-none' },
+  badges: {
+    position: 'absolute',
+    inset: spacing.md,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
 });

@@ -46,6 +46,7 @@ function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): React
   return (
     <Screen
       edges={isEmbedded ? ['top'] : []}
+      width="detail"
       isScrollable
       {...pullToRefresh}
       header={isEmbedded && product && <ProductActions product={product} qty={qty} />}

@@ -46,7 +46,7 @@ export function ScannerLayout({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
-            contentContainerStyle={styles.grow}
+            contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
@@ -73,7 +73,7 @@ export function ScannerLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   centered: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   panel: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },

@@ -27,7 +27,7 @@ export function SearchHeader({ criteria, onTextChange }: SearchHeaderProps): Rea
     <>
       <SearchBar
         text={text}
-        placeholder={getPlaceholder(scope, isCompact, t)}
+        placeholder={isCompact ? t.search.fieldLabel : getPlaceholder(scope, t)}
         autoFocus={!isSearchable(criteria)}
         onTextChange={onTextChange}
       />
@@ -37,10 +37,9 @@ export function SearchHeader({ criteria, onTextChange }: SearchHeaderProps): Rea
   );
 }
 
-function getPlaceholder({ categoryId, isNew }: SearchScope, isCompact: boolean, t: Dictionary): string {
+function getPlaceholder({ categoryId, isNew }: SearchScope, t: Dictionary): string {
   if (categoryId !== undefined) return t.search.categoryPlaceholder;
-  if (isNew) return t.search.newProductsPlaceholder;
-  return isCompact ? t.search.fieldLabel : t.search.placeholder;
+  return isNew ? t.search.newProductsPlaceholder : t.search.placeholder;
 }
 
 function ScopeBreadcrumb({ categoryId, isNew }: SearchScope): ReactNode {

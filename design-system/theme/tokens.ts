@@ -4,7 +4,13 @@ export type Spacing = keyof typeof spacing;
 export const radii = { badge: 8, tile: 12, control: 14, card: 16, offer: 20, sheet: 24, full: 999 } as const;
 export type Radius = keyof typeof radii;
 
-export const sizes = { touchTarget: 44, searchField: 48, largeControl: 52, formWidth: 620 } as const;
+export const sizes = {
+  touchTarget: 44,
+  searchField: 48,
+  largeControl: 52,
+  formWidth: 620,
+  detailWidth: 860,
+} as const;
 
 export const durationsMs = { fast: 120, medium: 240, slow: 340 } as const;
 
