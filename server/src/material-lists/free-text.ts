@@ -54,12 +54,17 @@ function isItemWithQuantity(text: string): boolean {
   return quantity.unit === 'meter' ? /\d/.test(description) : description !== '';
 }
 
+/** After a quantity with a unit, bare numbers alone describe the item: "7x Relais, 2 Wechsler". */
+function isEnumeration(texts: string[]): boolean {
+  if (texts.length === 1 || texts.length > MAX_LINE_ITEM_COUNT) return false;
+  const [hasFirstUnit, ...hasLaterUnits] = texts.map(hasQuantityUnit);
+  return texts.every(isItemWithQuantity) && (!hasFirstUnit || hasLaterUnits.includes(true));
+}
+
 /** Splits "10x LS B16, 2x FI 40A" into two rows, but not "2x Patchkabel, 5 m". */
 function splitItems(row: TableRow): TableRow[] {
   const texts = getLine(row).split(ITEM_SEPARATOR);
-  const isEnumeration =
-    texts.length > 1 && texts.length <= MAX_LINE_ITEM_COUNT && texts.every(isItemWithQuantity);
-  return isEnumeration ? texts.map((text) => ({ ...row, rawText: text, cells: [text] })) : [row];
+  return isEnumeration(texts) ? texts.map((text) => ({ ...row, rawText: text, cells: [text] })) : [row];
 }
 
 /** Rewrites the lines of a list without delimiters by the conventions that the list as a whole shows. */

@@ -15,6 +15,8 @@ const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 const TSX_ARGUMENTS = ['--import', 'tsx'];
 
 let seedDirectory: string;
+/** For the tests that change no data. */
+let sharedServer: Awaited<ReturnType<typeof forkDevServer>>;
 
 function runSeed(dataDirectory: string) {
   const seedArguments = ['dev/seed/main.ts', '--size', 'small', '--data-directory', dataDirectory];
@@ -30,15 +32,11 @@ function copySeed() {
   return dataDirectory;
 }
 
-async function startDevServer(dataDirectory = copySeed()) {
+async function forkDevServer(dataDirectory: string) {
   const child = fork('dev/server/main.ts', ['--data-directory', dataDirectory, '--port', '0'], {
     cwd: PROJECT_DIRECTORY,
     execArgv: TSX_ARGUMENTS,
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
-  onTestFinished(async () => {
-    child.kill();
-    await once(child, 'exit');
   });
   const [{ port }] = await once(child, 'message');
   const createClient = () => supertest.agent(`http://127.0.0.1:${port}`);
@@ -48,27 +46,46 @@ async function startDevServer(dataDirectory = copySeed()) {
     return createClient().auth(session.accessToken, { type: 'bearer' });
   }
 
+  async function stopServer() {
+    child.kill();
+    await once(child, 'exit');
+  }
+
   return {
     guest: createClient(),
     erp: createClient().auth(readApiKey(dataDirectory), { type: 'bearer' }),
     signIn,
+    stopServer,
   };
+}
+
+async function startDevServer(dataDirectory = copySeed()) {
+  const server = await forkDevServer(dataDirectory);
+  onTestFinished(server.stopServer);
+  return server;
 }
 
 function listValues(items: Record<string, unknown>[], fieldName: string) {
   return items.map((item) => item[fieldName]);
 }
 
-beforeAll(() => {
-  seedDirectory = mkdtempSync(path.join(tmpdir(), 'ferrule-seed-'));
+beforeAll(async () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'ferrule-seed-'));
+  const sharedDirectory = path.join(directory, 'shared');
+  seedDirectory = path.join(directory, 'seed');
   runSeed(seedDirectory);
-  return () => rmSync(seedDirectory, { recursive: true });
+  cpSync(seedDirectory, sharedDirectory, { recursive: true });
+  sharedServer = await forkDevServer(sharedDirectory);
+
+  return async () => {
+    await sharedServer.stopServer();
+    rmSync(directory, { recursive: true });
+  };
 });
 
 describe('seed', () => {
   it('gives the known articles their stated net prices', async () => {
-    const { signIn } = await startDevServer();
-    const buyer = await signIn(TEST_LOGINS.established);
+    const buyer = await sharedServer.signIn(TEST_LOGINS.established);
     const articles = Object.values(KNOWN_ARTICLES);
 
     const responses = await Promise.all(
@@ -79,8 +96,7 @@ describe('seed', () => {
   });
 
   it('creates an order in every status', async () => {
-    const { signIn } = await startDevServer();
-    const buyer = await signIn(TEST_LOGINS.established);
+    const buyer = await sharedServer.signIn(TEST_LOGINS.established);
 
     const { body } = await buyer.get('/orders');
 
@@ -98,9 +114,7 @@ describe('seed', () => {
 
 describe('development server', () => {
   it('renders a product image on its first request', async () => {
-    const { guest } = await startDevServer();
-
-    const response = await guest.get('/media/sheathed-cable-3.webp');
+    const response = await sharedServer.guest.get('/media/sheathed-cable-3.webp');
 
     expect(response.type).toBe('image/webp');
   });

@@ -71,12 +71,15 @@ describe('text and CSV', () => {
     ]);
   });
 
-  it.each(['2x Patchkabel, 5 m', '2x Patchkabel, 5 m grau', '2x LS, 16 A, 1 polig', '10x Dose, 5 für oben'])(
-    'reads "%s" as one item',
-    async (line) => {
-      expect(await readItems(line)).toHaveLength(1);
-    },
-  );
+  it.each([
+    '2x Patchkabel, 5 m',
+    '2x Patchkabel, 5 m grau',
+    '2x LS, 16 A, 1 polig',
+    '7x Relais, 2 Wechsler',
+    '10x Dose, 5 für oben',
+  ])('reads "%s" as one item', async (line) => {
+    expect(await readItems(line)).toHaveLength(1);
+  });
 
   it('takes a bare number as the quantity if it ends every line', async () => {
     expect(await readItems('NYM 3x1,5 100\nSchalterdose 25\nLS B16 10')).toEqual([

@@ -48,6 +48,27 @@ describe('GET /stock', () => {
     ]);
   });
 
+  it('refuses more than 100 articles for every branch', async () => {
+    const { client } = await startSeededServer();
+    const articles = Array.from({ length: 101 }, () => BREAKER.articleNumber);
+
+    const response = await client.get('/stock').query({ articles });
+
+    expect(listInvalidFields(response)).toEqual(['articles']);
+  });
+
+  it('finds the quantity of a branch whose id has a dot and quotation marks', async () => {
+    const { client, erp } = await startSeededServer();
+    const branchId = '01."Süd"';
+    await saveBranch(erp, encodeURIComponent(branchId));
+    const item = { articleNumber: BREAKER.articleNumber, deliveryQty: 0, branches: [{ branchId, qty: 7 }] };
+    await erp.put('/integration/stock').send({ items: [item] });
+
+    const { items } = await getBody(client, '/stock', { articles: BREAKER.articleNumber, branchId });
+
+    expect(items).toMatchObject([{ branchQty: 7 }]);
+  });
+
   it('reports 0 for an article without stock data', async () => {
     const { client } = await startSeededServer();
 

@@ -12,6 +12,7 @@ import {
   orderStatusChanges,
 } from '../../db/schema/orders';
 import { createRowDecoder, isInJsonArray, prepareInsert, runInTransaction } from '../../db/statements';
+import { groupBy } from '../../group-by';
 import { selectPreviewImageUrls } from '../media/image-url';
 import type { Order, OrderLine, OrderSummary } from './schemas';
 import { buildSearchText } from './search-text';
@@ -21,6 +22,10 @@ const ORDER_NUMBER_PREFIX = 'SO-';
 const ORDER_NUMBER_OFFSET = 100_000;
 
 const SUMMARY_COLUMNS = { ...getTableColumns(orders), branchName: branches.name };
+const { orderSequence: lineSequence, position: linePosition, ...LINE_COLUMNS } = getTableColumns(orderLines);
+
+const decodeOrderRow = createRowDecoder(getTableColumns(orders));
+const decodeLine = createRowDecoder(LINE_COLUMNS);
 const decodeSummaryRow = createRowDecoder(SUMMARY_COLUMNS);
 
 type NewOrder = Omit<OrderRow, 'sequence' | 'id' | 'number' | 'status' | 'lineCount' | 'imageUrls'>;
@@ -30,17 +35,14 @@ export class OrderRepository {
   private readonly selectByIdempotencyKey;
   private readonly selectBySequences;
   private readonly selectLastSequence;
-  private readonly selectUserAndBranch;
+  private readonly selectUsersAndBranches;
   private readonly selectLines;
-  private readonly selectStatusHistory;
-  private readonly decodeLine;
+  private readonly selectStatusChanges;
   private readonly insertOrderRow;
   private readonly insertLine;
   private readonly insertSearchText;
 
   constructor(private readonly database: Database) {
-    const sequence = sql.placeholder('sequence');
-    const { orderSequence, position, ...lineColumns } = getTableColumns(orderLines);
     this.selectById = database
       .select()
       .from(orders)
@@ -67,26 +69,25 @@ export class OrderRepository {
       .select({ sequence: max(orders.sequence) })
       .from(orders)
       .prepare();
-    this.selectUserAndBranch = database
-      .select({ username: users.username, branch: branches })
+    this.selectUsersAndBranches = database
+      .select({ sequence: orders.sequence, username: users.username, branch: branches })
       .from(orders)
       .innerJoin(users, eq(users.id, orders.userId))
       .leftJoin(branches, eq(branches.id, orders.branchId))
-      .where(eq(orders.sequence, sequence))
+      .where(isInJsonArray(orders.sequence, 'sequences'))
       .prepare();
     this.selectLines = database
-      .select(lineColumns)
+      .select({ ...LINE_COLUMNS, lineSequence })
       .from(orderLines)
-      .where(eq(orderSequence, sequence))
-      .orderBy(position)
+      .where(isInJsonArray(lineSequence, 'sequences'))
+      .orderBy(lineSequence, linePosition)
       .prepare();
-    this.selectStatusHistory = database
-      .select({ status: orderStatusChanges.status, changedAt: orderStatusChanges.changedAt })
+    this.selectStatusChanges = database
+      .select()
       .from(orderStatusChanges)
-      .where(eq(orderStatusChanges.orderSequence, sequence))
-      .orderBy(orderStatusChanges.id)
+      .where(isInJsonArray(orderStatusChanges.orderSequence, 'sequences'))
+      .orderBy(orderStatusChanges.orderSequence, orderStatusChanges.id)
       .prepare();
-    this.decodeLine = createRowDecoder(lineColumns);
     this.insertOrderRow = prepareInsert(database, orders);
     this.insertLine = prepareInsert(database, orderLines);
     this.insertSearchText = prepareInsert(database, orderSearchTexts);
@@ -115,22 +116,39 @@ export class OrderRepository {
       .where(gt(orders.sequence, sequence))
       .orderBy(orders.sequence)
       .limit(limit)
-      .all();
+      .values()
+      .map(decodeOrderRow);
   }
 
   loadDetail(row: OrderRow): Order {
-    const { sequence, customerNumber, note, requestedDate, address } = row;
-    const { username = '', branch = null } = this.selectUserAndBranch.get({ sequence }) ?? {};
-    return {
-      ...toOrderSummary(row, branch?.name ?? null),
-      customerNumber,
-      username,
-      note,
-      requestedDate,
-      address,
-      branch,
-      lines: this.selectLines.values({ sequence }).map(this.decodeLine),
-      statusHistory: this.selectStatusHistory.all({ sequence }),
+    return this.loadDetailLookup([row])(row);
+  }
+
+  /** Reads the details of all `rows` in three queries, and returns a lookup into the result. */
+  loadDetailLookup(rows: OrderRow[]): (row: OrderRow) => Order {
+    const sequences = JSON.stringify(rows.map((row) => row.sequence));
+    const usersAndBranches = new Map(
+      this.selectUsersAndBranches.all({ sequences }).map((row) => [row.sequence, row]),
+    );
+    const lineValues = groupBy(this.selectLines.values({ sequences }), (values) => values.at(-1));
+    const statusChanges = groupBy(this.selectStatusChanges.all({ sequences }), (row) => row.orderSequence);
+
+    return (row) => {
+      const { sequence, customerNumber, note, requestedDate, address } = row;
+      const { username = '', branch = null } = usersAndBranches.get(sequence) ?? {};
+      return Object.assign(toOrderSummary(row, branch?.name ?? null), {
+        customerNumber,
+        username,
+        note,
+        requestedDate,
+        address,
+        branch,
+        lines: (lineValues.get(sequence) ?? []).map(decodeLine),
+        statusHistory: (statusChanges.get(sequence) ?? []).map(({ status, changedAt }) => ({
+          status,
+          changedAt,
+        })),
+      });
     };
   }
 

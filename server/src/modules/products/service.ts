@@ -39,13 +39,8 @@ export class ProductService {
     };
   }
 
-  /** A caller that knows which rows have no stock saves their lookup by passing the others. */
-  addPricesAndStock(
-    rows: ProductRow[],
-    { priceList, branchId }: BuyerContext,
-    rowsWithStock = rows,
-  ): ProductWithStock[] {
-    const getStock = this.stock.loadStockLookup(rowsWithStock, branchId);
+  addPricesAndStock(rows: ProductRow[], { priceList, branchId }: BuyerContext): ProductWithStock[] {
+    const getStock = this.stock.loadStockLookup(rows, branchId);
     return rows.map((row) => Object.assign(toProduct(row, priceList), { stock: getStock(row) }));
   }
 

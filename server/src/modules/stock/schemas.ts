@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createRepeatableSchema, identifierSchema, requireUnique, timestampSchema } from '../../http/schemas';
 
 const MAX_QUERIED_ARTICLE_COUNT = 500;
+const MAX_ARTICLE_COUNT_FOR_ALL_BRANCHES = 100;
 const MAX_UPDATED_QUANTITY_COUNT = 5000;
 
 export const stockInfoSchema = z
@@ -15,10 +16,19 @@ export const stockInfoSchema = z
   })
   .meta({ id: 'StockInfo' });
 
-export const stockQuerySchema = z.object({
-  articles: createRepeatableSchema(z.array(identifierSchema).max(MAX_QUERIED_ARTICLE_COUNT)),
-  branchId: identifierSchema.optional().describe('Defaults to every branch'),
-});
+export const stockQuerySchema = z
+  .object({
+    articles: createRepeatableSchema(z.array(identifierSchema).max(MAX_QUERIED_ARTICLE_COUNT)),
+    branchId: identifierSchema.optional().describe('Defaults to every branch'),
+  })
+  .refine(
+    ({ articles, branchId }) =>
+      branchId !== undefined || articles.length <= MAX_ARTICLE_COUNT_FOR_ALL_BRANCHES,
+    {
+      path: ['articles'],
+      error: `Expected at most ${MAX_ARTICLE_COUNT_FOR_ALL_BRANCHES} articles without a branchId`,
+    },
+  );
 
 const articleStockSchema = z.object({
   articleNumber: identifierSchema,
