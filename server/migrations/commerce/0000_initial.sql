@@ -62,6 +62,7 @@ CREATE TABLE `users` (
 	`password_hash` text,
 	`is_disabled` integer DEFAULT false NOT NULL,
 	`default_branch_id` text NOT NULL,
+	`erp_branch_id` text,
 	`biometric_enabled` integer DEFAULT false NOT NULL,
 	`tracking_consent` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`customer_number`) REFERENCES `customers`(`customer_number`) ON UPDATE no action ON DELETE no action,

@@ -113,6 +113,23 @@ describe('PUT /integration/customers/{customerNumber}/users/{username}', () => {
     },
   );
 
+  it.each([
+    { erpBranchId: 'kassel', expected: 'fulda' },
+    { erpBranchId: 'erfurt', expected: 'erfurt' },
+  ])(
+    'gives $expected for $erpBranchId after the user changed from kassel to fulda',
+    async ({ erpBranchId, expected }) => {
+      const { client, erp } = await startSeededServer();
+      await saveBranch(erp, 'fulda');
+      await saveBranch(erp, 'erfurt');
+      await client.patch('/me').send({ defaultBranchId: 'fulda' });
+
+      await saveUser(erp, { defaultBranchId: erpBranchId }).expect(204);
+
+      expect(await getBody(client, '/me')).toHaveProperty('defaultBranchId', expected);
+    },
+  );
+
   it('keeps a user disabled when only the password changes', async () => {
     const { guest, erp } = await startSeededServer();
     await saveUser(erp, { isDisabled: true });

@@ -22,6 +22,8 @@ export const users = sqliteTable(
     defaultBranchId: text('default_branch_id')
       .notNull()
       .references(() => branches.id),
+    /** The ERP's latest `defaultBranchId`, from which the user's own choice can differ. */
+    erpBranchId: text('erp_branch_id'),
     biometricEnabled: integer('biometric_enabled', { mode: 'boolean' }).notNull().default(false),
     trackingConsent: integer('tracking_consent', { mode: 'boolean' }).notNull().default(false),
   },

@@ -28,7 +28,12 @@ export class BranchService {
   }
 
   saveBranch(id: string, { street = null, phone = null, ...fields }: BranchInput): void {
-    const row = { id, street, phone, ...fields };
-    this.database.insert(branches).values(row).onConflictDoUpdate({ target: branches.id, set: row }).run();
+    // Without `id`, because assigning it makes SQLite check the foreign key of every order.
+    const values = { street, phone, ...fields };
+    this.database
+      .insert(branches)
+      .values({ id, ...values })
+      .onConflictDoUpdate({ target: branches.id, set: values })
+      .run();
   }
 }

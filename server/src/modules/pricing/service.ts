@@ -1,16 +1,21 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '@/domain/clock';
 import type { Database } from '../../db/databases';
 import { articlePrices, discounts, metalQuotations } from '../../db/schema/prices';
-import { prepareInsert, runInTransaction } from '../../db/statements';
+import { createRowDecoder, prepareInsert, runInTransaction } from '../../db/statements';
 import type { PriceList } from './calculate-price';
 import type { CustomerPrices, MetalQuotationInput } from './schemas';
 
 const MAX_CACHED_PRICE_LIST_COUNT = 10_000;
 const MAX_CACHED_ENTRY_COUNT = 1_000_000;
 
+const decodeArticlePrice = createRowDecoder(getTableColumns(articlePrices));
+
 export class PricingService {
+  private readonly selectDiscounts;
+  private readonly selectArticlePrices;
+  private readonly selectQuotations;
   private readonly priceLists = new LRUCache<string, PriceList>({
     max: MAX_CACHED_PRICE_LIST_COUNT,
     maxSize: MAX_CACHED_ENTRY_COUNT,
@@ -22,7 +27,20 @@ export class PricingService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    const customerNumber = sql.placeholder('customerNumber');
+    this.selectDiscounts = database
+      .select()
+      .from(discounts)
+      .where(eq(discounts.customerNumber, customerNumber))
+      .prepare();
+    this.selectArticlePrices = database
+      .select()
+      .from(articlePrices)
+      .where(eq(articlePrices.customerNumber, customerNumber))
+      .prepare();
+    this.selectQuotations = database.select().from(metalQuotations).prepare();
+  }
 
   /** Returns the same object until the customer's prices or a metal quotation change. */
   getPriceList(customerNumber: string): PriceList {
@@ -56,17 +74,9 @@ export class PricingService {
   }
 
   private loadPriceList(customerNumber: string): PriceList {
-    const discountRows = this.database
-      .select()
-      .from(discounts)
-      .where(eq(discounts.customerNumber, customerNumber))
-      .all();
-    const priceRows = this.database
-      .select()
-      .from(articlePrices)
-      .where(eq(articlePrices.customerNumber, customerNumber))
-      .all();
-    const quotationRows = this.database.select().from(metalQuotations).all();
+    const discountRows = this.selectDiscounts.all({ customerNumber });
+    const priceRows = this.selectArticlePrices.values({ customerNumber }).map(decodeArticlePrice);
+    const quotationRows = this.selectQuotations.all();
     return {
       discountBasisPointsByGroup: new Map(
         discountRows.map((row) => [row.discountGroup, row.discountBasisPoints]),

@@ -24,7 +24,7 @@ export const userUpdateSchema = userSettingsSchema.partial().meta({ id: 'UserUpd
 
 export const userInputSchema = z
   .object({
-    defaultBranchId: identifierSchema,
+    defaultBranchId: identifierSchema.describe("Replaces the user's own choice only when it changes"),
     password: newPasswordSchema
       .optional()
       .describe('Unchanged if absent. A user without one cannot sign in.'),

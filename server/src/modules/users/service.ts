@@ -56,16 +56,25 @@ export class UserService {
     return this.getUser(userId);
   }
 
-  /** Creates or updates the user and returns its id. */
+  /** Creates or updates the user and returns its id. Repeating a `defaultBranchId` keeps the user's choice. */
   saveUser({ customerNumber, username }: LoginName, defaultBranchId: string): string {
     this.branches.assertExists(defaultBranchId, 'defaultBranchId');
     const normalizedUsername = normalizeUsername(username);
+    const erpBranchId = defaultBranchId;
+    const newBranchId = sql`iif(${eq(users.erpBranchId, erpBranchId)}, ${users.defaultBranchId}, ${erpBranchId})`;
     const { id } = this.database
       .insert(users)
-      .values({ id: randomUUID(), customerNumber, username, normalizedUsername, defaultBranchId })
+      .values({
+        id: randomUUID(),
+        customerNumber,
+        username,
+        normalizedUsername,
+        defaultBranchId,
+        erpBranchId,
+      })
       .onConflictDoUpdate({
         target: [users.customerNumber, users.normalizedUsername],
-        set: { username, defaultBranchId },
+        set: { username, erpBranchId, defaultBranchId: newBranchId },
       })
       .returning({ id: users.id })
       .get();
