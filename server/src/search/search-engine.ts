@@ -39,10 +39,11 @@ export class SearchEngine {
 
     const matchedQuery = this.matchQuery(query);
     const resultPage = this.createPage(this.matcher.listFullMatches(), request, filter, this.getRelevanceKey);
+    const isAccepted: ProductPredicate = (productIndex) => filter.accepts(productIndex);
     const missingRowCount = page === 1 ? Math.min(size, MIN_ROW_COUNT) - resultPage.totalCount : 0;
     return {
       ...resultPage,
-      partialMatches: this.findPartialMatches(matchedQuery, missingRowCount, filter.createPredicate()),
+      partialMatches: this.findPartialMatches(matchedQuery, missingRowCount, isAccepted),
       correctedQuery: formatCorrectedQuery(this.index.text, query, matchedQuery.terms),
     };
   }

@@ -11,6 +11,8 @@ const CANDIDATE_SHARE = 0.012;
 const MIN_CANDIDATE_LIMIT = 2000;
 /** Products that match nothing but the most frequent term rank last, so a few of them are enough. */
 const MAX_LAST_TERM_CANDIDATE_COUNT = 200;
+/** Bounds the search for candidates when `isAdmitted` holds for hardly any product. */
+const MAX_REJECTION_COUNT = 150_000;
 
 export type ProductPredicate = (productIndex: number) => boolean;
 
@@ -19,6 +21,7 @@ export class Matcher {
   private readonly candidates: CandidateSet;
   private allTermsMask = NO_TERM;
   private clauseId = 0;
+  private rejectionCount = 0;
 
   constructor(private readonly products: ProductColumns) {
     this.candidates = new CandidateSet(products.ids.length);
@@ -28,6 +31,7 @@ export class Matcher {
   match({ exactClause, termClauses, adjacencyClauses }: ExpandedQuery, isAdmitted?: ProductPredicate): void {
     this.candidates.clear();
     this.clauseId = 0;
+    this.rejectionCount = 0;
     this.allTermsMask = getTermBit(termClauses.length) - 1;
 
     this.addCandidates(exactClause, Infinity, isAdmitted);
@@ -84,8 +88,10 @@ export class Matcher {
     for (const { occurrences } of clause.alternatives) {
       for (let position = 0; position < occurrences.length && candidates.size < limit; position += 1) {
         const productIndex = getProductIndex(occurrences[position] ?? 0);
-        if (candidates.has(productIndex) || (isAdmitted && !isAdmitted(productIndex))) continue;
-        candidates.add(productIndex, products.baseScores[productIndex] ?? 0);
+        if (candidates.has(productIndex)) continue;
+        if (isAdmitted && !isAdmitted(productIndex)) this.rejectionCount += 1;
+        else candidates.add(productIndex, products.baseScores[productIndex] ?? 0);
+        if (this.rejectionCount > MAX_REJECTION_COUNT) return;
       }
     }
   }

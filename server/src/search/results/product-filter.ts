@@ -1,4 +1,3 @@
-import { Bitset } from '../collections/bitset';
 import type { SearchIndex } from '../indexing/search-index';
 import type { Buyer, Filters } from '../search-request';
 import { FacetSelection, NO_FACET } from './facet-selection';
@@ -40,16 +39,8 @@ export class ProductFilter {
     return { matches, failedFilters, hits: hits.subarray(0, hitCount) };
   }
 
-  /** Returns a test of whether a product passes all filters, which evaluates a rejected product only once. */
-  createPredicate(): (productIndex: number) => boolean {
-    let rejectedProducts: Bitset | undefined;
-    return (productIndex) => {
-      if (rejectedProducts?.has(productIndex)) return false;
-      if (this.getFailedFilters(productIndex) === 0) return true;
-      rejectedProducts ??= new Bitset(this.index.products.ids.length);
-      rejectedProducts.set(productIndex, true);
-      return false;
-    };
+  accepts(productIndex: number): boolean {
+    return this.getFailedFilters(productIndex) === 0;
   }
 
   private getFailedFilters(productIndex: number): number {
