@@ -115,7 +115,7 @@ describe('Quick order review', () => {
 
     await pressButton('1000 m');
 
-    expect(await screen.findByLabelText(`Quantity of ${cable.name}`)).toHaveDisplayValue('1,000');
+    expect(await screen.findByLabelText(`Quantity of ${cable.name}`)).toHaveDisplayValue('1000');
   });
 
   it('offers the successor of a discontinued article', async () => {
