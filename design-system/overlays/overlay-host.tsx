@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, use, useEffect, useReducer, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useReducer, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -43,7 +43,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 export function useOpenSheetRegistration(isOpen: boolean): void {
   const changeOpenSheetCount = use(ChangeOpenSheetCountContext);
 
-  useEffect(() => {
+  // As a layout effect, it moves the toast of a closing sheet to its final outlet before the first paint.
+  useLayoutEffect(() => {
     if (!isOpen) return undefined;
     changeOpenSheetCount?.(1);
     return () => changeOpenSheetCount?.(-1);

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useEffect, useId, type ReactElement } from 'react';
+import { use, useId, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,7 +39,7 @@ function RegisteredOutlet({ host, bottomInset = 0 }: ToastOutletProps): ReactEle
   const { registerOutlet } = useToast();
   const { priority, edge } = HOSTS[host];
 
-  useEffect(() => registerOutlet({ id, priority }), [id, priority, registerOutlet]);
+  useLayoutEffect(() => registerOutlet({ id, priority }), [id, priority, registerOutlet]);
 
   if (!toast || activeOutletId !== id) return null;
 
