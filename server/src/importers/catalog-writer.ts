@@ -1,29 +1,32 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../db/databases';
 import type { ProductRow } from '../db/schema/catalog';
 import { CategoryStore } from './category-store';
 import { ImportError, quoteValue } from './import-error';
 import { createDefaultProduct, mergeProduct } from './merge-product';
+import { getOutcome, type OutcomeCounts, ProductOutcomes } from './product-outcomes';
 import { type ProductRecord, validateProductRecord } from './product-record';
-import { createProductStore, type ProductStore } from './product-store';
+import { ProductStore } from './product-store';
 import type { ReaderContext } from './reader-context';
 
 const MAX_DISCONTINUED_SHARE = 1 / 5;
+/** Alternating between reading and writing for each record is slower than doing so for each batch. */
+const BATCH_LENGTH = 100;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 const UNKNOWN_ARTICLE_KIND = 'updates of articles that are not in the catalog';
 
 /** Check digits are not tested, and a spreadsheet may have dropped leading zeros. */
 const EAN_PATTERN = /^(?!0+$)\d{7,14}$/;
 
-type Outcome = 'added' | 'changed' | 'unchanged' | 'discontinued';
-
-export type OutcomeCounts = Record<`${Outcome}Count`, number>;
-
 type WriterOptions = Pick<ReaderContext, 'countSkipped'> & { replace: boolean; force: boolean };
 
-function getOutcome(stored: ProductRow | undefined, merged: ProductRow): Outcome {
-  if (!stored) return 'added';
-  if (merged.isDiscontinued && !stored.isDiscontinued) return 'discontinued';
-  return isDeepStrictEqual(stored, merged) ? 'unchanged' : 'changed';
+function isDeletion({ fields }: ProductRecord): boolean {
+  return fields.isDiscontinued === true && fields.name === undefined;
+}
+
+/** Without a metal, the product would be sold without its surcharge. */
+function validateMetalFields(merged: ProductRow, { fields, location }: ProductRecord): void {
+  if (!fields.metalWeightKgPer1000Units || merged.metalCode !== null) return;
+  throw new ImportError('A metal weight needs a metal, such as CU', { ...location, field: 'metalCode' });
 }
 
 /** The validation and write path of every format. It runs inside the import's transaction. */
@@ -31,15 +34,15 @@ export class CatalogWriter {
   private readonly options: WriterOptions;
   private readonly products: ProductStore;
   private readonly categories: CategoryStore;
-  private readonly outcomesByProductId = new Map<number, Outcome>();
-  private readonly lineNumbersByProductId = new Map<number, number>();
+  private readonly outcomes = new ProductOutcomes();
+  private lineNumbersByProductId: number[] = [];
   private readonly previouslyActiveIds: number[];
   private readonly previousMaxProductId: number;
   private maxProductId: number;
 
   constructor(database: Database, options: WriterOptions) {
     this.options = options;
-    this.products = createProductStore(database);
+    this.products = new ProductStore(database);
     this.categories = new CategoryStore(database);
     this.previouslyActiveIds = options.replace ? this.products.listActiveProductIds() : [];
     this.previousMaxProductId = this.products.getMaxProductId();
@@ -48,19 +51,27 @@ export class CatalogWriter {
 
   /** Writes the records of one source. A source may update an earlier one, but not contradict itself. */
   async writeRecords(records: AsyncIterable<ProductRecord>): Promise<void> {
-    for await (const sourceRecord of records) {
-      const record = validateProductRecord(sourceRecord);
-      if (record.isCategoryAssignment) this.assignCategory(record);
-      else this.writeRecord(record);
+    const batch: ProductRecord[] = [];
+    for await (const record of records) {
+      batch.push(validateProductRecord(record));
+      if (batch.length === BATCH_LENGTH) this.writeBatch(batch.splice(0));
     }
-    this.lineNumbersByProductId.clear();
+    this.writeBatch(batch);
+    this.lineNumbersByProductId = [];
   }
 
   finishCatalog(): OutcomeCounts {
     if (!this.options.force) this.refuseDroppedLeadingZeros();
     if (this.options.replace) this.discontinueMissingProducts();
     this.categories.updateSummaries();
-    return this.countOutcomes();
+    return this.outcomes.countOutcomes();
+  }
+
+  private writeBatch(records: ProductRecord[]): void {
+    for (const record of records) {
+      if (record.isCategoryAssignment) this.assignCategory(record);
+      else this.writeRecord(record);
+    }
   }
 
   private writeRecord(record: ProductRecord): void {
@@ -75,10 +86,11 @@ export class CatalogWriter {
     const outcome = getOutcome(stored, merged);
     if (outcome !== 'unchanged') {
       this.refuseContradiction(merged.id, record);
-      this.products.saveProduct(merged, stored?.eans ?? []);
+      this.products.saveProduct(merged, stored);
     }
-    this.lineNumbersByProductId.set(merged.id, record.location.lineNumber);
-    this.recordOutcome(merged.id, outcome);
+    // An update may delete an article and then create it again.
+    if (!isDeletion(record)) this.lineNumbersByProductId[merged.id] = record.location.lineNumber;
+    this.outcomes.recordOutcome(merged.id, outcome);
   }
 
   private assignCategory({ fields }: ProductRecord): void {
@@ -88,10 +100,11 @@ export class CatalogWriter {
       return;
     }
 
+    const [productId, storedCategoryId] = stored;
     const categoryId = this.categories.resolvePath(fields.categoryPath ?? []);
-    if (categoryId === stored.categoryId) return;
-    this.products.saveCategoryAssignment({ id: stored.id, categoryId });
-    this.recordOutcome(stored.id, 'changed');
+    if (categoryId === storedCategoryId) return;
+    this.products.assignCategory(productId, categoryId);
+    this.outcomes.recordOutcome(productId, 'changed');
   }
 
   /** Returns the row that a new product starts from, or null if `record` is too little to create one. */
@@ -105,19 +118,27 @@ export class CatalogWriter {
     return createDefaultProduct(this.maxProductId, articleNumber);
   }
 
-  private resolveCategory(base: ProductRow, { fields }: ProductRecord): number | null {
-    if (fields.categoryPath) return this.categories.resolvePath(fields.categoryPath);
-    return base.categoryId ?? this.categories.resolvePath(fields.defaultCategoryPath ?? []);
+  private resolveCategory(base: ProductRow, { fields, keepsSubcategory }: ProductRecord): number | null {
+    const { categoryPath, defaultCategoryPath = [] } = fields;
+    if (!categoryPath) return base.categoryId ?? this.categories.resolvePath(defaultCategoryPath);
+
+    const categoryId = this.categories.resolvePath(categoryPath);
+    if (keepsSubcategory && this.categories.isInSubtree(base.categoryId, categoryId)) return base.categoryId;
+    return categoryId;
   }
 
   private applyRecord(base: ProductRow, record: ProductRecord): ProductRow {
-    const { name, isDiscontinued, netPrice } = record.fields;
+    const { name, description, isDiscontinued, netPrice } = record.fields;
     const { countSkipped, replace } = this.options;
     const merged = mergeProduct(base, record, this.resolveCategory(base, record));
 
     // The files of a replacing import are the whole range, so an article in them is on sale again.
     if (replace && name !== undefined) merged.isDiscontinued = isDiscontinued ?? false;
     if (netPrice && !merged.isNetPrice) countSkipped('net prices of articles that have a list price');
+    if (name?.includes(REPLACEMENT_CHARACTER) || description?.includes(REPLACEMENT_CHARACTER)) {
+      countSkipped("parts of texts that are invalid in the file's encoding");
+    }
+    validateMetalFields(merged, record);
 
     const eans = merged.eans.filter((ean) => EAN_PATTERN.test(ean));
     countSkipped('EANs that are not a barcode number', merged.eans.length - eans.length);
@@ -126,7 +147,7 @@ export class CatalogWriter {
   }
 
   private refuseContradiction(productId: number, { fields, location }: ProductRecord): void {
-    const earlierLineNumber = this.lineNumbersByProductId.get(productId);
+    const earlierLineNumber = this.lineNumbersByProductId[productId];
     if (earlierLineNumber === undefined) return;
     throw new ImportError(
       `Article ${quoteValue(fields.articleNumber)} is already on line ${earlierLineNumber} with other values`,
@@ -138,7 +159,7 @@ export class CatalogWriter {
   private refuseDroppedLeadingZeros(): void {
     const duplicate = this.products
       .listZeroPaddedDuplicates(this.previousMaxProductId)
-      .find(({ storedId }) => !this.outcomesByProductId.has(storedId));
+      .find(({ storedId }) => !this.outcomes.hasOutcome(storedId));
     if (!duplicate) return;
     throw new ImportError(
       `The new articleNumber ${quoteValue(duplicate.newArticleNumber)} is the stored ` +
@@ -147,18 +168,12 @@ export class CatalogWriter {
     );
   }
 
-  /** A product that several sources mention counts once, by its first change. */
-  private recordOutcome(productId: number, outcome: Outcome): void {
-    const earlierOutcome = this.outcomesByProductId.get(productId) ?? 'unchanged';
-    if (earlierOutcome === 'unchanged') this.outcomesByProductId.set(productId, outcome);
-  }
-
   private discontinueMissingProducts(): void {
-    const missingIds = this.previouslyActiveIds.filter((id) => !this.outcomesByProductId.has(id));
-    for (const productId of missingIds) this.recordOutcome(productId, 'discontinued');
+    const missingIds = this.previouslyActiveIds.filter((id) => !this.outcomes.hasOutcome(id));
+    for (const productId of missingIds) this.outcomes.recordOutcome(productId, 'discontinued');
 
     const activeCount = this.previouslyActiveIds.length;
-    const { discontinuedCount } = this.countOutcomes();
+    const { discontinuedCount } = this.outcomes.countOutcomes();
     if (!this.options.force && discontinuedCount > activeCount * MAX_DISCONTINUED_SHARE) {
       throw new ImportError(
         `--replace would discontinue ${discontinuedCount} of ${activeCount} articles, which is more than ` +
@@ -166,11 +181,5 @@ export class CatalogWriter {
       );
     }
     for (const productId of missingIds) this.products.discontinueProduct(productId);
-  }
-
-  private countOutcomes(): OutcomeCounts {
-    const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0, discontinuedCount: 0 };
-    for (const outcome of this.outcomesByProductId.values()) counts[`${outcome}Count`] += 1;
-    return counts;
   }
 }

@@ -5,22 +5,27 @@ import { categories, type CategoryRow, products } from '../db/schema/catalog';
 /** Resolves category paths to stable ids, and keeps the categories' summary columns current. */
 export class CategoryStore {
   private readonly database: Database;
-  private readonly idsByKey = new Map<string, number>();
+  private readonly childIdsByParentId = new Map<number | null, Map<string, number>>();
+  private readonly parentIdsById = new Map<number, number | null>();
 
   constructor(database: Database) {
     this.database = database;
-    for (const { id, parentId, name } of database.select().from(categories).all()) {
-      this.idsByKey.set(createKey(parentId, name), id);
-    }
+    for (const row of database.select().from(categories).all()) this.cacheCategory(row);
   }
 
   /** Returns the id of the path's last category, or null for an empty path. Creates missing categories. */
   resolvePath(categoryPath: string[]): number | null {
     let categoryId: number | null = null;
     for (const name of categoryPath) {
-      categoryId = this.idsByKey.get(createKey(categoryId, name)) ?? this.insertCategory(categoryId, name);
+      categoryId =
+        this.childIdsByParentId.get(categoryId)?.get(name) ?? this.insertCategory(categoryId, name);
     }
     return categoryId;
+  }
+
+  isInSubtree(categoryId: number | null, rootId: number | null): boolean {
+    if (categoryId === null) return false;
+    return categoryId === rootId || this.isInSubtree(this.parentIdsById.get(categoryId) ?? null, rootId);
   }
 
   /** Recomputes `productCount` and `imageName` of every category from the products in its subtree. */
@@ -41,9 +46,15 @@ export class CategoryStore {
   }
 
   private insertCategory(parentId: number | null, name: string): number {
-    const { id } = this.database.insert(categories).values({ parentId, name }).returning().get();
-    this.idsByKey.set(createKey(parentId, name), id);
-    return id;
+    const row = this.database.insert(categories).values({ parentId, name }).returning().get();
+    this.cacheCategory(row);
+    return row.id;
+  }
+
+  private cacheCategory({ id, parentId, name }: CategoryRow): void {
+    const idsByName = this.childIdsByParentId.get(parentId) ?? new Map<string, number>();
+    this.childIdsByParentId.set(parentId, idsByName.set(name, id));
+    this.parentIdsById.set(id, parentId);
   }
 
   /** Largest category first, so that a parent shows the image of its most typical product. */
@@ -64,8 +75,4 @@ export class CategoryStore {
       .orderBy(sql`count(*) desc`, products.categoryId)
       .all();
   }
-}
-
-function createKey(parentId: number | null, name: string): string {
-  return `${parentId}/${name}`;
 }

@@ -40,9 +40,10 @@ function mergeNullable<Value>(value: Value | null | undefined, storedValue: Valu
 }
 
 function mergeAttributes(stored: ProductRow, record: ProductRecord): ProductRow['attributes'] {
+  if (!record.fields.attributes) return stored.attributes;
   const attributes = new Map(record.replacesAttributes ? [] : Object.entries(stored.attributes));
   const storedNames = [...attributes.keys()];
-  for (const [name, value] of record.fields.attributes ?? []) {
+  for (const [name, value] of record.fields.attributes) {
     // A header retyped in capitals means the stored attribute, not a second one.
     const key = storedNames.find((storedName) => storedName.toLowerCase() === name.toLowerCase()) ?? name;
     if (value === '') attributes.delete(key);
@@ -72,7 +73,10 @@ export function mergeProduct(
     categoryId,
     unit: fields.unit ?? stored.unit,
     packSize: fields.packSize ?? stored.packSize,
-    ...price,
+    listPriceCents: price.listPriceCents,
+    priceUnit: price.priceUnit,
+    sourcePriceUnit: price.sourcePriceUnit,
+    isNetPrice: price.isNetPrice,
     // A net price already includes the discount.
     discountGroup: price.isNetPrice ? null : mergeNullable(fields.discountGroup, stored.discountGroup),
     isStockItem: fields.isStockItem ?? stored.isStockItem,

@@ -5,6 +5,7 @@ import { type ProductGroupRow, productGroups } from '../db/schema/catalog';
 export class ProductGroupStore {
   private readonly database: Database;
   private readonly groupsByKey: Map<string | null, ProductGroupRow>;
+  private readonly cachedPathsByKey = new Map<string, string[]>();
 
   constructor(database: Database) {
     const groups = database.select().from(productGroups).all();
@@ -19,18 +20,28 @@ export class ProductGroupStore {
       .onConflictDoUpdate({ target: productGroups.key, set: group })
       .run();
     this.groupsByKey.set(group.key, group);
+    this.cachedPathsByKey.clear();
   }
 
   /** Returns the names from the top group down to `key`, or undefined if none of them has a name. */
   findCategoryPath(key: string): string[] | undefined {
+    let categoryPath = this.cachedPathsByKey.get(key);
+    if (!categoryPath) {
+      categoryPath = this.buildCategoryPath(key);
+      this.cachedPathsByKey.set(key, categoryPath);
+    }
+    return categoryPath.length > 0 ? categoryPath : undefined;
+  }
+
+  private buildCategoryPath(key: string): string[] {
     // A set, because a file can make a group its own ancestor.
-    const lineage = new Set<ProductGroupRow>();
+    const ancestors = new Set<ProductGroupRow>();
     let group = this.groupsByKey.get(key);
-    while (group && !lineage.has(group)) {
-      lineage.add(group);
+    while (group && !ancestors.has(group)) {
+      ancestors.add(group);
       group = this.groupsByKey.get(group.parentKey);
     }
-    const names = [...lineage].map(({ name }) => name).filter((name) => name !== '');
-    return names.length > 0 ? names.toReversed() : undefined;
+    const names = [...ancestors].map(({ name }) => name);
+    return names.filter((name) => name !== '').toReversed();
   }
 }

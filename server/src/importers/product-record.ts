@@ -66,6 +66,8 @@ export type ProductRecord = {
   replacesAttributes?: boolean;
   /** Set if `fields.priceUnit` applies to the supplier's prices from now on, but not to the stored price. */
   keepsStoredPrice?: boolean;
+  /** Set if `fields.categoryPath` names only the upper levels, so a stored category below it stays. */
+  keepsSubcategory?: boolean;
   /** Set if the record only assigns `fields.categoryPath` to a product that is already stored. */
   isCategoryAssignment?: boolean;
   /** The old number of a renumbered article, whose stored values the new one starts from. */

@@ -122,9 +122,14 @@ export async function withSourceFiles<Result>(
   }
 }
 
-/** Yields the text of a file that does not declare its encoding. */
-export async function* readText(file: SourceFile, onProgress?: ProgressListener): AsyncGenerator<string> {
+export async function detectFileEncoding(file: SourceFile): Promise<string> {
   const encoding = await detectEncoding(file.readBytes());
   if (!encoding) throw new ImportError('The file is binary, not text', { fileName: file.name });
+  return encoding;
+}
+
+/** Yields the text of a file that does not declare its encoding. */
+export async function* readText(file: SourceFile, onProgress?: ProgressListener): AsyncGenerator<string> {
+  const encoding = await detectFileEncoding(file);
   yield* decodeText(file.readBytes(onProgress), encoding);
 }

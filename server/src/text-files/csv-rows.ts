@@ -51,7 +51,7 @@ export function findCsvHeader(text: string, isHeader: (cells: string[]) => boole
 }
 
 function countLineBreaks(cells: string[]): number {
-  return cells.reduce((count, cell) => count + (cell.match(LINE_BREAK)?.length ?? 0), 0);
+  return cells.join().match(LINE_BREAK)?.length ?? 0;
 }
 
 /** Yields the rows below `header` that are not empty. */

@@ -16,6 +16,7 @@ export function normalizeLine(text: string): string {
 
 /** Like `normalizeLine`, but keeps line breaks and single empty lines. */
 export function normalizeMultilineText(text: string): string {
+  if (!MAY_NEED_NORMALIZING.test(text)) return text;
   return text
     .split(LINE_BREAK)
     .map(normalizeLine)

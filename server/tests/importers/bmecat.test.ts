@@ -41,11 +41,11 @@ function createPrice(type: string, amount: string, otherElements = '') {
 async function createUpdatedCatalog(transaction: string, mode: string, productContent: string) {
   const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_1_2 });
   const product = `<PRODUCT mode="${mode}"><SUPPLIER_PID>071204</SUPPLIER_PID>${productContent}</PRODUCT>`;
-  await catalog.importFiles(
+  const report = await catalog.importFiles(
     { 'update.xml': `<BMECAT><${transaction}>${product}</${transaction}></BMECAT>` },
     { clock },
   );
-  return catalog;
+  return { ...catalog, report };
 }
 
 async function importPriceBlocks(priceBlocks: string[]) {
@@ -93,6 +93,19 @@ describe('BMEcat 1.2', () => {
     ['ISO-8859-1', iconv.encode(VERSION_1_2.replace('UTF-8', 'ISO-8859-1'), 'iso-8859-1')],
     ['UTF-8 under an old declaration', VERSION_1_2.replace('UTF-8', 'ISO-8859-1')],
     ['UTF-16', iconv.encode(VERSION_1_2.replace('UTF-8', 'UTF-16'), 'utf-16')],
+    ['an HTML entity in the name', VERSION_1_2.replace('Bügelschelle 22', 'B&amp;uuml;gelschelle 22')],
+    ['UTF-8 with a byte order mark', iconv.encode(VERSION_1_2, 'utf-8', { addBOM: true })],
+    [
+      'unescaped HTML in capitals',
+      VERSION_1_2.replace(/<!\[CDATA.*]]>/, 'Für <B>C-Schienen</B>.<BR/>Zinkschicht 50 µm.'),
+    ],
+    [
+      'a first group that has no name',
+      VERSION_1_2.replace(
+        '<ARTICLE_TO_CATALOGGROUP_MAP>',
+        '$&<ART_ID>071204</ART_ID><CATALOG_GROUP_ID>X</CATALOG_GROUP_ID></ARTICLE_TO_CATALOGGROUP_MAP>$&',
+      ),
+    ],
     [
       'unescaped HTML',
       VERSION_1_2.replace(/<!\[CDATA.*]]>/, 'Für <b>C-Schienen</b>.<br/>Zinkschicht 50 µm.'),
@@ -128,6 +141,16 @@ describe('BMEcat 2005', () => {
     const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_2005 }, { language });
 
     expect(catalog.findProduct('000640')?.name).toBe(expectedName);
+  });
+
+  it('takes a default language that is marked in capitals', async () => {
+    const content = VERSION_2005.replace(' default="true"', '')
+      .replace('>ger<', ' default="TRUE">ger<')
+      .replace('>Residual', ' lang="eng">Residual');
+
+    const catalog = await createImportedCatalog({ 'catalog.xml': content }, { language: 'fr' });
+
+    expect(catalog.findProduct('000640')?.name).toBe('Fehlerstromschutzschalter für Wärmepumpen');
   });
 
   it('labels features from the ETIM release', async () => {
@@ -172,6 +195,34 @@ describe('T_UPDATE_PRODUCTS', () => {
       listPriceCents: 1459,
       priceUnit: 10,
     });
+  });
+
+  it("does not take the supplier's own international number as an EAN", async () => {
+    const identifier = '<INTERNATIONAL_PID type="supplier_specific">20481234</INTERNATIONAL_PID>';
+    const details = `<PRODUCT_DETAILS>${identifier}</PRODUCT_DETAILS>`;
+
+    const catalog = await createUpdatedCatalog('T_UPDATE_PRODUCTS', 'update', details);
+
+    expect(catalog.findProduct('071204')?.eans).toEqual(['9521234500049']);
+  });
+
+  it('counts a minimum quantity above the pack size', async () => {
+    const orderDetails = '<PRODUCT_ORDER_DETAILS><QUANTITY_MIN>50</QUANTITY_MIN></PRODUCT_ORDER_DETAILS>';
+
+    const { report } = await createUpdatedCatalog('T_UPDATE_PRODUCTS', 'update', orderDetails);
+
+    expect(report.skippedCounts).toEqual({ 'minimum quantities above the pack size': 1 });
+  });
+
+  it('creates a product again that the same update has deleted', async () => {
+    const catalog = await createImportedCatalog({ 'catalog.xml': VERSION_1_2 });
+    const deletion = '<ARTICLE mode="delete"><SUPPLIER_AID>071204</SUPPLIER_AID></ARTICLE>';
+    const update = VERSION_1_2.replaceAll('T_NEW_CATALOG', 'T_UPDATE_PRODUCTS');
+
+    const report = await catalog.importFiles({ 'update.xml': update.replace('<ARTICLE ', `${deletion}$&`) });
+
+    expect(catalog.findProduct('071204')?.isDiscontinued).toBe(false);
+    expect(report).toMatchObject({ changedCount: 1, discontinuedCount: 0 });
   });
 
   it('discontinues a deleted product', async () => {

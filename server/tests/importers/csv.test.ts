@@ -109,6 +109,18 @@ describe('a product CSV', () => {
     expect(catalog.findProduct('A1')?.categoryPath).toEqual(['Cables', 'Power >1 kV']);
   });
 
+  it('counts a text in another encoding than the rest of a large file', async () => {
+    const rows = Array.from({ length: 30 }, (_, index) => `F${index},Filler,${'ä'.repeat(20_000)}`);
+    const content = Buffer.concat([
+      Buffer.from(joinLines('articleNumber,name,description', ...rows)),
+      iconv.encode('A1,Schütz,', 'windows-1252'),
+    ]);
+
+    const { report } = await createImportedCatalog({ 'products.csv': content });
+
+    expect(report.skippedCounts).toEqual({ "parts of texts that are invalid in the file's encoding": 1 });
+  });
+
   it('counts the values of an unknown column', async () => {
     const { report } = await createCatalogFromCsv('articleNumber,name,Preis', 'A1,Box,2.50', 'A2,Lid,');
 
@@ -164,6 +176,15 @@ describe('an invalid product CSV', () => {
     const result = openTestCatalog().importCsv(['articleNumber,name,listPrice', ...rows]);
 
     await expect(result).rejects.toThrow(`products.csv, ${expectedMessage}`);
+  });
+
+  it('is refused for a metal weight without a metal', async () => {
+    const result = openTestCatalog().importCsv([
+      'articleNumber,name,metalWeightKgPer1000Units',
+      'A1,Cable,43',
+    ]);
+
+    await expect(result).rejects.toThrow('line 2, metalCode: A metal weight needs a metal');
   });
 
   it.each([

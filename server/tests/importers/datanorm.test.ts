@@ -122,6 +122,12 @@ describe('DATANORM 4', () => {
       'A;A;0048210;;;;;;;;;2;;',
       { categoryPath: ['Schaltgeräte'], unit: 'm' },
     ],
+    [
+      'no change of category for the same main group',
+      'A;A;0048210;;;;1;2;;9900;;1;;',
+      { categoryPath: ['Kabel', 'Mantelleitungen'] },
+    ],
+    ['no deleted text as the description', 'D;L;0048210;1;F;;Auslaufartikel;;;;;', { description: '' }],
     ['a copper weight per 100 units', 'B;A;0048210;;;;1;150;250;', { metalWeightKgPer1000Units: 25 }],
     ['the removal of copper', 'B;A;0048210;;;;0;0;0;', { metalCode: null }],
     ['a deletion', 'A;L;0048210;', { isDiscontinued: true, listPriceCents: 10_150 }],
@@ -149,6 +155,23 @@ describe('DATANORM 4', () => {
     const catalog = await createUpdatedCatalog('A;N;N1;00;Pult;;2;0;St;19900;;;;', 'P;A;N1;2;20500;;;;;;;');
 
     expect(catalog.findProduct('N1')?.listPriceCents).toBe(20_500);
+  });
+
+  it('counts a copper weight without a weight code', async () => {
+    const { report } = await createUpdatedCatalog(V4_ARTICLES, 'B;A;0048377;;;;;150;250;');
+
+    expect(report.skippedCounts).toEqual({ 'copper weights without a weight code': 1 });
+  });
+
+  it('joins a long text of hundreds of records in line order', async () => {
+    const lineNumbers = Array.from({ length: 250 }, (_, index) => index + 1);
+    const textRecords = lineNumbers.toReversed().map((number) => `T;N;T1;;${number};;${number};;;;`);
+
+    const catalog = await createImportedCatalog({
+      'DATANORM.001': joinLines('A;N;N1;40;Pult;;1;0;St;100;;;T1;', ...textRecords),
+    });
+
+    expect(catalog.findProduct('N1')?.description).toBe(lineNumbers.join('\n'));
   });
 
   it('counts the price of an unknown article', async () => {
@@ -192,6 +215,12 @@ describe('DATANORM 5', () => {
     expect(catalog.findProduct('AE-15')).toMatchObject(expected);
   });
 
+  it('follows two renumberings in one delivery', async () => {
+    const catalog = await createUpdatedCatalog(V5_ARTICLES, 'B;X;AE-15;AB-15', 'B;X;AB-15;AA-15');
+
+    expect(catalog.findProduct('AA-15')).toMatchObject({ isDiscontinued: false, listPriceCents: 480 });
+  });
+
   it('continues a renumbered article as its successor', async () => {
     const catalog = await createUpdatedCatalog(V5_ARTICLES, 'B;X;AE-15;AE-150');
 
@@ -220,6 +249,7 @@ describe('an invalid DATANORM file', () => {
       V5_ARTICLES.replace('A;N;AE-15', 'A;N;'),
       'line 7, field 3 (article number)',
     ],
+    ['a text without a line number', 'V;050;A\nT;N;T1;1;;Brummfrei', 'line 2, field 5 (text line number)'],
     ['another currency', V5_ARTICLES.replace('EUR', 'CHF'), 'line 1, currency: Expected EUR, found "CHF"'],
     ['version 3', V4_ARTICLES.replace('04EUR', '03EUR'), 'line 1, version: Expected DATANORM 4 or 5'],
     ['an overlong line', 'A;'.repeat(100_000), 'line 1: The line is longer than 10000 characters'],

@@ -75,6 +75,14 @@ describe('an update', () => {
     ]);
   });
 
+  it('stores one barcode for an EAN in two lengths', async () => {
+    const catalog = await createCatalogFromCsv(`${HEADER},ean`, 'A1,Box,9521234500018|09521234500018');
+
+    expect(catalog.database.select().from(productGtins).all()).toEqual([
+      { gtin: '09521234500018', productId: 1 },
+    ]);
+  });
+
   it('recomputes the product count and image of each category', async () => {
     const catalog = await createCatalogFromCsv(
       `${HEADER},categoryPath,images`,
@@ -166,6 +174,14 @@ describe('replace', () => {
 });
 
 describe('the transaction', () => {
+  it('writes a file of several batches completely', async () => {
+    const rows = Array.from({ length: 250 }, (_, index) => `A${index},Box`);
+
+    const catalog = await createCatalogFromCsv(HEADER, ...rows);
+
+    expect(catalog.listProducts()).toHaveLength(250);
+  });
+
   it('leaves the catalog as it was after a refusal', async () => {
     const catalog = await createCatalogFromCsv(HEADER, 'A1,Box');
 

@@ -1,6 +1,6 @@
 import { normalizeLanguageCode } from '../language-code';
 import type { ReaderContext } from '../reader-context';
-import { findChild, findElements, findText, type Languages, type XmlElement } from './xml-element';
+import { findChild, findElements, findText, isTrue, type Languages, type XmlElement } from './xml-element';
 
 /** The import's context with the defaults from the file's HEADER. */
 export type BmecatContext = ReaderContext & {
@@ -13,7 +13,7 @@ export function createBmecatContext(context: ReaderContext, header?: XmlElement)
   const catalog = findChild(header, 'CATALOG');
   const languageElements = findElements(catalog, 'LANGUAGE');
   const defaultLanguage =
-    languageElements.find(({ attributes }) => attributes.default === 'true') ?? languageElements[0];
+    languageElements.find(({ attributes }) => isTrue(attributes.default)) ?? languageElements[0];
   return {
     ...context,
     languages: {

@@ -1,12 +1,13 @@
-import type { SourceLocation } from '../import-error';
 import type { ProductRecord } from '../product-record';
 import { StagingTable } from '../staging-table';
 import type { BmecatContext } from './bmecat-context';
 import { createElementError, findLocalizedTexts, findText, type XmlElement } from './xml-element';
 
+type Assignment = [groupId: string, lineNumber: number];
+
 /** Group ids are unique only within one supplier's catalog. */
 function createGroupKey(groupId: string | undefined, { supplierName }: BmecatContext): string {
-  return ['bmecat', supplierName, groupId].join(';');
+  return `bmecat;${supplierName};${groupId ?? ''}`;
 }
 
 export function saveCatalogGroup(structure: XmlElement, context: BmecatContext): void {
@@ -21,7 +22,7 @@ export function saveCatalogGroup(structure: XmlElement, context: BmecatContext):
 
 /** Collects the assignments of products to groups, which follow the products in a file. */
 export class GroupAssignments {
-  private readonly assignments = new StagingTable<{ groupId: string; location: SourceLocation }>();
+  private readonly assignments = new StagingTable<Assignment>();
 
   addAssignment(map: XmlElement, { countSkipped }: BmecatContext): void {
     const articleNumber = findText(map, 'PROD_ID');
@@ -30,19 +31,27 @@ export class GroupAssignments {
       throw createElementError(map, 'The article number or the group id is missing');
 
     if (map.attributes.mode === 'delete') countSkipped('removals of an article from a group');
-    else if (this.assignments.findValue(articleNumber)) countSkipped('further groups of an article');
-    else this.assignments.mergeValue(articleNumber, { groupId, location: map.location });
+    else this.assignments.addValue(articleNumber, [groupId, map.location.lineNumber]);
   }
 
-  *readRecords(context: BmecatContext): Generator<ProductRecord> {
+  *readRecords(fileName: string, context: BmecatContext): Generator<ProductRecord> {
     const entries = this.assignments.readEntries((ratio) =>
       context.reportProgress({ step: 'Assigning the categories', ratio }),
     );
-    for (const [articleNumber, { groupId, location }] of entries) {
-      const categoryPath = context.productGroups.findCategoryPath(createGroupKey(groupId, context));
-      if (categoryPath)
-        yield { location, fields: { articleNumber, categoryPath }, isCategoryAssignment: true };
-      else context.countSkipped('assignments to a group that no catalog has named');
+    for (const { key: articleNumber, values: assignments } of entries) {
+      let hasCategory = false;
+      for (const [groupId, lineNumber] of assignments) {
+        const categoryPath = context.productGroups.findCategoryPath(createGroupKey(groupId, context));
+        if (hasCategory) {
+          context.countSkipped('further groups of an article');
+        } else if (categoryPath) {
+          hasCategory = true;
+          const fields = { articleNumber, categoryPath };
+          yield { location: { fileName, lineNumber }, fields, isCategoryAssignment: true };
+        } else {
+          context.countSkipped('assignments to a group that no catalog has named');
+        }
+      }
     }
   }
 

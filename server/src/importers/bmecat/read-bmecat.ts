@@ -55,7 +55,7 @@ async function* readRecords(
       lineNumber: 1,
     });
   }
-  yield* groupAssignments.readRecords(context);
+  yield* groupAssignments.readRecords(file.name, context);
 }
 
 /** Reads BMEcat 1.2 and 2005. */

@@ -12,14 +12,20 @@ import {
   findLocalizedTexts,
   findNumber,
   findText,
+  isTrue,
   type XmlElement,
 } from './xml-element';
 
 /** An end tag, a line break or an entity. A bare "<", as in "U<50 V", is not HTML. */
 const HTML_MARKUP = /<\/[a-z]+\d?>|<br\s*\/?>|&#?\w+;/i;
+const BARCODE_TYPE = /^(gtin|ean|upc|$)/i;
 const NEW_PRODUCT_STATUSES = new Set(['new_article', 'new_product']);
 
 const convertHtmlToText = compile({ wordwrap: false, preserveNewlines: true, limits: { maxDepth: 64 } });
+
+function removeHtml(text: string | undefined): string | undefined {
+  return text && HTML_MARKUP.test(text) ? convertHtmlToText(text) : text;
+}
 
 function omitIfEmpty<Item>(items: Item[]): Item[] | undefined {
   return items.length > 0 ? items : undefined;
@@ -32,7 +38,10 @@ function readArticleNumber(product: XmlElement): string {
 }
 
 /** The product's own EANs come before those of its packs. */
-function readEans(product: XmlElement): string[] {
+function readEans(product: XmlElement, { countSkipped }: BmecatContext): string[] {
+  const identifiers = findElements(product, 'PRODUCT_DETAILS', 'INTERNATIONAL_PID');
+  const barcodes = identifiers.filter(({ attributes }) => BARCODE_TYPE.test(attributes.type ?? ''));
+  countSkipped('international article numbers that are not an EAN', identifiers.length - barcodes.length);
   const packs = findElements(
     product,
     'USER_DEFINED_EXTENSIONS',
@@ -40,7 +49,7 @@ function readEans(product: XmlElement): string[] {
     'UDX.EDXF.PACKING_UNIT',
   );
   const elements = [
-    ...findElements(product, 'PRODUCT_DETAILS', 'INTERNATIONAL_PID'),
+    ...barcodes,
     ...findElements(product, 'PRODUCT_DETAILS', 'EAN'),
     ...packs.flatMap((pack) => findElements(pack, 'UDX.EDXF.GTIN')),
   ];
@@ -57,8 +66,8 @@ function readDetails(product: XmlElement, { languages }: BmecatContext): Partial
   const deliveryDays = findNumber(details, 'DELIVERY_TIME');
   const statuses = omitIfEmpty(findElements(details, 'PRODUCT_STATUS'));
   return {
-    name,
-    description: description && HTML_MARKUP.test(description) ? convertHtmlToText(description) : description,
+    name: removeHtml(name),
+    description: removeHtml(description),
     manufacturer: findText(details, 'MANUFACTURER_NAME'),
     manufacturerPartNo: findText(details, 'MANUFACTURER_PID'),
     leadTimeDays: deliveryDays && Math.ceil(deliveryDays),
@@ -72,12 +81,16 @@ function readOrderTerms(product: XmlElement, context: BmecatContext): Partial<Pr
   if (!orderDetails) return price ?? {};
 
   const unit = findText(orderDetails, 'ORDER_UNIT');
+  // Quantities are whole numbers, so an interval such as 0.1 m allows every quantity.
+  const packSize = Math.max(1, findNumber(orderDetails, 'QUANTITY_INTERVAL') ?? 1);
+  if (Number(findText(orderDetails, 'QUANTITY_MIN')) > packSize) {
+    context.countSkipped('minimum quantities above the pack size');
+  }
   return {
     listPrice: price?.listPrice,
     netPrice: price?.netPrice,
     unit: unit && getUnitLabel(unit, context.language),
-    // Quantities are whole numbers, so an interval such as 0.1 m allows every quantity.
-    packSize: Math.max(1, findNumber(orderDetails, 'QUANTITY_INTERVAL') ?? 1),
+    packSize,
     priceUnit: findNumber(orderDetails, 'PRICE_QUANTITY') ?? (price ? 1 : undefined),
   };
 }
@@ -94,7 +107,7 @@ function readEtimExtensions(product: XmlElement, { countSkipped }: BmecatContext
     discountGroup:
       findText(discountGroups, 'UDX.EDXF.DISCOUNT_GROUP_SUPPLIER') ??
       findText(discountGroups, 'UDX.EDXF.DISCOUNT_GROUP_MANUFACTURER'),
-    isStockItem: stockFlag === undefined ? undefined : /^(true|1)$/i.test(stockFlag),
+    isStockItem: stockFlag === undefined ? undefined : isTrue(stockFlag),
   };
 }
 
@@ -131,7 +144,7 @@ export function readProduct(product: XmlElement, context: BmecatContext): Produc
   const featureAttributes = readAttributes(product, context);
   const fields: ProductFields = {
     articleNumber,
-    ean: omitIfEmpty(readEans(product)),
+    ean: omitIfEmpty(readEans(product, context)),
     images: omitIfEmpty(readImageNames(product, context)),
     attributes: [...readTypeAttributes(product, context), ...featureAttributes],
     defaultCategoryPath: findEtimCategoryPath(product, context),

@@ -1,14 +1,15 @@
-import iconv from 'iconv-lite';
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
-import { decodeText, detectEncoding } from '../../text-files/decode-text';
 import { ImportError, quoteValue } from '../import-error';
 import type { ReaderContext } from '../reader-context';
-import { readText, type SourceFile } from '../source-file';
+import type { SourceFile } from '../source-file';
+import { readXmlText } from './read-xml-text';
 import type { XmlElement } from './xml-element';
 
 const ROOT_NAME = 'BMECAT';
 const MAX_DEPTH = 64;
 const MAX_ELEMENT_LENGTH = 10_000_000;
+/** The elements of a short slice are garbage before the next collection, which therefore need not copy them. */
+const SLICE_LENGTH = 4096;
 
 type ElementSelection = {
   /** Elements that are yielded at their end tag, with their descendants. */
@@ -97,8 +98,12 @@ class ElementParser {
     if (!element) return;
     element.text = element.text.trim();
     if (this.openElements.length === 0) this.finishedElements.push(element);
-    // BMEcat names are upper case. Any other element is unescaped HTML, whose text belongs to its parent.
-    if (/^[a-z]/.test(element.name)) this.appendText(formatAsHtml(element));
+    if (this.isUnescapedHtml(element)) this.appendText(formatAsHtml(element));
+  }
+
+  /** BMEcat names are upper case, and a long description has no child elements. */
+  private isUnescapedHtml(element: XmlElement): boolean {
+    return /^[a-z]/.test(element.name) || this.openElements.some(({ name }) => name === 'DESCRIPTION_LONG');
   }
 
   private createError(reason: string): ImportError {
@@ -107,30 +112,17 @@ class ElementParser {
   }
 }
 
-/** Returns the encoding that the XML declaration names, unless it is a form of Unicode. */
-async function readLegacyEncoding(file: SourceFile): Promise<string | undefined> {
-  for await (const chunk of file.readBytes()) {
-    const encoding = /^<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i.exec(chunk.toString('latin1'))?.[1];
-    if (encoding === undefined || iconv.encodingExists(encoding)) return encoding;
-    throw new ImportError('The XML declaration names an unknown encoding', {
-      fileName: file.name,
-      lineNumber: 1,
-    });
-  }
-  return undefined;
-}
-
 /** Streams the selected elements of a BMEcat file, so that only one product is in memory at a time. */
 export async function* readXmlElements(
   file: SourceFile,
   selection: ElementSelection,
   onProgress: ReaderContext['reportProgress'],
 ): AsyncGenerator<XmlElement> {
-  // An editor that saves as UTF-8 leaves the old declaration in place.
-  const isUtf8 = (await detectEncoding(file.readBytes())) === 'utf-8';
-  const encoding = isUtf8 ? 'utf-8' : await readLegacyEncoding(file);
-  const chunks = encoding ? decodeText(file.readBytes(onProgress), encoding) : readText(file, onProgress);
   const parser = new ElementParser(file.name, selection);
-  for await (const chunk of chunks) yield* parser.parseChunk(chunk);
+  for await (const chunk of readXmlText(file, onProgress)) {
+    for (let offset = 0; offset < chunk.length; offset += SLICE_LENGTH) {
+      for (const element of parser.parseChunk(chunk.slice(offset, offset + SLICE_LENGTH))) yield element;
+    }
+  }
   parser.close();
 }

@@ -43,6 +43,11 @@ export function findText(parent: XmlElement | undefined, name: string): string |
   return findChild(parent, name)?.text || undefined;
 }
 
+/** BMEcat allows its truth values in any case. */
+export function isTrue(text: string | undefined): boolean {
+  return /^(true|1)$/i.test(text ?? '');
+}
+
 export function createElementError(element: XmlElement, reason: string): ImportError {
   return new ImportError(reason, { ...element.location, field: element.sourceName });
 }
@@ -65,12 +70,13 @@ export function findLocalizedTexts(
   name: string,
   languages: Languages,
 ): string[] {
-  const translations = findElements(parent, name)
-    .filter(({ text }) => text !== '')
-    .map(({ text, attributes }) => ({
-      text,
-      language: attributes.lang ? normalizeLanguageCode(attributes.lang) : languages.fileDefault,
-    }));
+  const elements = findElements(parent, name).filter(({ text }) => text !== '');
+  if (elements.length < 2) return elements.map(({ text }) => text);
+
+  const translations = elements.map(({ text, attributes }) => ({
+    text,
+    language: attributes.lang ? normalizeLanguageCode(attributes.lang) : languages.fileDefault,
+  }));
   const chosen =
     translations.find(({ language }) => language === languages.preferred) ??
     translations.find(({ language }) => language === languages.fileDefault) ??

@@ -1,12 +1,11 @@
 import { MAX_QUANTITY } from '@/domain/quantity';
+import type { ArticleValues } from './article-values';
 import type { DatanormLine } from './datanorm-line';
-import type { Delivery, StagedArticle } from './delivery';
+import type { Delivery } from './delivery';
 
 export type RecordReader = (line: DatanormLine, delivery: Delivery) => void;
 
-type PriceLayout = { typeFieldNumber: number; priceFieldNumber: number; priceUnit: number | null };
-
-type ArticleValues = Omit<StagedArticle, 'location'>;
+type PriceLayout = { typeFieldNumber: number; priceFieldNumber: number; priceUnit?: number };
 
 const PROCESSING_FLAGS = { N: 'new', A: 'change', L: 'delete', X: 'renumber' } as const;
 
@@ -25,6 +24,24 @@ type ProcessingFlag = (typeof PROCESSING_FLAGS)[keyof typeof PROCESSING_FLAGS];
 
 export function readProcessingFlag(line: DatanormLine): ProcessingFlag {
   return line.getCodedValue(2, 'processing flag', PROCESSING_FLAGS);
+}
+
+/** Counts a T or D record that deletes text. Its lines must not become a description. */
+export function skipTextDeletion(line: DatanormLine, delivery: Delivery): boolean {
+  const isDeletion = line.getText(2).toUpperCase() === 'L';
+  if (isDeletion) delivery.countSkipped('DATANORM T and D records with processing flag L');
+  return isDeletion;
+}
+
+/** Returns undefined for an unused block, which has neither a line number nor `text`. */
+export function readTextLineNumber(
+  line: DatanormLine,
+  fieldNumber: number,
+  text: string,
+): number | undefined {
+  const textLineNumber = line.getInteger(fieldNumber, 'text line number');
+  if (textLineNumber !== undefined || text.trim() === '') return textLineNumber;
+  throw line.createFieldError(fieldNumber, 'text line number', 'a value');
 }
 
 export function readPrice(line: DatanormLine, delivery: Delivery, layout: PriceLayout): ArticleValues {
@@ -60,16 +77,14 @@ export function readPackSize(line: DatanormLine, fieldNumber: number): number | 
 
 /** Stages `values` for the article whose number is in field 3, as in A, B and D records. */
 export function stageArticleValues(line: DatanormLine, delivery: Delivery, values: ArticleValues): void {
-  delivery.updateArticle(line.getRequiredText(3, 'article number'), { location: line.location, ...values });
+  delivery.addArticleValues(line.getRequiredText(3, 'article number'), line.location, values);
 }
 
 /** Applies the processing flag of an A record. In a change, an empty field keeps the stored value. */
 export function stageArticleRecord(line: DatanormLine, delivery: Delivery, values: ArticleValues): void {
-  const articleRecordLocation = line.location;
   switch (readProcessingFlag(line)) {
     case 'new':
       return stageArticleValues(line, delivery, {
-        articleRecordLocation,
         ...values,
         name: values.name ?? '',
         discountGroup: values.discountGroup ?? '',
@@ -77,7 +92,7 @@ export function stageArticleRecord(line: DatanormLine, delivery: Delivery, value
         isDiscontinued: false,
       });
     case 'change':
-      return stageArticleValues(line, delivery, { articleRecordLocation, ...values });
+      return stageArticleValues(line, delivery, values);
     case 'delete':
       return stageArticleValues(line, delivery, { isDiscontinued: true });
     case 'renumber':

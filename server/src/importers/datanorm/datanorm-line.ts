@@ -7,16 +7,14 @@ const MAX_LINE_LENGTH = 10_000;
 export class DatanormLine {
   readonly text: string;
   readonly location: SourceLocation;
+  readonly recordType: string;
   private readonly fields: string[];
 
   constructor(text: string, location: SourceLocation) {
     this.text = text;
     this.location = location;
     this.fields = text.split(';');
-  }
-
-  get recordType(): string {
-    return this.getText(1).toUpperCase();
+    this.recordType = this.getText(1).toUpperCase();
   }
 
   get fieldCount(): number {

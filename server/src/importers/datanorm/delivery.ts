@@ -4,38 +4,20 @@ import type { ProductFields, ProductRecord } from '../product-record';
 import type { ReaderContext } from '../reader-context';
 import { StagingTable } from '../staging-table';
 import { getUnitLabel } from '../trade-terms';
+import { type ArticleValues, mergeArticleValues } from './article-values';
 
 const CENTS_PER_EURO = 100;
 
-/** A `priceUnit` of null stands for the price unit of the article's A record. */
-type StagedPrice = { cents: number; priceUnit: number | null };
-
 type TextLines = Record<number, string>;
 
-/** What the records of a delivery say about one article. A later record overrides an earlier one. */
-export type StagedArticle = Pick<
-  ProductFields,
-  'name' | 'unit' | 'priceUnit' | 'packSize' | 'ean' | 'manufacturerPartNo' | 'isDiscontinued'
-> & {
-  location: SourceLocation;
-  /** The location of the A record, which an error about the article as a whole names. */
-  articleRecordLocation?: SourceLocation;
-  listPrice?: StagedPrice;
-  netPrice?: StagedPrice;
-  /** '' removes the stored discount group. */
-  discountGroup?: string;
-  mainGroup?: string;
-  productGroup?: string;
-  longTextKey?: string;
-  /** The lines of D records by line number: free text, or the key of a text block to insert. */
-  dimensionLines?: Record<number, string | { textKey: string }>;
-  copper?: { weightKgPer1000Units: number; basePricePer100Kg: number };
-  successorArticleNumber?: string;
-  previousArticleNumber?: string;
-};
+type StagedRecord = [fileName: string, lineNumber: number, values: ArticleValues];
 
-function createGroupKey(...groupCodes: string[]): string {
-  return ['datanorm', ...groupCodes].join(';');
+function createMainGroupKey(mainGroup: string): string {
+  return `datanorm;${mainGroup}`;
+}
+
+function createProductGroupKey(mainGroup: string, productGroup: string): string {
+  return `${createMainGroupKey(mainGroup)};${productGroup}`;
 }
 
 /** A single space at the end of a line shows that the supplier's system wrapped a sentence there. */
@@ -43,43 +25,38 @@ function joinTextLines(lines: string[]): string {
   return lines.map((line) => (/\S $/.test(line) ? line : `${line}\n`)).join('');
 }
 
-function getMetalFields({ copper }: StagedArticle): Partial<ProductFields> {
-  if (!copper) return {};
-  if (copper.weightKgPer1000Units === 0) {
-    return { metalCode: null, metalWeightKgPer1000Units: null, metalBasePricePer100Kg: null };
-  }
-  return {
-    metalCode: 'CU',
-    metalWeightKgPer1000Units: copper.weightKgPer1000Units,
-    metalBasePricePer100Kg: copper.basePricePer100Kg,
-  };
+/** An error about the article as a whole names its A record, or else its last record. */
+function getArticleLocation(records: StagedRecord[]): SourceLocation {
+  const articleRecord = records.findLast(([, , values]) => values.name !== undefined);
+  const [fileName = '', lineNumber = 0] = articleRecord ?? records.at(-1) ?? [];
+  return { fileName, lineNumber };
 }
 
 /** Collects the records of all files of a delivery, and joins them to one ProductRecord per article. */
 export class Delivery {
   private readonly context: ReaderContext;
-  private readonly articles = new StagingTable<StagedArticle>();
+  private readonly articles = new StagingTable<StagedRecord>();
   private readonly texts = new StagingTable<TextLines>();
 
   constructor(context: ReaderContext) {
     this.context = context;
   }
 
-  updateArticle(articleNumber: string, article: StagedArticle): void {
-    this.articles.mergeValue(articleNumber, article);
+  addArticleValues(articleNumber: string, location: SourceLocation, values: ArticleValues): void {
+    this.articles.addValue(articleNumber, [location.fileName, location.lineNumber, values]);
   }
 
   addTextLines(textKey: string, lines: TextLines): void {
-    this.texts.mergeValue(textKey, lines);
+    this.texts.addValue(textKey, lines);
   }
 
   nameMainGroup(mainGroup: string, name: string): void {
-    this.context.productGroups.saveGroup({ key: createGroupKey(mainGroup), parentKey: null, name });
+    this.context.productGroups.saveGroup({ key: createMainGroupKey(mainGroup), parentKey: null, name });
   }
 
   nameProductGroup(mainGroup: string, productGroup: string, name: string): void {
-    const key = createGroupKey(mainGroup, productGroup);
-    this.context.productGroups.saveGroup({ key, parentKey: createGroupKey(mainGroup), name });
+    const key = createProductGroupKey(mainGroup, productGroup);
+    this.context.productGroups.saveGroup({ key, parentKey: createMainGroupKey(mainGroup), name });
   }
 
   countSkipped(kind: string): void {
@@ -90,7 +67,7 @@ export class Delivery {
     const entries = this.articles.readEntries((ratio) =>
       this.context.reportProgress({ step: 'Writing the articles', ratio }),
     );
-    for (const [articleNumber, article] of entries) yield this.createRecord(articleNumber, article);
+    for (const { key, values } of entries) yield this.createRecord(key, values);
   }
 
   close(): void {
@@ -98,7 +75,10 @@ export class Delivery {
     this.texts.close();
   }
 
-  private createRecord(articleNumber: string, article: StagedArticle): ProductRecord {
+  private createRecord(articleNumber: string, records: StagedRecord[]): ProductRecord {
+    const article = records.map(([, , values]) => values).reduce(mergeArticleValues);
+    const { copper } = article;
+    const price = this.getPriceFields(article);
     const description = this.getDescription(article);
     const fields: ProductFields = {
       articleNumber,
@@ -112,14 +92,20 @@ export class Delivery {
       packSize: article.packSize,
       isDiscontinued: article.isDiscontinued,
       successorArticleNumber: article.successorArticleNumber,
-      ...this.getPriceFields(article),
-      ...getMetalFields(article),
+      listPrice: price.listPrice,
+      netPrice: price.netPrice,
+      priceUnit: price.priceUnit,
+      discountGroup: price.discountGroup,
+      metalCode: copper && 'CU',
+      metalWeightKgPer1000Units: copper && copper.weightKgPer1000Units,
+      metalBasePricePer100Kg: copper && copper.basePricePer100Kg,
     };
     return {
-      location: article.articleRecordLocation ?? article.location,
+      location: getArticleLocation(records),
       fields,
       previousArticleNumber: article.previousArticleNumber,
       keepsStoredPrice: true,
+      keepsSubcategory: article.productGroup === undefined,
     };
   }
 
@@ -128,7 +114,7 @@ export class Delivery {
     netPrice,
     priceUnit,
     discountGroup,
-  }: StagedArticle): Partial<ProductFields> {
+  }: ArticleValues): Partial<ProductFields> {
     if (netPrice && !listPrice?.cents) {
       return { netPrice: netPrice.cents / CENTS_PER_EURO, priceUnit: netPrice.priceUnit ?? priceUnit };
     }
@@ -140,17 +126,17 @@ export class Delivery {
     };
   }
 
-  private getCategoryPath({ mainGroup = '', productGroup = '' }: StagedArticle): string[] | undefined {
+  private getCategoryPath({ mainGroup = '', productGroup = '' }: ArticleValues): string[] | undefined {
     if (mainGroup === '' && productGroup === '') return undefined;
     const { productGroups } = this.context;
     const categoryPath =
-      productGroups.findCategoryPath(createGroupKey(mainGroup, productGroup)) ??
-      productGroups.findCategoryPath(createGroupKey(mainGroup));
+      productGroups.findCategoryPath(createProductGroupKey(mainGroup, productGroup)) ??
+      productGroups.findCategoryPath(createMainGroupKey(mainGroup));
     if (!categoryPath) this.countSkipped('product group codes that no .WRG file has named');
     return categoryPath;
   }
 
-  private getDescription({ longTextKey, dimensionLines = {} }: StagedArticle): string | undefined {
+  private getDescription({ longTextKey, dimensionLines = {} }: ArticleValues): string | undefined {
     const longText = longTextKey ? this.getTextLines(longTextKey) : [];
     const dimensionText = Object.values(dimensionLines).flatMap((line) =>
       typeof line === 'string' ? line : this.getTextLines(line.textKey),
@@ -159,9 +145,11 @@ export class Delivery {
   }
 
   private getTextLines(textKey: string): string[] {
-    const lines = this.texts.findValue(textKey);
-    if (!lines) this.countSkipped('references to a long text that is not in the delivery');
+    const records = this.texts.findValues(textKey);
+    if (records.length === 0) this.countSkipped('references to a long text that is not in the delivery');
+    const lines: TextLines = {};
+    for (const record of records) Object.assign(lines, record);
     // Integer keys enumerate in ascending order.
-    return Object.values(lines ?? {});
+    return Object.values(lines);
   }
 }

@@ -1,15 +1,18 @@
+import type { ArticleValues } from './article-values';
 import {
   joinShortTexts,
   readEan,
   readPackSize,
   readPrice,
   readProcessingFlag,
+  readTextLineNumber,
   type RecordReader,
+  skipTextDeletion,
   stageArticleRecord,
   stageArticleValues,
 } from './common-fields';
 import type { DatanormLine } from './datanorm-line';
-import type { Delivery, StagedArticle } from './delivery';
+import type { Delivery } from './delivery';
 
 const PRICE_UNITS_BY_CODE = { '': 1, 0: 1, 1: 10, 2: 100, 3: 1000 };
 
@@ -22,6 +25,7 @@ const DISCOUNT_KIND_GROUP = '0';
 function readArticle(line: DatanormLine, delivery: Delivery): void {
   const priceUnit = line.getCodedValue(8, 'price unit code', PRICE_UNITS_BY_CODE);
   const statesPriceUnit = line.getText(8) !== '' || line.getText(10) !== '';
+  const price = readPrice(line, delivery, { typeFieldNumber: 7, priceFieldNumber: 10, priceUnit });
   stageArticleRecord(line, delivery, {
     name: joinShortTexts(line, 5),
     priceUnit: statesPriceUnit ? priceUnit : undefined,
@@ -29,16 +33,21 @@ function readArticle(line: DatanormLine, delivery: Delivery): void {
     discountGroup: line.getOptionalText(11),
     mainGroup: line.getOptionalText(12),
     longTextKey: line.getOptionalText(13),
-    ...readPrice(line, delivery, { typeFieldNumber: 7, priceFieldNumber: 10, priceUnit }),
+    listPrice: price.listPrice,
+    netPrice: price.netPrice,
   });
 }
 
-function readCopper(line: DatanormLine): StagedArticle['copper'] {
-  if (line.getText(7) === '') return undefined;
-  const unitCount = line.getCodedValue(7, 'copper weight code', WEIGHED_UNITS_BY_CODE);
+function readCopper(line: DatanormLine, delivery: Delivery): ArticleValues['copper'] {
+  if (line.getText(7) === '') {
+    if (/[1-9]/.test(line.getText(9))) delivery.countSkipped('copper weights without a weight code');
+    return undefined;
+  }
   const scaledWeightKg = line.getInteger(9, 'copper weight') ?? 0;
+  const unitCount = line.getCodedValue(7, 'copper weight code', WEIGHED_UNITS_BY_CODE);
+  if (unitCount === 0 || scaledWeightKg === 0) return null;
   return {
-    weightKgPer1000Units: unitCount === 0 ? 0 : (scaledWeightKg * 1000) / (unitCount * COPPER_WEIGHT_SCALE),
+    weightKgPer1000Units: (scaledWeightKg * 1000) / (unitCount * COPPER_WEIGHT_SCALE),
     basePricePer100Kg: line.getInteger(8, 'copper base price') ?? 0,
   };
 }
@@ -51,7 +60,7 @@ function readArticleSupplement(line: DatanormLine, delivery: Delivery): void {
   }
   stageArticleValues(line, delivery, {
     manufacturerPartNo: line.getOptionalText(5),
-    copper: readCopper(line),
+    copper: readCopper(line, delivery),
     ean: readEan(line, 10),
     productGroup: line.getOptionalText(12),
     packSize: readPackSize(line, 14),
@@ -59,22 +68,26 @@ function readArticleSupplement(line: DatanormLine, delivery: Delivery): void {
 }
 
 function readLongText(line: DatanormLine, delivery: Delivery): void {
+  if (skipTextDeletion(line, delivery)) return;
   const textLines: Record<number, string> = {};
   for (const blockStart of [5, 8]) {
-    const textLineNumber = line.getInteger(blockStart, 'text line number');
-    if (textLineNumber !== undefined) textLines[textLineNumber] = line.getUntrimmedText(blockStart + 2);
+    const text = line.getUntrimmedText(blockStart + 2);
+    const textLineNumber = readTextLineNumber(line, blockStart, text);
+    if (textLineNumber !== undefined) textLines[textLineNumber] = text;
   }
   delivery.addTextLines(line.getRequiredText(3, 'text key'), textLines);
 }
 
 function readDimensionText(line: DatanormLine, delivery: Delivery): void {
-  const dimensionLines: StagedArticle['dimensionLines'] = {};
+  if (skipTextDeletion(line, delivery)) return;
+  const dimensionLines: ArticleValues['dimensionLines'] = {};
   for (const blockStart of [4, 8]) {
-    const textLineNumber = line.getInteger(blockStart, 'text line number');
+    const text = line.getUntrimmedText(blockStart + 3);
+    const textLineNumber = readTextLineNumber(line, blockStart, text);
     if (textLineNumber === undefined) continue;
     const insertsTextBlock = ['T', 'E'].includes(line.getText(blockStart + 1));
-    const textKey = line.getText(blockStart + 2) || line.getText(blockStart + 3);
-    dimensionLines[textLineNumber] = insertsTextBlock ? { textKey } : line.getUntrimmedText(blockStart + 3);
+    const textKey = line.getText(blockStart + 2) || text.trim();
+    dimensionLines[textLineNumber] = insertsTextBlock ? { textKey } : text;
   }
   stageArticleValues(line, delivery, { dimensionLines });
 }
@@ -99,12 +112,10 @@ function readPrices(line: DatanormLine, delivery: Delivery): void {
   for (const blockStart of [3, 12, 21]) {
     const articleNumber = line.getText(blockStart);
     if (articleNumber === '') continue;
-    const layout = { typeFieldNumber: blockStart + 1, priceFieldNumber: blockStart + 2, priceUnit: null };
-    delivery.updateArticle(articleNumber, {
-      location: line.location,
-      discountGroup: readDiscountGroup(line, delivery, blockStart + 3),
-      ...readPrice(line, delivery, layout),
-    });
+    const layout = { typeFieldNumber: blockStart + 1, priceFieldNumber: blockStart + 2 };
+    const { listPrice, netPrice } = readPrice(line, delivery, layout);
+    const discountGroup = readDiscountGroup(line, delivery, blockStart + 3);
+    delivery.addArticleValues(articleNumber, line.location, { listPrice, netPrice, discountGroup });
   }
 }
 

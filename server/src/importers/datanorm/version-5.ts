@@ -4,7 +4,9 @@ import {
   readPackSize,
   readPrice,
   readProcessingFlag,
+  readTextLineNumber,
   type RecordReader,
+  skipTextDeletion,
   stageArticleRecord,
   stageArticleValues,
 } from './common-fields';
@@ -19,6 +21,7 @@ function readPriceUnit(line: DatanormLine, fieldNumber: number): number | undefi
 
 function readArticle(line: DatanormLine, delivery: Delivery): void {
   const priceUnit = readPriceUnit(line, 8);
+  const price = readPrice(line, delivery, { typeFieldNumber: 7, priceFieldNumber: 9, priceUnit });
   stageArticleRecord(line, delivery, {
     name: joinShortTexts(line, 4),
     unit: line.getOptionalText(6),
@@ -30,7 +33,8 @@ function readArticle(line: DatanormLine, delivery: Delivery): void {
     ean: readEan(line, 19),
     packSize: readPackSize(line, 21),
     longTextKey: line.getOptionalText(24),
-    ...readPrice(line, delivery, { typeFieldNumber: 7, priceFieldNumber: 9, priceUnit: priceUnit ?? null }),
+    listPrice: price.listPrice,
+    netPrice: price.netPrice,
   });
 }
 
@@ -41,29 +45,32 @@ function readDeletionOrRenumbering(line: DatanormLine, delivery: Delivery): void
 
   const successorArticleNumber = line.getRequiredText(4, 'new article number');
   stageArticleValues(line, delivery, { isDiscontinued: true, successorArticleNumber });
-  delivery.updateArticle(successorArticleNumber, {
-    location: line.location,
+  delivery.addArticleValues(successorArticleNumber, line.location, {
     previousArticleNumber: line.getText(3),
     isDiscontinued: false,
   });
 }
 
 function readLongText(line: DatanormLine, delivery: Delivery): void {
-  const textLineNumber = line.getInteger(5, 'text line number') ?? 0;
-  delivery.addTextLines(line.getRequiredText(3, 'text key'), { [textLineNumber]: line.getUntrimmedText(6) });
+  if (skipTextDeletion(line, delivery)) return;
+  const text = line.getUntrimmedText(6);
+  const textLineNumber = readTextLineNumber(line, 5, text);
+  if (textLineNumber === undefined) return;
+  delivery.addTextLines(line.getRequiredText(3, 'text key'), { [textLineNumber]: text });
 }
 
 function readDimensionText(line: DatanormLine, delivery: Delivery): void {
-  const textLineNumber = line.getInteger(4, 'text line number') ?? 0;
+  if (skipTextDeletion(line, delivery)) return;
   const text = line.getText(7) || line.getText(6);
+  const textLineNumber = readTextLineNumber(line, 4, text);
+  if (textLineNumber === undefined) return;
   const textLine = line.getText(5) === 'T' ? { textKey: text } : text;
   stageArticleValues(line, delivery, { dimensionLines: { [textLineNumber]: textLine } });
 }
 
 function readPriceRecord(line: DatanormLine, delivery: Delivery): void {
-  const priceUnit = readPriceUnit(line, 4) ?? null;
-  delivery.updateArticle(line.getRequiredText(2, 'article number'), {
-    location: line.location,
+  const priceUnit = readPriceUnit(line, 4);
+  delivery.addArticleValues(line.getRequiredText(2, 'article number'), line.location, {
     discountGroup: line.getOptionalText(6),
     ...readPrice(line, delivery, { typeFieldNumber: 3, priceFieldNumber: 5, priceUnit }),
   });
