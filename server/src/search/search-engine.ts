@@ -39,7 +39,7 @@ export class SearchEngine {
 
     const matchedQuery = this.matchQuery(query);
     const resultPage = this.createPage(this.matcher.listFullMatches(), request, filter, this.getRelevanceKey);
-    const isAccepted: ProductPredicate = (productIndex) => filter.accepts(productIndex);
+    const isAccepted = filter.acceptsAll ? undefined : filter.accepts.bind(filter);
     const missingRowCount = page === 1 ? Math.min(size, MIN_ROW_COUNT) - resultPage.totalCount : 0;
     return {
       ...resultPage,
@@ -57,7 +57,7 @@ export class SearchEngine {
     });
     return [
       ...fullMatches.map((productIndex) => this.toRankedProduct(productIndex, matchedQuery.terms)),
-      ...this.findPartialMatches(matchedQuery, limit - fullMatches.length, () => true),
+      ...this.findPartialMatches(matchedQuery, limit - fullMatches.length),
     ];
   }
 
@@ -102,13 +102,13 @@ export class SearchEngine {
   private findPartialMatches(
     { terms, expandedQuery }: MatchedQuery,
     limit: number,
-    isAccepted: ProductPredicate,
+    isAccepted?: ProductPredicate,
   ): RankedProduct[] {
     if (limit <= 0 || terms.length < 2) return [];
     const partialMatches = this.rankPartialMatches(terms, limit, isAccepted);
-    if (partialMatches.length === limit) return partialMatches;
+    if (partialMatches.length === limit || !isAccepted) return partialMatches;
 
-    // The filters may have rejected nearly all candidates, so others that pass them get their turn.
+    // The filters may have rejected nearly all candidates, so match again among the products that pass.
     this.matcher.match(expandedQuery, isAccepted);
     return this.rankPartialMatches(terms, limit, isAccepted);
   }
@@ -116,7 +116,7 @@ export class SearchEngine {
   private rankPartialMatches(
     terms: readonly Term[],
     limit: number,
-    isAccepted: ProductPredicate,
+    isAccepted?: ProductPredicate,
   ): RankedProduct[] {
     for (const [termIndex, term] of terms.entries())
       this.matcher.addNearMisses(expandNearMisses(this.index, term), termIndex);

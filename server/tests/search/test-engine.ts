@@ -2,7 +2,7 @@ import type { PriceList } from '../../src/modules/pricing/calculate-price';
 import type { IndexedCategory, IndexedProduct } from '../../src/search/indexing/read-catalog';
 import { buildSearchIndex } from '../../src/search/indexing/search-index';
 import { Availability } from '../../src/search/results/availability';
-import { CustomerPrices } from '../../src/search/results/customer-prices';
+import { CustomerPrices, resolveArticlePrice } from '../../src/search/results/customer-prices';
 import { SearchEngine } from '../../src/search/search-engine';
 import type { SearchRequest } from '../../src/search/search-request';
 
@@ -74,10 +74,13 @@ export function createTestEngine(inputs: ProductInput[]) {
   }
 
   function search(query: string | undefined, request: Partial<SearchRequest> = {}, priceList = LIST_PRICES) {
+    const articlePrices = [...priceList.pricesByArticleNumber.keys()].flatMap(
+      (articleNumber) => resolveArticlePrice(index, priceList, articleNumber) ?? [],
+    );
     return engine.search(
       { query, filters: {}, sort: 'relevance', page: 1, size: 30, ...request },
       {
-        prices: new CustomerPrices(index, priceList),
+        prices: new CustomerPrices(index, priceList, articlePrices),
         inStockAtBranch: availability.getBranchStock(BRANCH_ID),
         deliverable: availability.deliverable,
       },

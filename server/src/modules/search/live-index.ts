@@ -1,10 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import type { Databases } from '../../db/databases';
+import { mapInTimeSlices } from '../../map-in-time-slices';
 import { IndexStorage } from '../../search/indexing/index-storage';
 import { readCategories, readProducts } from '../../search/indexing/read-catalog';
 import { buildSearchIndex, type SearchIndex } from '../../search/indexing/search-index';
 import { Availability } from '../../search/results/availability';
-import { CustomerPrices } from '../../search/results/customer-prices';
+import { CustomerPrices, resolveArticlePrice } from '../../search/results/customer-prices';
 import { SearchEngine } from '../../search/search-engine';
 import type { PriceList } from '../pricing/calculate-price';
 import type { ProductRepository } from '../products/repository';
@@ -13,6 +14,7 @@ import { ProductRowCache } from './product-row-cache';
 import { readAvailability, toAvailability } from './read-availability';
 
 const MAX_CACHED_PRICE_LIST_COUNT = 100;
+const MAX_CACHED_ARTICLE_PRICE_COUNT = 500_000;
 
 /** Everything that refers to the product indexes of one import. */
 type LoadedIndex = {
@@ -21,7 +23,7 @@ type LoadedIndex = {
   availability: Availability;
   rows: ProductRowCache;
   /** A price update replaces the customer's `PriceList`, so no entry can be stale. */
-  customerPrices: LRUCache<PriceList, CustomerPrices>;
+  customerPrices: LRUCache<PriceList, Promise<CustomerPrices>>;
 };
 
 /** Keeps the index in memory in step with imports and stock updates. */
@@ -52,9 +54,11 @@ export class LiveIndex {
     const availability = new Availability(index.products);
     for (const article of readAvailability(this.databases.commerce)) availability.update(article);
 
-    const customerPrices = new LRUCache<PriceList, CustomerPrices>({
+    const customerPrices = new LRUCache<PriceList, Promise<CustomerPrices>>({
       max: MAX_CACHED_PRICE_LIST_COUNT,
-      memoMethod: (priceList) => new CustomerPrices(index, priceList),
+      maxSize: MAX_CACHED_ARTICLE_PRICE_COUNT,
+      sizeCalculation: (_, priceList) => 1 + priceList.pricesByArticleNumber.size,
+      memoMethod: (priceList) => loadCustomerPrices(index, priceList),
     });
     return {
       buildId,
@@ -73,4 +77,16 @@ export class LiveIndex {
     const connection = this.databases.catalog.$client;
     return { buildId, index: buildSearchIndex(readProducts(connection), readCategories(connection)) };
   }
+}
+
+/** Resolving 100,000 article prices at once would block the event loop for too long. */
+async function loadCustomerPrices(index: SearchIndex, priceList: PriceList): Promise<CustomerPrices> {
+  const articlePrices = await mapInTimeSlices(priceList.pricesByArticleNumber.keys(), (articleNumber) =>
+    resolveArticlePrice(index, priceList, articleNumber),
+  );
+  return new CustomerPrices(
+    index,
+    priceList,
+    articlePrices.filter((articlePrice) => articlePrice !== undefined),
+  );
 }

@@ -20,12 +20,13 @@ export class SearchService {
     this.liveIndex = new LiveIndex(databases, productRepository, stock);
   }
 
-  searchProducts(query: SearchQuery, buyer: BuyerContext): SearchResponse {
+  async searchProducts(query: SearchQuery, buyer: BuyerContext): Promise<SearchResponse> {
     const index = this.liveIndex.getCurrent();
+    const prices = await index.customerPrices.memo(buyer.priceList);
     const { totalCount, productIds, facets, partialMatches, correctedQuery } = index.engine.search(
       toSearchRequest(query),
       {
-        prices: index.customerPrices.memo(buyer.priceList),
+        prices,
         inStockAtBranch: index.availability.getBranchStock(buyer.branchId),
         deliverable: index.availability.deliverable,
       },

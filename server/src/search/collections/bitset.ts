@@ -9,7 +9,25 @@ export class Bitset {
   }
 
   has(value: number): boolean {
-    return ((this.bytes[getByteIndex(value)] ?? 0) & getBit(value)) !== 0;
+    return this.getBit(value) === 1;
+  }
+
+  /** Returns 1 for a member and 0 otherwise, so that a loop can count members without branching. */
+  getBit(value: number): number {
+    return ((this.bytes[getByteIndex(value)] ?? 0) >>> getBitIndex(value)) & 1;
+  }
+
+  /**
+   * Returns the first position from `start` at which `values[position] >>> shift` is a member, or the length.
+   * This is the innermost loop of a search, so it repeats the arithmetic of `has` instead of calling it.
+   */
+  findNextMember(values: Uint32Array, start: number, shift: number): number {
+    const { bytes } = this;
+    for (let position = start; position < values.length; position += 1) {
+      const value = (values[position] ?? 0) >>> shift;
+      if (((bytes[value >>> 3] ?? 0) & (1 << (value & 7))) !== 0) return position;
+    }
+    return values.length;
   }
 
   clear(): void {
@@ -18,7 +36,8 @@ export class Bitset {
 
   set(value: number, isMember: boolean): void {
     const byte = this.bytes[getByteIndex(value)] ?? 0;
-    this.bytes[getByteIndex(value)] = isMember ? byte | getBit(value) : byte & ~getBit(value);
+    const mask = 1 << getBitIndex(value);
+    this.bytes[getByteIndex(value)] = isMember ? byte | mask : byte & ~mask;
   }
 }
 
@@ -40,6 +59,6 @@ function getByteIndex(value: number): number {
   return value >>> 3;
 }
 
-function getBit(value: number): number {
-  return 1 << (value & (BITS_PER_BYTE - 1));
+function getBitIndex(value: number): number {
+  return value & 7;
 }

@@ -1,6 +1,6 @@
 import { findPartitionPoint, type IndexRange } from './binary-search';
 
-const MAX_BYTE = 0xff;
+const BEYOND_LATIN_1 = /[\u0100-\uffff]/;
 
 /**
  * Sorted strings, with the UTF-16 code units of string i from `offsets[i]` to `offsets[i + 1]`.
@@ -36,11 +36,11 @@ export function getFullRange(table: StringTable): IndexRange {
 }
 
 export function findEqualRange(table: StringTable, value: string): IndexRange {
-  const { end: count } = getFullRange(table);
-  const start = findPartitionPoint(0, count, (index) => comparePrefix(table, index, value) < 0);
+  const range = getFullRange(table);
+  const start = findLowerBound(table, value, range);
   let end = start;
   while (
-    end < count &&
+    end < range.end &&
     getStringLength(table, end) === value.length &&
     comparePrefix(table, end, value) === 0
   )
@@ -51,12 +51,20 @@ export function findEqualRange(table: StringTable, value: string): IndexRange {
 /** Returns the part of `range` whose strings start with `prefix`, those equal to it included. */
 export function findPrefixRange(table: StringTable, prefix: string, range = getFullRange(table)): IndexRange {
   const hasPrefix = (index: number): boolean => comparePrefix(table, index, prefix) === 0;
-  const start = findPartitionPoint(
-    range.start,
-    range.end,
-    (index) => comparePrefix(table, index, prefix) < 0,
-  );
+  const start = findLowerBound(table, prefix, range);
   return { start, end: hasPrefix(start) ? findPartitionPoint(start, range.end, hasPrefix) : start };
+}
+
+/** Returns the first index whose string is not below `value`. A callback would double the cost of a lookup. */
+function findLowerBound(table: StringTable, value: string, { start, end }: IndexRange): number {
+  let low = start;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (comparePrefix(table, middle, value) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 /** Compares the beginning of the string at `index` with `prefix`, without copying it out of the table. */
@@ -71,6 +79,6 @@ function comparePrefix(table: StringTable, index: number, prefix: string): numbe
 }
 
 function toCodeUnits(text: string): StringTable['codeUnits'] {
-  const codeUnits = new Uint16Array(text.length).map((_, index) => text.charCodeAt(index));
-  return codeUnits.every((codeUnit) => codeUnit <= MAX_BYTE) ? new Uint8Array(codeUnits) : codeUnits;
+  if (!BEYOND_LATIN_1.test(text)) return new Uint8Array(Buffer.from(text, 'latin1'));
+  return new Uint16Array(text.length).map((_, index) => text.charCodeAt(index));
 }

@@ -5,7 +5,7 @@ import type { StringTable } from '../collections/string-table';
 // An occurrence is one integer: the product index, one bit for HEADING_FLAG, and the token's position.
 export const MAX_POSITION = 0xff;
 const HEADING_FLAG = 0x100;
-const PRODUCT_INDEX_SHIFT = 9;
+export const PRODUCT_INDEX_SHIFT = 9;
 
 /** The empty token ends each field, so that no phrase spans two fields. It sorts first. */
 export const FIELD_END_ID = 0;

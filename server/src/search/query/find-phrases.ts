@@ -99,6 +99,7 @@ function selectFollowedBy(
 ): Uint32Array {
   if (tokenIds.start === tokenIds.end) return EMPTY_PHRASE.occurrences;
   if (length === 0) return getAdjacentLists(index.occurrences, tokenIds);
+  if (occurrences.length === 0) return occurrences;
 
   const isBelow = (occurrence: number, tokenId: number): boolean =>
     getFollowingTokenId(index.productTokens, occurrence, length) < tokenId;
@@ -108,7 +109,9 @@ function selectFollowedBy(
     );
   }
 
-  const findFirstFrom = (tokenId: number): number =>
-    findPartitionPoint(0, occurrences.length, (position) => isBelow(occurrences[position] ?? 0, tokenId));
-  return occurrences.subarray(findFirstFrom(tokenIds.start), findFirstFrom(tokenIds.end));
+  const isBeforeStart = (position: number): boolean => isBelow(occurrences[position] ?? 0, tokenIds.start);
+  const isBeforeEnd = (position: number): boolean => isBelow(occurrences[position] ?? 0, tokenIds.end);
+  const start = findPartitionPoint(0, occurrences.length, isBeforeStart);
+  if (start === occurrences.length || !isBeforeEnd(start)) return EMPTY_PHRASE.occurrences;
+  return occurrences.subarray(start, findPartitionPoint(start, occurrences.length, isBeforeEnd));
 }

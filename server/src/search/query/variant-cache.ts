@@ -5,16 +5,16 @@ import { findEquivalentVariants, findLiteralVariants } from './find-variants';
 import { countOccurrences, type Variant } from './variant';
 
 // Sizes are counted in occurrences of four bytes each.
-const MAX_CACHE_SIZE = 1_000_000;
-const MAX_ENTRY_SIZE = 50_000;
-const ENTRY_OVERHEAD = 300;
+const MAX_CACHE_SIZE = 3_000_000;
+const MAX_ENTRY_SIZE = 200_000;
+const ENTRY_OVERHEAD = 400;
 
 /** Remembers recent lookups, because each keystroke sends the earlier terms of a query again. */
 export class VariantCache {
   private readonly variantsByKey = new LRUCache<string, Variant[], () => Variant[]>({
     maxSize: MAX_CACHE_SIZE,
     maxEntrySize: MAX_ENTRY_SIZE,
-    sizeCalculation: (variants) => ENTRY_OVERHEAD + countOccurrences(variants),
+    sizeCalculation: (variants) => ENTRY_OVERHEAD + this.countCopiedOccurrences(variants),
     memoMethod: (_key, _staleVariants, { context: findVariants }) => findVariants(),
   });
 
@@ -32,6 +32,12 @@ export class VariantCache {
 
   findNearMisses(tokens: readonly string[]): Variant[] {
     return this.memoize('nearMiss', tokens, () => findNearMisses(this.index, tokens));
+  }
+
+  /** A variant that is a view into the index takes no memory of its own. */
+  private countCopiedOccurrences(variants: readonly Variant[]): number {
+    const indexBuffer = this.index.occurrences.values.buffer;
+    return countOccurrences(variants.filter(({ occurrences }) => occurrences.buffer !== indexBuffer));
   }
 
   private memoize(kind: string, tokens: readonly string[], findVariants: () => Variant[]): Variant[] {

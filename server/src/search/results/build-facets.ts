@@ -48,16 +48,21 @@ function groupByFacet(index: FacetIndex, valueCounts: Counter): CountsByFacetId 
   for (const valueId of valueCounts.keys) {
     const facetValue = index.values[valueId];
     if (!facetValue) continue;
-    const counts = countsByFacetId.get(facetValue.facetId) ?? [];
-    counts.push({ value: facetValue.value, count: valueCounts.get(valueId) });
-    countsByFacetId.set(facetValue.facetId, counts);
+    const valueCount = { value: facetValue.value, count: valueCounts.get(valueId) };
+    const counts = countsByFacetId.get(facetValue.facetId);
+    if (counts) counts.push(valueCount);
+    else countsByFacetId.set(facetValue.facetId, [valueCount]);
   }
   return countsByFacetId;
 }
 
 /** Returns the most frequent values, followed by the selected ones that are not among them. */
 function limitValues(counts: readonly ValueCount[], selectedValues: readonly string[]): ValueCount[] {
+  // Sorting plain numbers is far cheaper than sorting thousands of manufacturers with a comparator.
+  const sortedCounts = new Uint32Array(counts.map(({ count }) => count)).toSorted();
+  const minCount = sortedCounts.at(-MAX_FACET_VALUE_COUNT) ?? 0;
   const frequentValues = counts
+    .filter(({ count }) => count >= minCount)
     .toSorted((left, right) => right.count - left.count || (left.value < right.value ? -1 : 1))
     .slice(0, MAX_FACET_VALUE_COUNT);
   const otherSelectedValues = [...new Set(selectedValues)]

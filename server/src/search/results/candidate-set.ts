@@ -1,5 +1,6 @@
 import { Bitset, sortDistinct } from '../collections/bitset';
 import { selectTop } from '../collections/select-top';
+import { PRODUCT_INDEX_SHIFT } from '../indexing/text-index';
 
 /** From this many matches on, it pays to read their columns in product index order instead of at random. */
 const MIN_SORTED_COUNT = 30_000;
@@ -49,6 +50,11 @@ export class CandidateSet {
     this.termMasks[slot] = 0;
     this.scores[slot] = initialScore;
     this.lastClauseIds[slot] = 0;
+  }
+
+  /** Returns the first position from `start` at which a member occurs, or the length of `occurrences`. */
+  findNextOccurrence(occurrences: Uint32Array, start: number): number {
+    return this.members.findNextMember(occurrences, start, PRODUCT_INDEX_SHIFT);
   }
 
   /** Only a member's first match of a clause counts. `clauseId` starts at 1. */

@@ -38,8 +38,8 @@ export function countAvailable(
   const ownFilter = FILTER[kind];
   let count = 0;
   for (let position = 0; position < matches.length; position += 1) {
-    if (passesAllBut(failedFilters[position], ownFilter) && availableProducts.has(matches[position] ?? 0))
-      count += 1;
+    if (passesAllBut(failedFilters[position], ownFilter))
+      count += availableProducts.getBit(matches[position] ?? 0);
   }
   return count;
 }

@@ -11,23 +11,43 @@ import type { PriceIndex } from '../indexing/price-index';
 import { findByArticleNumber } from '../indexing/product-columns';
 import type { SearchIndex } from '../indexing/search-index';
 
+type Price = ReturnType<typeof calculatePrice>;
+type ArticlePrice = { productIndex: number; price: Price };
+
+/** Calculates one of the article prices of `priceList`. Returns none for an article outside the catalog. */
+export function resolveArticlePrice(
+  { products, prices }: SearchIndex,
+  priceList: PriceList,
+  articleNumber: string,
+): ArticlePrice | undefined {
+  const productIndex = findByArticleNumber(products, articleNumber);
+  if (productIndex === undefined) return undefined;
+  const priceClass = getPriceClass(prices, productIndex);
+  if (!priceClass) return undefined;
+  return {
+    productIndex,
+    price: calculatePrice({ articleNumber, listPriceCents: null, ...priceClass }, priceList),
+  };
+}
+
 /** One customer's prices by product index. Discount and surcharge are looked up once per price class. */
 export class CustomerPrices {
   private readonly index: PriceIndex;
   private readonly termsByClassId: (PriceTerms | null | undefined)[];
   private readonly hasArticlePrice: Bitset;
-  private readonly articlePrices = new Map<number, ReturnType<typeof calculatePrice>>();
+  private readonly articlePrices = new Map<number, Price>();
 
   constructor(
     { products, prices }: SearchIndex,
     private readonly priceList: PriceList,
+    articlePrices: readonly ArticlePrice[],
   ) {
     this.index = prices;
     this.termsByClassId = prices.priceClasses.map(() => undefined);
     this.hasArticlePrice = new Bitset(products.ids.length);
-    for (const articleNumber of priceList.pricesByArticleNumber.keys()) {
-      const productIndex = findByArticleNumber(products, articleNumber);
-      if (productIndex !== undefined) this.addArticlePrice(productIndex, articleNumber);
+    for (const { productIndex, price } of articlePrices) {
+      this.hasArticlePrice.set(productIndex, true);
+      this.articlePrices.set(productIndex, price);
     }
   }
 
@@ -44,18 +64,8 @@ export class CustomerPrices {
     const netPriceCents = this.getNetPriceCents(productIndex);
     const pricing = this.hasArticlePrice.has(productIndex)
       ? this.articlePrices.get(productIndex)
-      : this.getPriceClass(productIndex);
+      : getPriceClass(this.index, productIndex);
     return netPriceCents === null || !pricing ? null : netPriceCents / pricing.priceUnit;
-  }
-
-  private addArticlePrice(productIndex: number, articleNumber: string): void {
-    const priceClass = this.getPriceClass(productIndex);
-    if (!priceClass) return;
-    this.hasArticlePrice.set(productIndex, true);
-    this.articlePrices.set(
-      productIndex,
-      calculatePrice({ articleNumber, listPriceCents: null, ...priceClass }, this.priceList),
-    );
   }
 
   private getTerms(classId: number): PriceTerms | null {
@@ -67,8 +77,8 @@ export class CustomerPrices {
     this.termsByClassId[classId] = terms;
     return terms;
   }
+}
 
-  private getPriceClass(productIndex: number): PriceClass | undefined {
-    return this.index.priceClasses[this.index.priceClassIds[productIndex] ?? 0];
-  }
+function getPriceClass(index: PriceIndex, productIndex: number): PriceClass | undefined {
+  return index.priceClasses[index.priceClassIds[productIndex] ?? 0];
 }

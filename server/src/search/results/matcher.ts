@@ -48,15 +48,14 @@ export class Matcher {
 
   /** Raises the score of the candidates that occur in `clause` and do not match the term. */
   addNearMisses(clause: Clause, termIndex: number): void {
-    this.clauseId += 1;
-    for (const alternative of clause.alternatives) this.scoreNearMisses(alternative, termIndex);
+    this.scoreCandidates(clause, NO_TERM, getTermBit(termIndex));
   }
 
   listFullMatches(): Uint32Array {
     return this.candidates.listMatching(this.allTermsMask);
   }
 
-  selectBestPartialMatches(limit: number, isAccepted: ProductPredicate): number[] {
+  selectBestPartialMatches(limit: number, isAccepted: ProductPredicate = () => true): number[] {
     return this.candidates.selectBest(
       limit,
       (productIndex) =>
@@ -96,30 +95,22 @@ export class Matcher {
     }
   }
 
-  private scoreCandidates(clause: Clause, termMask: number): void {
+  /** Adds the clause's score and `termMask` to its candidates, except those that match `excludedMask`. */
+  private scoreCandidates(clause: Clause, termMask: number, excludedMask = NO_TERM): void {
     this.clauseId += 1;
-    for (const alternative of clause.alternatives) this.scoreMatches(alternative, termMask);
+    for (const alternative of clause.alternatives) this.scoreAlternative(alternative, termMask, excludedMask);
   }
 
-  private scoreMatches(alternative: Alternative, termMask: number): void {
+  private scoreAlternative(alternative: Alternative, termMask: number, excludedMask: number): void {
     const { candidates, clauseId } = this;
     const { occurrences } = alternative;
-    for (let position = 0; position < occurrences.length; position += 1) {
+    let position = candidates.findNextOccurrence(occurrences, 0);
+    while (position < occurrences.length) {
       const occurrence = occurrences[position] ?? 0;
       const productIndex = getProductIndex(occurrence);
-      if (!candidates.has(productIndex)) continue;
-      candidates.recordMatch(productIndex, clauseId, termMask, scoreOccurrence(occurrence, alternative));
-    }
-  }
-
-  private scoreNearMisses(alternative: Alternative, termIndex: number): void {
-    const { candidates, clauseId } = this;
-    const { occurrences } = alternative;
-    for (let position = 0; position < occurrences.length; position += 1) {
-      const occurrence = occurrences[position] ?? 0;
-      const productIndex = getProductIndex(occurrence);
-      if (!candidates.has(productIndex) || this.matchesTerm(productIndex, termIndex)) continue;
-      candidates.recordMatch(productIndex, clauseId, NO_TERM, scoreOccurrence(occurrence, alternative));
+      if (excludedMask === NO_TERM || (candidates.getTermMask(productIndex) & excludedMask) === 0)
+        candidates.recordMatch(productIndex, clauseId, termMask, scoreOccurrence(occurrence, alternative));
+      position = candidates.findNextOccurrence(occurrences, position + 1);
     }
   }
 }

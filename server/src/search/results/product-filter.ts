@@ -16,6 +16,7 @@ export type FilteredMatches = {
 
 export class ProductFilter {
   readonly selection: FacetSelection;
+  readonly acceptsAll: boolean;
 
   constructor(
     private readonly index: SearchIndex,
@@ -23,10 +24,13 @@ export class ProductFilter {
     readonly buyer: Buyer,
   ) {
     this.selection = new FacetSelection(index.facets, filters);
+    this.acceptsAll = Object.values(filters).every((value) => value === undefined);
   }
 
   apply(matches: Uint32Array): FilteredMatches {
     const failedFilters = new Uint8Array(matches.length);
+    if (this.acceptsAll) return { matches, failedFilters, hits: matches };
+
     const hits = new Uint32Array(matches.length);
     let hitCount = 0;
     for (let position = 0; position < matches.length; position += 1) {
