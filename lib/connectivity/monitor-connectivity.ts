@@ -1,10 +1,15 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, type QueryState } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { CoreServices } from '../services/core-services';
 import { subscribeToReconnect } from './connectivity-store';
 
 const PROBE_INTERVAL_MS = 3000;
+
+/** A refetch of such a list would remove its retry button without loading the missing page. */
+function hasNextPageError({ status, fetchMeta }: QueryState): boolean {
+  return status === 'error' && fetchMeta?.fetchMore !== undefined;
+}
 
 /**
  * Probes the server while the app is offline and refetches on reconnect. The device's network flag
@@ -32,7 +37,10 @@ export function monitorConnectivity(services: CoreServices): () => void {
     probeServer();
   });
   const unsubscribeFromReconnect = subscribeToReconnect(connectivityStore, () => {
-    void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    void queryClient.refetchQueries(
+      { type: 'active', stale: true, predicate: (query) => !hasNextPageError(query.state) },
+      { cancelRefetch: false },
+    );
   });
 
   return () => {
