@@ -2,7 +2,17 @@ import type { ReactNode } from 'react';
 
 import { Introduction } from '@/components/sign-in/introduction';
 import { Spacer } from '@/components/sign-in/spacer';
-import { Button, Column, IconTile, ListGroup, ListRow, Row, Screen, TextLink } from '@/design-system';
+import {
+  Button,
+  Column,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  TextLink,
+  useLayout,
+} from '@/design-system';
 import { useAppConfig } from '@/lib/config/use-app-config';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useAppServices } from '@/lib/services/services-context';
@@ -10,6 +20,7 @@ import { useAppServices } from '@/lib/services/services-context';
 export default function ConsentScreen(): ReactNode {
   const { analytics, device } = useAppServices();
   const { t } = useI18n();
+  const { isCompact } = useLayout();
   const { consent } = t.signIn;
   const privacyPolicyUrl = useAppConfig().data?.privacyPolicyUrl;
 
@@ -27,7 +38,7 @@ export default function ConsentScreen(): ReactNode {
     >
       <Spacer />
       <Column gap="xl">
-        <Introduction title={consent.title} message={consent.message} />
+        <Introduction title={consent.title} message={consent.message} hasBrandMark={!isCompact} />
         <ListGroup>
           <ListRow leading={<IconTile icon="stats-chart-outline" />} {...consent.points.usage} />
           <ListRow leading={<IconTile icon="shield-checkmark-outline" />} {...consent.points.identifier} />

@@ -40,7 +40,7 @@ export function TabBarItem({ label, icon, itemCount, isSelected, onPress }: TabB
           {label}
         </Text>
         {itemCount > 0 && (
-          <View style={[styles.badge, { backgroundColor: colors.accent }]}>
+          <View style={[styles.badge, { backgroundColor: colors.accent, outlineColor: colors.surface }]}>
             <Text allowFontScaling={false} style={[styles.count, { color: colors.onAccent }]}>
               {itemCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : itemCount}
             </Text>
@@ -61,6 +61,8 @@ const styles = StyleSheet.create({
     minWidth: 18,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
   },
   count: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 18, textAlign: 'center' },
 });

@@ -24,7 +24,7 @@ type LineHeadingProps = {
 /** Opens the line's quote, or else its product. */
 export function LineHeading({ line, article, stockBadge, isStockLoading }: LineHeadingProps): ReactNode {
   const i18n = useI18n();
-  const { isCompact, isLargeText } = useLayout();
+  const { isCompact } = useLayout();
   const router = useRouter();
   const openProduct = useOpenProduct();
   const { articleNumber, name, quote } = line;
@@ -45,7 +45,7 @@ export function LineHeading({ line, article, stockBadge, isStockLoading }: LineH
       onPress={openDetail}
     >
       <Row align="start" gap="md">
-        {!isLargeText && <ProductImage imageUrl={line.imageUrl} size={isCompact ? 'small' : 'medium'} />}
+        {!isCompact && <ProductImage imageUrl={line.imageUrl} size="medium" />}
         <Column flex={1} gap="xxs">
           <ProductName name={name} />
           <Text variant="caption" tone="secondary">

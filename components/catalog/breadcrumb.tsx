@@ -1,7 +1,7 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Icon, spacing, Text, TextLink, useLayout, useTheme } from '@/design-system';
+import { EdgeFade, Icon, spacing, Text, TextLink, useLayout } from '@/design-system';
 import type { Category } from '@/lib/catalog/category-tree';
 import { useReturnToCategory } from '@/lib/catalog/use-return-to-category';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -11,7 +11,6 @@ type BreadcrumbProps = { ancestors: Category[]; currentName: string };
 /** One line that stays scrolled to its end, so that `currentName` is visible on any width. */
 export function Breadcrumb({ ancestors, currentName }: BreadcrumbProps): ReactNode {
   const { t } = useI18n();
-  const { colors } = useTheme();
   const { gutter } = useLayout();
   const returnToCategory = useReturnToCategory();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -39,9 +38,7 @@ export function Breadcrumb({ ancestors, currentName }: BreadcrumbProps): ReactNo
           {currentName}
         </Text>
       </ScrollView>
-      <View
-        style={[styles.fade, { boxShadow: `0 0 ${gutter / 2}px ${gutter * 0.7}px ${colors.background}` }]}
-      />
+      <EdgeFade edge="left" width={gutter} />
     </View>
   );
 }
@@ -49,7 +46,5 @@ export function Breadcrumb({ ancestors, currentName }: BreadcrumbProps): ReactNo
 const styles = StyleSheet.create({
   // The links' touch targets already provide the space above and below the line.
   container: { overflow: 'hidden', marginVertical: -spacing.sm },
-  // Its shadow fades the text that scrolls into the gutter.
-  fade: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 1, pointerEvents: 'none' },
   content: { alignItems: 'center', gap: spacing.xs },
 });

@@ -22,7 +22,7 @@ type CategoryLevelProps = {
 /** Shows the subcategories of `parent` as a picture grid where there are pictures and room, else as rows. */
 export function CategoryLevel({ categories, parent, onRefresh }: CategoryLevelProps): ReactNode {
   const { t } = useI18n();
-  const { isWide, isLargeText } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const subcategories = listSubcategories(categories, parent?.id ?? null, t.common.locale);
   const hasImages = subcategories.some((category) => category.imageUrl !== null);
@@ -32,7 +32,7 @@ export function CategoryLevel({ categories, parent, onRefresh }: CategoryLevelPr
     openCategory(categories, category);
   }
 
-  if (hasImages && !isLargeText && (isWide || !parent)) {
+  if (hasImages && !isCompact && (isWide || !parent)) {
     return (
       <CategoryGrid
         categories={subcategories}

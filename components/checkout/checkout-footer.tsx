@@ -8,11 +8,12 @@ import { listLinesWithError, listRepricedLines } from '@/lib/cart/cart-lines';
 import { useCart } from '@/lib/cart/use-cart';
 import { useOrderDetails } from '@/lib/checkout/use-order-details';
 import { useIsOffline } from '@/lib/connectivity/use-is-offline';
-import { getErrorMessage } from '@/lib/i18n/error-message';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useUserServices } from '@/lib/services/services-context';
 
+import { useCallBranchAction } from '../branch/use-call-branch-action';
 import { CartTotal } from '../cart/cart-total';
+import { describeRefusal } from './describe-refusal';
 import { isOrderPending, PendingOrderNotice } from './pending-order-notice';
 import { PriceChangesSheet } from './price-changes-sheet';
 
@@ -26,6 +27,7 @@ export function CheckoutFooter({ refetchPreview }: CheckoutFooterProps): ReactNo
   const { t } = useI18n();
   const router = useRouter();
   const isOffline = useIsOffline();
+  const callAction = useCallBranchAction();
   const details = useOrderDetails();
   const { lines, submission } = useCart((cart) => cart);
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
@@ -41,7 +43,7 @@ export function CheckoutFooter({ refetchPreview }: CheckoutFooterProps): ReactNo
       await checkout.submitOrder(details);
     } catch (error) {
       device.playHaptic('error');
-      setRefusalMessage(getErrorMessage(error, t));
+      setRefusalMessage(describeRefusal(error, t));
       await refetchPreview();
       setIsPriceSheetOpen(getErrorBody(error)?.code === 'PRICE_CHANGED');
     }
@@ -50,7 +52,9 @@ export function CheckoutFooter({ refetchPreview }: CheckoutFooterProps): ReactNo
   function renderNotice(): ReactNode {
     if (isOffline) return <Notice tone="warning" icon="cloud-offline" message={t.checkout.offline} />;
     if (refusalMessage) {
-      return <Notice tone="error" title={t.checkout.refusedTitle} message={refusalMessage} />;
+      return (
+        <Notice tone="error" title={t.checkout.refusedTitle} message={refusalMessage} action={callAction} />
+      );
     }
     if (errorCount > 0) return <Notice tone="error" message={t.cart.linesNeedAttention(errorCount)} />;
     if (repricedLines.length === 0) return null;

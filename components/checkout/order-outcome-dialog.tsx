@@ -11,6 +11,9 @@ import { describeOutcome } from './describe-outcome';
 /** On these routes, the confirmation screen reports a placed order. */
 const CHECKOUT_PATHNAMES = new Set(['/cart/checkout', '/cart/confirmation']);
 
+/** On these routes, `PendingOrderNotice` reports the other outcomes unless the cart is empty. */
+const FOOTER_PATHNAMES = new Set(['/cart', '/cart/checkout']);
+
 /** Tells the user on any tab how a submission ended. The outcome stays stored until they answer. */
 export function OrderOutcomeDialog(): ReactNode {
   const { checkout } = useUserServices();
@@ -20,9 +23,13 @@ export function OrderOutcomeDialog(): ReactNode {
   // iOS cannot present a dialog from below a modal route such as the scanner.
   const areTabsFocused = useIsFocused();
   const submission = useCart((cart) => cart.submission);
+  const hasLines = useCart((cart) => cart.lines.length > 0);
 
   const outcome = describeOutcome(submission, t);
-  const isReportedByScreen = submission.status === 'placed' && CHECKOUT_PATHNAMES.has(pathname);
+  const isReportedByScreen =
+    submission.status === 'placed'
+      ? CHECKOUT_PATHNAMES.has(pathname)
+      : hasLines && FOOTER_PATHNAMES.has(pathname);
   if (!outcome || !areTabsFocused || isReportedByScreen) return null;
 
   const { href, ...texts } = outcome;

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Notice } from '@/design-system';
@@ -21,12 +22,16 @@ export function PendingOrderNotice(): ReactNode {
   const submission = useCart((cart) => cart.submission);
   const outcome = describeOutcome(submission, t);
 
-  // iOS does not present OrderOutcomeDialog while another dialog is open.
   if (outcome) {
+    const { title, message, href } = outcome;
+    const confirmOutcome = (): void => {
+      checkout.acknowledgeOutcome();
+      router.navigate(href);
+    };
     return (
       <>
-        <Notice tone="warning" message={`${outcome.title}. ${outcome.message}`} />
-        <Button label={t.common.ok} variant="tonal" onPress={checkout.acknowledgeOutcome} />
+        <Notice tone="warning" title={title} message={message} />
+        <Button label={outcome.confirmLabel} onPress={confirmOutcome} />
       </>
     );
   }

@@ -27,7 +27,7 @@ export function ReferenceField(): ReactNode {
         autoCorrect={false}
         enterKeyHint="done"
       />
-      <ChipGroup isScrollable isInset={isWide}>
+      <ChipGroup isScrollable={!isWide}>
         {suggestReferences(recentReferences, reference).map((suggestion) => (
           <Chip
             key={suggestion}

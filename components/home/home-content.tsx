@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Column, EmptyState, ListGroup, Section, useLayout } from '@/design-system';
+import { EmptyState, ListGroup, Section, useLayout } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
 import { useSupplierToday } from '@/lib/config/use-supplier-today';
 import { useI18n } from '@/lib/i18n/i18n-context';
@@ -54,11 +54,9 @@ export function HomeContent({ home }: { home: Schemas['Home'] }): ReactNode {
         >
           <Grid columnCount={columnCount}>
             {buyAgain.slice(0, BUY_AGAIN_ROW_COUNT * columnCount).map((item) => (
-              <Column key={item.product.articleNumber} flex={1}>
-                <ListGroup>
-                  <BuyAgainRow item={item} />
-                </ListGroup>
-              </Column>
+              <ListGroup key={item.product.articleNumber} flex={1}>
+                <BuyAgainRow item={item} />
+              </ListGroup>
             ))}
           </Grid>
         </Section>

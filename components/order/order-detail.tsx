@@ -24,7 +24,7 @@ export function OrderDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
   const orderQuery = useOrder(id);
   const pullToRefresh = usePullToRefresh(orderQuery.refetch);
   const loadedOrder = orderQuery.data;
-  const title = loadedOrder ? t.order.title(loadedOrder.number) : '';
+  const title = loadedOrder ? t.order.title(loadedOrder.number) : t.order.fallbackTitle;
 
   return (
     <DetailScreen

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListGroup, Notice, radii, Screen, Section, Skeleton, spacing, useLayout } from '@/design-system';
 import { normalizeQuantity } from '@/domain/quantity';
+import { getErrorBody } from '@/lib/api/api-error';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useOpenProduct } from '@/lib/product/product-preview';
 import { useProductDetail } from '@/lib/product/use-product-detail';
@@ -18,6 +19,7 @@ import { ImageGallery } from './image-gallery';
 import { ProductActions } from './product-actions';
 import { ProductBadges } from './product-badges';
 import { ProductData } from './product-data';
+import { ProductNotFound } from './product-not-found';
 import { ProductSummary } from './product-summary';
 import { PurchaseBar } from './purchase-bar';
 
@@ -43,6 +45,8 @@ function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): React
   const { qty } = normalizeQuantity(selectedQty, product?.packSize ?? 1);
   const pullToRefresh = usePullToRefresh(() => Promise.all([productQuery.refetch(), stockQuery.refetch()]));
 
+  if (!product && getErrorBody(productQuery.error)?.code === 'NOT_FOUND') return <ProductNotFound />;
+
   return (
     <Screen
       edges={isEmbedded ? ['top'] : []}
@@ -58,7 +62,7 @@ function ProductScreen({ articleNumber, isEmbedded }: ProductDetailProps): React
       {!isEmbedded && product && (
         <Stack.Screen options={{ headerRight: () => <ProductActions product={product} qty={qty} /> }} />
       )}
-      <ConnectionBanner query={productQuery} />
+      {product && <ConnectionBanner query={productQuery.data && productQuery} />}
       <QueryContent query={{ ...productQuery, data: product }} skeleton={<ProductSkeleton />}>
         {(loadedProduct) => (
           <>

@@ -15,7 +15,12 @@ export function ProductName({ name, ...textProps }: ProductNameProps): ReactNode
   const { isCompact } = useLayout();
 
   return (
-    <Text weight="semibold" numberOfLines={isCompact ? undefined : 2} {...textProps}>
+    <Text
+      android_hyphenationFrequency="normal"
+      weight="semibold"
+      numberOfLines={isCompact ? undefined : 2}
+      {...textProps}
+    >
       {joinNumbersToUnits(name)}
     </Text>
   );

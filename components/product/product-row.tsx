@@ -42,7 +42,7 @@ export const ProductRow = memo(function ProductRow({
   ];
 
   return (
-    <View testID="product-row">
+    <View testID="product-row" style={styles.row}>
       <Touchable
         aria-label={spokenParts.filter(Boolean).join(', ')}
         feedback="highlight"
@@ -83,6 +83,7 @@ export const ProductRow = memo(function ProductRow({
 
 // The button overlays the row as a sibling, because screen readers cannot reach a nested button.
 const styles = StyleSheet.create({
+  row: { flexGrow: 1 },
   priceAndStock: { gap: spacing.xxs },
   besideButton: { paddingRight: sizes.touchTarget + spacing.xs },
   button: { position: 'absolute', right: spacing.md, bottom: spacing.md },

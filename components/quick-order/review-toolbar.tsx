@@ -7,19 +7,22 @@ import { useReview } from '@/lib/quick-order/use-review';
 import { useUserServices } from '@/lib/services/services-context';
 
 /** Names the list and leads back to its entry. */
-export function ReviewToolbar(): ReactNode {
+export function ReviewToolbar({ visibleRowCount }: { visibleRowCount: number }): ReactNode {
   const { quickOrder } = useUserServices();
-  const { t } = useI18n();
+  const { t, formatNumber } = useI18n();
   const fileName = useReview(({ source }) => (source?.type === 'file' ? source.name : null));
   const rowCount = useReview((review) => review.rows.length);
   const hasEdits = useReview((review) => review.hasEdits);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const allRows = t.quickOrder.rowCount(rowCount);
 
   return (
     <>
       <Row gap="md">
         <Text weight="semibold" flex={1} numberOfLines={2}>
-          {t.quickOrder.rowCount(rowCount)}
+          {visibleRowCount < rowCount
+            ? t.quickOrder.filteredRowCount(formatNumber(visibleRowCount), allRows)
+            : allRows}
           {fileName && (
             <Text weight="regular" tone="secondary">
               {` · ${fileName}`}

@@ -41,7 +41,7 @@ export function Review(): ReactNode {
             ListHeaderComponent={
               <>
                 {!isWide && filter}
-                <ReviewToolbar />
+                <ReviewToolbar visibleRowCount={visibleRows.length} />
               </>
             }
           />

@@ -63,7 +63,7 @@ function RowHeading({ row }: RowProps): ReactNode {
         gap="sm"
         paddingVertical="sm"
       >
-        <Badge {...GROUP_APPEARANCES[group]} label={String(rowNumber)} />
+        <Badge {...GROUP_APPEARANCES[group]} label={t.quickOrder.row(rowNumber)} />
         <Text variant="caption" isMonospace flex={1} numberOfLines={4}>
           {text}
         </Text>

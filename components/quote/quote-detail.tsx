@@ -5,6 +5,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 import { useQuote } from '@/lib/quote/use-quotes';
 
+import { useCallBranchAction } from '../branch/use-call-branch-action';
 import { DetailScreen } from '../list/detail-screen';
 import { GroupedFlashList } from '../list/grouped-flash-list';
 import { DetailHeading } from '../order/detail-heading';
@@ -21,11 +22,12 @@ export function QuoteDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
   const { t, formatDate } = useI18n();
   const quoteQuery = useQuote(id);
   const pullToRefresh = usePullToRefresh(quoteQuery.refetch);
+  const callAction = useCallBranchAction();
   const loadedQuote = quoteQuery.data;
 
   return (
     <DetailScreen
-      title={loadedQuote ? t.quote.title(loadedQuote.number) : ''}
+      title={loadedQuote ? t.quote.title(loadedQuote.number) : t.quote.fallbackTitle}
       query={quoteQuery}
       isEmbedded={isEmbedded}
       footer={loadedQuote && <QuoteActions quote={loadedQuote} />}
@@ -43,7 +45,11 @@ export function QuoteDetail({ id, isEmbedded }: { id: string; isEmbedded?: boole
                 value={formatDate(quote.validUntil)}
                 badge={<QuoteStatusBadge status={quote.status} />}
               >
-                <Notice tone={NOTICE_TONES[quote.status]} message={t.quote.statusNotes[quote.status]} />
+                <Notice
+                  tone={NOTICE_TONES[quote.status]}
+                  message={t.quote.statusNotes[quote.status]}
+                  action={quote.status === 'expired' ? callAction : undefined}
+                />
               </DetailHeading>
             }
             ListFooterComponent={

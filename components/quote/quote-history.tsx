@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 
 import { EmptyState, Screen, SplitView } from '@/design-system';
 import type { Schemas } from '@/lib/api/api-types';
-import { useSelectedBranch } from '@/lib/branch/use-branches';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { usePullToRefresh } from '@/lib/query/use-pull-to-refresh';
 import { useQuotes } from '@/lib/quote/use-quotes';
 
-import { useCallBranch } from '../branch/use-call-branch';
+import { useCallBranchAction } from '../branch/use-call-branch-action';
 import { GroupedFlashList } from '../list/grouped-flash-list';
 import { useDetailSelection } from '../list/use-detail-selection';
 import { SummaryListSkeleton } from '../order/summary-list-skeleton';
@@ -78,20 +77,14 @@ export function QuoteHistory({ header }: { header: ReactNode }): ReactNode {
 
 function NoQuotes(): ReactNode {
   const { t } = useI18n();
-  const branch = useSelectedBranch();
-  const callBranch = useCallBranch();
-  const phone = branch?.phone;
+  const callAction = useCallBranchAction();
 
   return (
     <EmptyState
       icon="pricetags-outline"
       title={t.quote.emptyTitle}
       message={t.quote.emptyMessage}
-      action={
-        phone
-          ? { label: t.productDetail.callBranch(branch.name), onPress: () => callBranch(phone) }
-          : undefined
-      }
+      action={callAction}
     />
   );
 }

@@ -41,7 +41,7 @@ export function FailureNotice({ failure, onRetry, onOpenProduct }: FailureNotice
     const { code, error } = failure;
     return (
       <FailureMessage
-        icon="cloud-offline-outline"
+        icon={isConnectionError(error) ? 'cloud-offline-outline' : undefined}
         title={t.scanner.lookupFailed}
         code={code}
         message={isConnectionError(error) ? t.scanner.lookupNeedsConnection : getErrorMessage(error, t)}

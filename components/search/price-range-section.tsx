@@ -47,14 +47,18 @@ export function PriceRangeSection({ availableRange, filters, onChange }: PriceRa
       <Row gap="sm" paddingVertical="xs">
         <AmountField
           label={labels.minPrice}
-          placeholder={labels.fromPrice(formatBound(availableRange?.minCents))}
+          prefix={labels.from}
+          placeholder={formatBound(availableRange?.minCents)}
+          isInvalid={error !== undefined}
           value={input.minText}
           onChangeText={(minText) => changeInput({ ...input, minText })}
           onBlur={commitInput.flush}
         />
         <AmountField
           label={labels.maxPrice}
-          placeholder={labels.toPrice(formatBound(availableRange?.maxCents))}
+          prefix={labels.to}
+          placeholder={formatBound(availableRange?.maxCents)}
+          isInvalid={error !== undefined}
           value={input.maxText}
           onChangeText={(maxText) => changeInput({ ...input, maxText })}
           onBlur={commitInput.flush}

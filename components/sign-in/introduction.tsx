@@ -4,7 +4,7 @@ import { BrandMark, Column, Text, useLayout } from '@/design-system';
 
 const COMPACT_MARK_SIZE = 48;
 
-type IntroductionProps = { title: string; message: string; hasBrandMark?: boolean };
+type IntroductionProps = { title: string; message?: string; hasBrandMark?: boolean };
 
 /** The brand mark and heading of a screen that is shown before sign-in. */
 export function Introduction({ title, message, hasBrandMark = true }: IntroductionProps): ReactNode {
@@ -17,9 +17,11 @@ export function Introduction({ title, message, hasBrandMark = true }: Introducti
         <Text role="heading" variant={isCompact ? 'title' : 'display'}>
           {title}
         </Text>
-        <Text variant={isCompact ? 'body' : 'bodyLarge'} tone="secondary">
-          {message}
-        </Text>
+        {message !== undefined && (
+          <Text variant={isCompact ? 'body' : 'bodyLarge'} tone="secondary">
+            {message}
+          </Text>
+        )}
       </Column>
     </Column>
   );

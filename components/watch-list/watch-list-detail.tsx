@@ -52,7 +52,7 @@ export function WatchListDetail({ listId, isEmbedded }: WatchListDetailProps): R
 
   return (
     <DetailScreen
-      title={list?.name ?? ''}
+      title={list?.name ?? t.watchList.fallbackTitle}
       actions={list && <WatchListActions list={list} onEdit={() => setIsEditing(true)} />}
       query={query}
       isEmbedded={isEmbedded}

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { EdgeFade } from '../primitives/edge-fade';
 import { spacing } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
+
+const FADE_WIDTH = spacing.xxxl;
 
 type ChipGroupProps = {
   /** Scrolls in one line that extends over the screen's gutter, instead of wrapping. */
@@ -18,18 +21,25 @@ export function ChipGroup({ isScrollable, isInset, children }: ChipGroupProps): 
   if (!isScrollable) return <View style={styles.wrapping}>{children}</View>;
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0, marginHorizontal: -overflowWidth }}
-      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: overflowWidth }}
-    >
-      {children}
-    </ScrollView>
+    <View style={[styles.scrolling, { marginHorizontal: -overflowWidth }]}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{
+          gap: spacing.sm,
+          paddingLeft: overflowWidth,
+          paddingRight: isInset ? FADE_WIDTH : gutter,
+        }}
+      >
+        {children}
+      </ScrollView>
+      {isInset && <EdgeFade edge="right" width={FADE_WIDTH} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  scrolling: { overflow: 'hidden' },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

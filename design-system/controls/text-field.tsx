@@ -16,11 +16,14 @@ type TextFieldProps = Omit<InputProps, 'style' | 'secureTextEntry'> & {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks the field whose error is shown elsewhere. */
+  isInvalid?: boolean;
   hint?: string;
   /** Formatted text, such as "12 / 500". */
   counter?: string;
   /** Masks the text and adds a reveal toggle with these labels. */
   secure?: { showLabel: string; hideLabel: string };
+  prefix?: string;
   trailing?: ReactNode;
 };
 
@@ -28,9 +31,11 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  isInvalid = Boolean(error),
   hint,
   counter,
   secure,
+  prefix,
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -38,7 +43,7 @@ export function TextField({
   const { isFocused, focusHandlers } = useFocusState(inputProps);
   const [isRevealed, setIsRevealed] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
-  const borderColor = error ? colors.error : validBorderColor;
+  const borderColor = isInvalid ? colors.error : validBorderColor;
 
   return (
     <Column gap="xs">
@@ -54,13 +59,22 @@ export function TextField({
           { backgroundColor: colors.surface, borderColor, outlineColor: borderColor },
         ]}
       >
+        {prefix !== undefined && (
+          <View aria-hidden style={styles.prefix}>
+            <Text weight="medium">{prefix}</Text>
+          </View>
+        )}
         <BaseInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           secureTextEntry={secure && !isRevealed}
           {...inputProps}
           {...focusHandlers}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            prefix !== undefined && styles.afterPrefix,
+          ]}
         />
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {secure && (
@@ -116,5 +130,7 @@ const styles = StyleSheet.create({
   focused: { outlineStyle: 'solid', outlineWidth: 1 },
   input: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   multiline: { minHeight: 112, maxHeight: 224, textAlignVertical: 'top' },
+  prefix: { paddingLeft: spacing.md },
+  afterPrefix: { paddingHorizontal: spacing.sm },
   trailing: { paddingRight: spacing.md },
 });

@@ -6,12 +6,15 @@ import { useTheme } from '../theme/theme';
 import { radii } from '../theme/tokens';
 import { Card } from './card';
 
-export function ListGroup({ children, ...viewProps }: Omit<ViewProps, 'style'>): ReactElement {
+export function ListGroup({
+  children,
+  ...viewProps
+}: Omit<ViewProps, 'style'> & { flex?: number }): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
     <Card padding="none" {...viewProps}>
-      <View style={[styles.clipped, styles.first, styles.last]}>
+      <View style={[styles.clipped, styles.first, styles.last, styles.rows]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider />}
@@ -40,20 +43,22 @@ export function ListGroupItem({ isFirst, isLast, isSelected, children }: ListGro
     >
       {!isFirst && <Divider />}
       {children}
-      {isSelected && <View style={[styles.selectionIndicator, { borderColor: colors.accent }]} />}
+      {isSelected && (
+        <>
+          <View style={[styles.selection, styles.selectionTint, { backgroundColor: colors.accent }]} />
+          <View style={[styles.selection, styles.selectionBar, { backgroundColor: colors.accent }]} />
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   clipped: { overflow: 'hidden' },
+  rows: { flexGrow: 1 },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  selectionIndicator: {
-    position: 'absolute',
-    inset: 0,
-    borderWidth: 2,
-    borderRadius: radii.card,
-    pointerEvents: 'none',
-  },
+  selection: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  selectionTint: { right: 0, opacity: 0.07 },
+  selectionBar: { width: spacing.xs },
 });

@@ -18,7 +18,7 @@ test('checkout @content', async ({ app, captureScreen, t }) => {
   await captureScreen('checkout-delivery');
   await app.selectOption(t.cart.pickupIn('Kassel'));
   await captureScreen('checkout-pickup');
-  await app.fillField(t.checkout.reference, 'K-1042 Auefeld gym');
+  await app.fillField(t.checkout.reference, 'K-1042 Auefeld');
   await app.pressButton(t.checkout.submit);
   await captureScreen('confirmation', t.checkout.placed.title);
 });
@@ -48,6 +48,8 @@ test('order with an unknown outcome', async ({ app, captureScreen, network, t })
   await app.pressButton(t.checkout.submit);
   await captureScreen('checkout-outcome-unknown', t.checkout.unknownTitle);
   await network.clearRoutes();
+  await captureScreen('checkout-not-received', t.checkout.notReceived.title);
+  await app.openTab('home');
   await captureScreen('checkout-not-received-dialog', t.checkout.notReceived.title);
 });
 

@@ -52,7 +52,7 @@ test('unknown links @content', async ({ captureScreen, openApp, startSession, t 
   await openApp('/unknown');
   await captureScreen('not-found', t.errors.unknownLink);
   await openApp('/product/99999999');
-  await captureScreen('product-not-found', t.errors.notFoundTitle);
+  await captureScreen('product-not-found', t.productDetail.notFound.title);
 });
 
 test.describe('render error', () => {

@@ -10,6 +10,7 @@ test('search @content', async ({ app, captureScreen, page, t }) => {
   await captureScreen('search-start');
   await app.submitSearch('nym 3x1,5');
   await captureScreen('search-results', t.search.sortOrders.relevance);
+  await app.submitSearch('nym');
   await app.pressButton(t.search.filter.title);
   await page.getByRole('checkbox', { name: 'Norkab' }).click();
   await captureScreen('search-filter-sheet');

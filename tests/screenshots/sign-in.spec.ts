@@ -46,7 +46,8 @@ test('biometric unlock @content', async ({ app, captureScreen, device, openApp, 
   await signIn();
   await captureScreen('unlock-offer-dialog', t.signIn.biometricOffer.titles.face);
   await app.pressButton(t.signIn.biometricOffer.accept);
-  await app.openTab('home');
+  await app.pressButton(t.account.title);
+  await captureScreen('account-with-biometrics');
 
   await device.setState({ nextBiometricResults: ['failure', 'lockout'] });
   await openApp();

@@ -39,6 +39,8 @@ export const checkout: typeof en.checkout = {
   offline: 'Sie sind offline. Zum Bestellen brauchen Sie eine Verbindung. Ihr Warenkorb bleibt gespeichert.',
   refusedTitle: 'Nicht bestellt',
   submit: 'Verbindlich bestellen',
+  refusedMessage: 'Wir konnten den Auftrag nicht annehmen. Ihr Warenkorb ist gespeichert.',
+  invalidField: (label) => `Bitte prüfen Sie die Angabe „${label}“. Ihr Warenkorb ist gespeichert.`,
   sending: 'Ihr Auftrag wird gesendet.',
   unknownTitle: 'Auftrag wird geprüft',
   unknownMessage: 'Noch ist unklar, ob er angekommen ist. Sie erfahren es, sobald der Shop antwortet.',

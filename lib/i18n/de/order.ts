@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const order: typeof en.order = {
   listTitle: 'Aufträge',
   title: (number) => `Auftrag ${number}`,
+  fallbackTitle: 'Auftrag',
   searchPlaceholder: 'Nr., Kommission, Artikel',
   clearSearch: 'Suche löschen',
   showAll: 'Alle Aufträge anzeigen',

@@ -34,7 +34,12 @@ export const productDetail: typeof en.productDetail = {
   ean: 'EAN',
   packagingUnit: 'Verpackungseinheit',
   listPrice: 'Listenpreis',
-  moreIn: (category) => `Mehr in ${category}`,
+  moreIn: (category) => `Mehr aus „${category}“`,
+  notFound: {
+    title: 'Artikel nicht gefunden',
+    message: 'Diesen Artikel führen wir nicht.',
+    search: 'Im Katalog suchen',
+  },
   surcharge: {
     metals: { CU: 'Kupfer', AL: 'Aluminium', AG: 'Silber', MS: 'Messing' },
     otherMetal: 'Metall',

@@ -27,6 +27,7 @@ export const quickOrder: typeof en.quickOrder = {
 
   groups: { ready: 'Bereit', toConfirm: 'Zu prüfen', notFound: 'Kein Treffer' },
   rowCount: (count) => (count === 1 ? '1 Zeile' : `${count.toLocaleString('de-DE')} Zeilen`),
+  filteredRowCount: (count, rows) => `${count} von ${rows}`,
   editList: 'Liste bearbeiten',
   newList: 'Neue Liste',
   discardTitle: 'Änderungen verwerfen?',

@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const quote: typeof en.quote = {
   listTitle: 'Angebote',
   title: (number) => `Angebot ${number}`,
+  fallbackTitle: 'Angebot',
   statuses: { open: 'Offen', accepted: 'Angenommen', declined: 'Abgelehnt', expired: 'Abgelaufen' },
   statusNotes: {
     open: 'Es gelten Festpreise. Die Positionen werden gemeinsam und in der angebotenen Menge bestellt.',

@@ -13,7 +13,7 @@ export const scanner: typeof en.scanner = {
     busy: 'Wird gesucht …',
     added: 'Erfasst. Nächsten Code scannen.',
     pending: 'Vorgemerkt. Nächsten Code scannen.',
-    failure: 'Bitte erneut scannen.',
+    failure: 'Bereit für den nächsten Scan.',
   },
 
   cameraRequestTitle: 'Kamera zum Scannen erlauben',

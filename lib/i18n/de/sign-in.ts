@@ -32,9 +32,8 @@ export const signIn: typeof en.signIn = {
     usePassword: 'Passwort verwenden',
   },
   biometricOffer: {
-    titles: { face: 'Mit Gesicht entsperren?', fingerprint: 'Mit Fingerabdruck entsperren?' },
-    message:
-      'Ferrule öffnet sich dann nur für Sie, ohne Passwort auf der Baustelle. Das lässt sich im Konto wieder ändern.',
+    titles: { face: 'Gesichtserkennung nutzen?', fingerprint: 'Fingerabdruck nutzen?' },
+    message: 'Dann entsperren Sie Ferrule ohne Passwort. Das können Sie im Konto jederzeit ändern.',
     accept: 'Einschalten',
     decline: 'Nicht jetzt',
     failed: 'Das biometrische Entsperren ließ sich nicht einschalten.',
@@ -54,7 +53,8 @@ export const signIn: typeof en.signIn = {
   },
   consent: {
     title: 'Nutzungsdaten teilen?',
-    message: 'Mit Ihrer Erlaubnis messen wir, wie die App genutzt wird. Auch ohne sie funktioniert alles.',
+    message:
+      'Mit Ihrer Erlaubnis messen wir, wie die App genutzt wird. Wenn Sie ablehnen, funktioniert alles genauso.',
     points: {
       usage: { title: 'Was wir messen', subtitle: 'Welche Seiten und Funktionen genutzt werden' },
       identifier: {

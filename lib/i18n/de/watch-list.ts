@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const watchList: typeof en.watchList = {
   title: 'Merklisten',
+  fallbackTitle: 'Merkliste',
   noSelection: 'Hier erscheinen die Artikel einer Merkliste.',
   emptyTitle: 'Noch keine Merklisten',
   emptyMessage:

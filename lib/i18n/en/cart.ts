@@ -7,7 +7,7 @@ export const cart = {
   emptyTitle: 'Your cart is empty',
   emptyMessage: 'Search for parts, scan a label, or paste your material list into Quick order.',
   saveAsList: 'Save as list',
-  clear: 'Empty',
+  clear: 'Empty cart',
   clearCart: 'Empty cart',
   clearTitle: 'Empty your cart?',
   clearMessage: (items: string): string => `This removes ${items} and cannot be undone.`,

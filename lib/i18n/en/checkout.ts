@@ -37,6 +37,8 @@ export const checkout = {
   offline: 'You are offline. Ordering needs a connection. Your cart is saved.',
   refusedTitle: 'Order not placed',
   submit: 'Place order',
+  refusedMessage: 'We could not accept this order. Your cart is saved.',
+  invalidField: (label: string): string => `Check “${label}” and try again. Your cart is saved.`,
   sending: 'Your order is being sent.',
   unknownTitle: 'Checking your order',
   unknownMessage: 'We do not know yet whether it arrived. We will tell you as soon as the shop answers.',

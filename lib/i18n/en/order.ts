@@ -1,6 +1,7 @@
 export const order = {
   listTitle: 'Orders',
   title: (number: string): string => `Order ${number}`,
+  fallbackTitle: 'Order',
   searchPlaceholder: 'Number, reference or article',
   clearSearch: 'Clear search',
   showAll: 'Show all orders',

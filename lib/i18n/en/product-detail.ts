@@ -35,6 +35,11 @@ export const productDetail = {
   packagingUnit: 'Packaging unit',
   listPrice: 'List price',
   moreIn: (category: string): string => `More in ${category}`,
+  notFound: {
+    title: 'Article not found',
+    message: 'This article is not in our range.',
+    search: 'Search the catalogue',
+  },
   surcharge: {
     metals,
     otherMetal: 'metal',
@@ -42,12 +47,12 @@ export const productDetail = {
     details: 'Details',
     title: 'Metal surcharge',
     explanation:
-      'The article price covers its metal up to the base price. The surcharge is the difference to the current quotation plus procurement costs.',
+      'The article price includes the metal at its base price. The surcharge adds the rest of the current metal price, and procurement costs.',
     articlePrice: 'Your article price',
     netPrice: 'Net price',
     weight: 'Metal weight',
     basePrice: 'Base price',
-    quotation: (date: string): string => `Quotation of ${date}`,
+    quotation: (date: string): string => `Metal price on ${date}`,
     procurement: 'Procurement costs',
   },
 };

@@ -25,6 +25,7 @@ export const quickOrder = {
 
   groups: { ready: 'Ready', toConfirm: 'To confirm', notFound: 'Not found' },
   rowCount: (count: number): string => (count === 1 ? '1 row' : `${count.toLocaleString('en-GB')} rows`),
+  filteredRowCount: (count: string, rows: string): string => `${count} of ${rows}`,
   editList: 'Edit list',
   newList: 'New list',
   discardTitle: 'Discard your changes?',
@@ -53,7 +54,7 @@ export const quickOrder = {
   unitMismatch: (length: string): string =>
     `You wrote ${length}, but this is not sold by the metre. Please check the quantity.`,
   priceOnRequest: 'Ask your branch for a price. Until then, this cannot go in the cart.',
-  correct: 'Correct',
+  correct: 'Edit row',
   item: 'Article or description',
   itemRequired: 'Enter an article number or a description.',
   quantity: 'Quantity',

@@ -1,6 +1,7 @@
 export const quote = {
   listTitle: 'Quotes',
   title: (number: string): string => `Quote ${number}`,
+  fallbackTitle: 'Quote',
   statuses: { open: 'Open', accepted: 'Accepted', declined: 'Declined', expired: 'Expired' },
   statusNotes: {
     open: 'These prices are final. The items are ordered together, in the quoted quantities.',

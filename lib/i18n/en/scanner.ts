@@ -11,7 +11,7 @@ export const scanner = {
     busy: 'Looking it up…',
     added: 'Added. Scan the next code.',
     pending: 'Saved. Scan the next code.',
-    failure: 'Try again or scan another code.',
+    failure: 'Ready for the next scan.',
   },
 
   cameraRequestTitle: 'Allow the camera to scan',

@@ -1,5 +1,6 @@
 export const watchList = {
   title: 'Watch lists',
+  fallbackTitle: 'Watch list',
   noSelection: 'A list’s items appear here.',
   emptyTitle: 'No watch lists yet',
   emptyMessage: 'Keep the parts for a site or a recurring job together, and order them in one tap.',

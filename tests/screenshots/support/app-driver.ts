@@ -7,14 +7,17 @@ const SCROLL_DISTANCE = 1500;
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
-export function createAppDriver(page: Page, t: Dictionary) {
+export function createAppDriver(page: Page, t: Dictionary, translateSeedText = (text: string) => text) {
   /** Sheets and dialogs come last in the document, so their button wins over the screen's. */
   async function pressButton(name: string) {
     await page.getByRole('button', { name, exact: true }).last().click();
   }
 
   async function pressRow(partialName: string) {
-    await page.getByRole('button', { name: partialName }).first().click();
+    await page
+      .getByRole('button', { name: translateSeedText(partialName) })
+      .first()
+      .click();
   }
 
   async function selectOption(partialName: string) {
@@ -22,7 +25,7 @@ export function createAppDriver(page: Page, t: Dictionary) {
   }
 
   async function fillField(name: string, text: string) {
-    const field = page.getByRole('textbox', { name, exact: true });
+    const field = page.getByRole('textbox', { name: translateSeedText(name), exact: true });
     await field.fill(text);
     await field.blur();
   }

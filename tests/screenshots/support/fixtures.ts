@@ -2,9 +2,11 @@ import path from 'node:path';
 
 import { DEVICE_MODELS, type DeviceModel } from '@/dev/preview/controls/device-models';
 import type { TestLogin } from '@/dev/test-logins';
+import { DICTIONARIES } from '@/lib/i18n/dictionaries';
 import { test as browserTest } from '@/tests/browser/support/fixtures';
 
 import { createAppDriver, type AppDriver } from './app-driver';
+import { translateSeedText } from './german-seed-texts';
 import { createNetworkDriver, type NetworkDriver } from './network-driver';
 import { waitUntilRendered } from './wait-until-rendered';
 
@@ -36,7 +38,11 @@ export const test = browserTest.extend<ScreenshotOptions & Fixtures>({
     await provide(page);
   },
 
-  app: ({ page, t }, provide) => provide(createAppDriver(page, t)),
+  async app({ network, page, t }, provide) {
+    const isGerman = t === DICTIONARIES.de;
+    if (isGerman) await network.transformResponses(translateSeedText);
+    await provide(createAppDriver(page, t, isGerman ? translateSeedText : undefined));
+  },
 
   async network({ page }, provide) {
     const network = createNetworkDriver(page);

@@ -4,6 +4,8 @@ import { API_URL } from '@/tests/browser/support/addresses';
 
 export type NetworkDriver = ReturnType<typeof createNetworkDriver>;
 
+const JSON_PATH_PATTERN = /^\/(?!media)/;
+
 function matchPath(pathPattern: RegExp) {
   return (url: URL) => url.origin === API_URL && pathPattern.test(url.pathname);
 }
@@ -34,12 +36,21 @@ export function createNetworkDriver(page: Page) {
   return {
     /** Does not count the requests that the `hang` fault holds. */
     countPendingRequests: () => pendingRequests.size,
-    injectFault: (fault: keyof typeof faultHandlers, pathPattern = /^\/(?!media)/) =>
+    injectFault: (fault: keyof typeof faultHandlers, pathPattern = JSON_PATH_PATTERN) =>
       page.route(matchPath(pathPattern), faultHandlers[fault]),
     overrideResponse: (pathPattern: RegExp, changes: object) =>
       page.route(matchPath(pathPattern), async (route) => {
         const response = await route.fetch();
         await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
+      }),
+    transformResponses: (transformText: (text: string) => string) =>
+      page.route(matchPath(JSON_PATH_PATTERN), async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({
+          status: response.status(),
+          contentType: 'application/json',
+          body: transformText(await response.text()),
+        });
       }),
     clearRoutes: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
   };

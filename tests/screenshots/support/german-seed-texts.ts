@@ -1,0 +1,47 @@
+/** The seed is English. These translations bring German compounds into the German screenshots. */
+const TRANSLATIONS = {
+  'Mon–Fri': 'Mo–Fr',
+  'Mon–Sat': 'Mo–Sa',
+  'LED lamps for the darker months': 'LED-Lampen für die dunkle Jahreszeit',
+  'Cable weeks: stock up on NYM': 'Kabelwochen: NYM auf Vorrat',
+  'Cables and wires': 'Kabel und Leitungen',
+  'Installation material': 'Installationsmaterial',
+  'Distribution and protection': 'Verteiler und Schutzgeräte',
+  'Lamps and luminaires': 'Leuchtmittel und Leuchten',
+  Tools: 'Werkzeug',
+  'Building technology': 'Gebäudetechnik',
+  'Installation cables': 'Installationsleitungen',
+  'Flexible cables and wires': 'Flexible Leitungen',
+  'Data and telephone cables': 'Daten- und Fernmeldeleitungen',
+  'Sheathed cables': 'Mantelleitungen',
+  'Circuit breakers': 'Leitungsschutzschalter',
+  'Circuit breaker': 'Leitungsschutzschalter',
+  'RCD ': 'Fehlerstromschutzschalter ',
+  'Lever connector': 'Verbindungsklemme',
+  'Cavity wall box': 'Hohlwanddose',
+  'Socket outlet': 'Schutzkontaktsteckdose',
+  'LED bulb': 'LED-Lampe',
+  'Cross-section': 'Querschnitt',
+  '-pole,': '-polig,',
+  '-way,': '-fach,',
+  ' m ring': ' m Ring',
+  ' m drum': ' m Trommel',
+  ' deep, standard': ' tief, Standard',
+  ', type ': ', Typ ',
+  'gloss white': 'reinweiß',
+  '.5 mm²': ',5 mm²',
+  'Distribution board': 'Unterverteilung',
+  'Flat, first fix': 'Wohnung, Rohinstallation',
+  'Van stock': 'Fahrzeuglager',
+  'Lindenhof block': 'Lindenhof Haus',
+  'Dairy conveyor': 'Molkerei',
+  'Auefeld school': 'Auefeldschule',
+  Workshop: 'Werkstatt',
+};
+
+export function translateSeedText(text: string) {
+  return Object.entries(TRANSLATIONS).reduce(
+    (result, [english, german]) => result.replaceAll(english, german),
+    text,
+  );
+}
