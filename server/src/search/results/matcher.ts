@@ -46,7 +46,7 @@ export class Matcher {
     for (const clause of adjacencyClauses) this.scoreCandidates(clause, NO_TERM);
   }
 
-  /** Raises the score of the candidates that occur in `clause` and do not match the term. */
+  /** Adjusts the score of the candidates that occur in `clause` and do not match the term. */
   addNearMisses(clause: Clause, termIndex: number): void {
     this.scoreCandidates(clause, NO_TERM, getTermBit(termIndex));
   }
