@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Divider } from '../primitives/divider';
 import { useTheme } from '../theme/theme';
-import { radii } from '../theme/tokens';
+import { radii, spacing } from '../theme/tokens';
 import { Card } from './card';
 
 export function ListGroup({

@@ -102,7 +102,7 @@ describe('Quick order review', () => {
 
   it('corrects a row in place', async () => {
     await submitList(UNKNOWN_LINE);
-    await pressButton('Correct');
+    await pressButton('Edit row');
     await enterText('Article or description', breaker.articleNumber);
 
     await pressButton('Check again');
