@@ -1,12 +1,13 @@
 import { selectTop } from './collections/select-top';
 import type { SearchIndex } from './indexing/search-index';
+import { CategoryNames } from './query/category-names';
 import { type CachedIndex, type ExpandedQuery, expandNearMisses, expandQuery } from './query/expand-query';
 import { findByPartNumber } from './query/find-identifiers';
 import { limitTermCount, parseQuery } from './query/parse-query';
 import { formatCorrectedQuery, repairTerms } from './query/repair-terms';
 import type { Term } from './query/term';
 import { VariantCache } from './query/variant-cache';
-import { listBrowsedProducts } from './results/browse';
+import { listBrowsedProducts, listCategoryProducts } from './results/browse';
 import { buildFacets, type Facets } from './results/build-facets';
 import { Matcher, type ProductPredicate } from './results/matcher';
 import { ProductFilter } from './results/product-filter';
@@ -26,25 +27,35 @@ type MatchedQuery = { terms: Term[]; expandedQuery: ExpandedQuery };
 export class SearchEngine {
   private readonly index: CachedIndex;
   private readonly matcher: Matcher;
+  private readonly categoryNames: CategoryNames;
 
   constructor(index: SearchIndex) {
     this.index = { ...index, variants: new VariantCache(index.text) };
     this.matcher = new Matcher(index.products);
+    this.categoryNames = new CategoryNames(index.facets);
   }
 
   search(request: SearchRequest, buyer: Buyer): SearchResult {
     const { query, filters, page, size } = request;
     const filter = new ProductFilter(this.index, filters, buyer);
-    if (query === undefined) return this.browse(request, filter);
+    if (query === undefined) return this.browse(listBrowsedProducts(this.index, filters), request, filter);
 
     const matchedQuery = this.matchQuery(query);
-    const resultPage = this.createPage(this.matcher.listFullMatches(), request, filter, this.getRelevanceKey);
+    const correctedQuery = formatCorrectedQuery(this.index.text, query, matchedQuery.terms);
+    const fullMatches = this.matcher.listFullMatches();
+    const categoryIds =
+      fullMatches.length === 0 ? this.categoryNames.findCategoryIds(matchedQuery.terms) : [];
+    const categoryProducts = listCategoryProducts(this.index.facets, categoryIds);
+    if (categoryProducts.length > 0)
+      return { ...this.browse(categoryProducts, request, filter), correctedQuery };
+
+    const resultPage = this.createPage(fullMatches, request, filter, this.getRelevanceKey);
     const isAccepted = filter.acceptsAll ? undefined : filter.accepts.bind(filter);
     const missingRowCount = page === 1 ? Math.min(size, MIN_ROW_COUNT) - resultPage.totalCount : 0;
     return {
       ...resultPage,
       partialMatches: this.findPartialMatches(matchedQuery, missingRowCount, isAccepted),
-      correctedQuery: formatCorrectedQuery(this.index.text, query, matchedQuery.terms),
+      correctedQuery,
     };
   }
 
@@ -65,9 +76,8 @@ export class SearchEngine {
     return findByPartNumber(this.index.products, partNumber).map(this.getProductId);
   }
 
-  private browse(request: SearchRequest, filter: ProductFilter): SearchResult {
+  private browse(products: Uint32Array, request: SearchRequest, filter: ProductFilter): SearchResult {
     const getRelevanceKey: SortKey = (productIndex) => -(this.index.products.baseScores[productIndex] ?? 0);
-    const products = listBrowsedProducts(this.index, request.filters);
     return {
       ...this.createPage(products, request, filter, getRelevanceKey),
       partialMatches: [],

@@ -17,6 +17,12 @@ describe('notations', () => {
     ['20-26mm', 'Schelle 20-26', 'Schelle 26-32'],
     ['Anschlussleitung', 'Anschl.leitung', 'Anschl.dose'],
     ['Kabelbinderhalter', 'Kabelb.halter', 'Kabel-Halter'],
+    ['M20x1,5', 'Verschraubung M20', 'Verschraubung M25'],
+    ['6er', 'Leiste 6-fach', 'Leiste 6 m'],
+    ['2f', 'Rahmen 2-fach', 'Rahmen 3-fach'],
+    ['100m', 'NYM-J Ri.100', 'NYM-J Tr.500'],
+    ['geschirmt', 'Leitung geschirmt', 'Leitung ungeschirmt'],
+    ['Art.-Nr. 221-413', 'Klemme 221-413', 'Klemme 221-412'],
     ['48210', 'Wippe 048210', 'Wippe 148210'],
   ])('%s finds "%s" but not "%s"', (query, expectedName, otherName) => {
     const { searchNames } = createTestEngine([otherName, expectedName]);
@@ -154,5 +160,37 @@ describe('identifiers', () => {
     ]);
 
     expect(search(query).totalCount).toBe(expectedCount);
+  });
+});
+
+describe('a query that names a category', () => {
+  const products = [
+    { name: 'Downlight', categoryId: 4, manufacturer: 'Lumora' },
+    { name: 'Strahler', categoryId: 4, manufacturer: 'Norkab' },
+    { name: 'Zange' },
+  ];
+
+  it('lists the category if no product matches', () => {
+    const { searchNames } = createTestEngine(products);
+
+    expect(searchNames('licht')).toEqual(['Downlight', 'Strahler']);
+  });
+
+  it('lists the category within the filters', () => {
+    const { searchNames } = createTestEngine(products);
+
+    expect(searchNames('licht', { filters: { manufacturers: ['Norkab'] } })).toEqual(['Strahler']);
+  });
+
+  it('lists only the matching products if there are any', () => {
+    const { searchNames } = createTestEngine([...products, 'Lichtschranke']);
+
+    expect(searchNames('licht')).toEqual(['Lichtschranke']);
+  });
+
+  it('finds nothing if the name lacks one of the terms', () => {
+    const { searchNames } = createTestEngine(products);
+
+    expect(searchNames('licht grün')).toEqual([]);
   });
 });

@@ -75,6 +75,18 @@ describe('partial matches', () => {
     expect(productIds.indexOf(2)).toBeLessThan(productIds.indexOf(1));
   });
 
+  it('rank a name without a value above one with another value', () => {
+    const { search } = createTestEngine(['FI 40A 300mA', 'FI 40A']);
+
+    expect(search('FI 40A 30mA').partialMatches.map((match) => match.productId)).toEqual([2, 1]);
+  });
+
+  it('rank the color above the pack size', () => {
+    const { search } = createTestEngine(['Binder 100 Stk', 'Binder schwarz']);
+
+    expect(search('schwarz 100 Stk Binder').partialMatches.map((match) => match.productId)).toEqual([2, 1]);
+  });
+
   it('fill the first page up to 30 rows', () => {
     const { search } = createTestEngine(['Kanal grün', 'Kanal grün', ...Array<string>(40).fill('Kanal')]);
 

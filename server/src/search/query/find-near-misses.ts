@@ -3,16 +3,23 @@ import { isNumber } from '../normalize';
 import { findPhrase } from './find-phrases';
 import { findNotation } from './find-variants';
 import { findToken, isCatalogWord } from './find-words';
-import { getShape } from './shapes';
+import { getShape, isLabeledValue } from './shapes';
 import { getWord } from './term';
 import { createVariant, QUALITY, type Variant } from './variant';
 
 const MIN_COMPOUND_PART_LENGTH = 4;
+/** The units and labels of which a product has one value, unlike lengths and voltages. */
+const SINGLE_VALUE_TOKENS = new Set(['ma', 'p', 'fach', 'reihig', 'te', 'typ', 'type', 'ip', 'cat', 'kat']);
 
-/** Finds what resembles a term without matching it. Near misses only order the partial matches. */
+/** Finds what resembles or contradicts a term. Near misses only order the partial matches. */
 export function findNearMisses(index: TextIndex, tokens: readonly string[]): Variant[] {
   const word = getWord(tokens);
-  if (word === undefined) return createVariant(QUALITY.nearMiss, findSimilarDesignations(index, tokens));
+  if (word === undefined) {
+    return [
+      ...createVariant(QUALITY.nearMiss, findSimilarDesignations(index, tokens)),
+      ...createVariant(QUALITY.contradiction, findAnyValue(index, tokens)),
+    ];
+  }
   if (word.length < 2 * MIN_COMPOUND_PART_LENGTH) return [];
   return [
     ...createVariant(QUALITY.compoundEnd, findWithoutMiddlePart(index, word)),
@@ -47,4 +54,10 @@ function findSimilarDesignations(index: TextIndex, tokens: readonly string[]): U
   if (/^([uw]n|nu)$/.test(getShape(tokens))) return findNotation(index, tokens.filter(isNumber));
   if (tokens.length < 3) return [];
   return findPhrase(index, tokens.slice(0, Math.max(2, Math.ceil(tokens.length / 2)))).whole;
+}
+
+/** For "30 mA" or "Typ A", finds every product that states a current in mA or a type. */
+function findAnyValue(index: TextIndex, tokens: readonly string[]): Uint32Array[] {
+  if (getShape(tokens) !== 'nu' && !isLabeledValue(tokens)) return [];
+  return tokens.filter((token) => SINGLE_VALUE_TOKENS.has(token)).map((token) => findToken(index, token));
 }

@@ -1,6 +1,6 @@
 import { getAdjacentLists, getList } from '../collections/packed-lists';
 import { findValues } from '../collections/sorted-multimap';
-import { findEqualRange, findPrefixRange, getStringLength } from '../collections/string-table';
+import { findEqualRange, findPrefixRange, getString, getStringLength } from '../collections/string-table';
 import type { TextIndex } from '../indexing/text-index';
 import { findPhrase } from './find-phrases';
 import { listInflections } from './inflection';
@@ -8,6 +8,7 @@ import { listInflections } from './inflection';
 /** Fewer letters around a match are an ending, not a word: "Schütz" is no part of "geschützt". */
 const MIN_INNER_PART_LENGTH = 4;
 const MIN_ABBREVIATED_WORD_LENGTH = 14;
+const NEGATION_PREFIX = 'un';
 
 export function findToken(index: TextIndex, token: string): Uint32Array {
   return getAdjacentLists(index.occurrences, findEqualRange(index.tokens, token));
@@ -17,11 +18,18 @@ export function findInflections(index: TextIndex, word: string): Uint32Array[] {
   return listInflections(word).map((inflection) => findToken(index, inflection));
 }
 
-/** "klemme" finds "Verbindungsklemme" and "Reihenklemmen". */
+/** "klemme" finds "Verbindungsklemme" and "Reihenklemmen", but "geschirmt" does not find "ungeschirmt". */
 export function findCompoundsEndingIn(index: TextIndex, word: string): Uint32Array[] {
   return [word, ...listInflections(word)].flatMap((form) =>
-    Array.from(findValues(index.wordSuffixes, form), (tokenId) => getList(index.occurrences, tokenId)),
+    [...findValues(index.wordSuffixes, form)]
+      .filter((tokenId) => !isNegation(index, tokenId, form))
+      .map((tokenId) => getList(index.occurrences, tokenId)),
   );
+}
+
+function isNegation({ tokens }: TextIndex, tokenId: number, word: string): boolean {
+  const hasNegatedLength = getStringLength(tokens, tokenId) === NEGATION_PREFIX.length + word.length;
+  return hasNegatedLength && getString(tokens, tokenId).startsWith(NEGATION_PREFIX);
 }
 
 /** "schutz" finds "Leitungsschutzschalter". */

@@ -22,6 +22,8 @@ const RESIDUAL_CURRENTS = [
 
 const RANGE_SHAPE = /^(nx)?nnu$/;
 const DIMENSIONS = /^(?<sizes>(?:[a-z]+ )?[\d.]+(?: [xg] [\d.]+)+)(?: q?mm)?$/;
+/** Every metric cable gland has a pitch of 1.5, so catalogs write "M20" for "M20x1,5". */
+const GLAND_THREAD = /^m \d\d x 1\.5( mm)?$/;
 /** From this size on, two numbers are width and height rather than core count and cross-section. */
 const MIN_SWAPPABLE_SIZE = 15;
 
@@ -39,7 +41,10 @@ function listNotationTexts(tokens: readonly string[]): string[] {
   const shape = getShape(tokens);
   if (shape === 'n') return listNumberNotations(first);
   if (shape === 'nu') return [...convertUnit(first, second), ...listUnitNotations(first, second)];
+  if (shape === 'nw' && second === 'er') return [`${first} fach`, ...listUnitNotations(first, 'fach')];
+  if (shape === 'nw' && second === 'f') return [`${first} fach`];
   if (RANGE_SHAPE.test(shape)) return listRangeNotations(tokens);
+  if (GLAND_THREAD.test(tokens.join(' '))) return [`m ${second}`];
 
   const sizes = DIMENSIONS.exec(tokens.join(' '))?.groups?.sizes;
   return sizes === undefined ? [] : listDimensionNotations(sizes);
@@ -78,6 +83,9 @@ function listUnitNotations(number: string, unit: string): string[] {
       return number.includes('.') ? [number, `${number} mm`] : [number];
     case 'mm':
       return [`${number} qmm`, `${number} x`, `x ${number}`];
+    case 'm':
+      // The length of a ring or a drum has no unit: "NYM-J 3x1,5 Ri.100".
+      return [`ri ${number}`, `tr ${number}`];
     case 'a':
       return RESIDUAL_CURRENTS.map(({ amperes }) => `${number} ${amperes}`);
     case 'ma':

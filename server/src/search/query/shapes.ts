@@ -5,6 +5,7 @@ export const MIN_PART_NUMBER_LENGTH = 5;
 
 const QUANTITY_SHAPE = /^n(u|(xn)+u?)$/;
 const LABELED_VALUE = /^(type? (ac|[a-f\d])|(ip|ik|din|ral|pg|dn|awg|m) \d+|[ck]at \d( [ae])?)$/;
+const PACK_SIZE = /^(\d+ stk?|vp?e \d+( stk?)?)$/;
 
 const TRIPPING_CHARACTERISTICS = new Set(['b', 'c', 'd', 'k', 'z']);
 const RATED_CURRENTS = new Set(
@@ -19,6 +20,11 @@ export function getShape(tokens: readonly string[]): string {
 /** "30 mA", "3 x 1,5" or "40 x 60 mm" */
 export function isQuantity(tokens: readonly string[]): boolean {
   return QUANTITY_SHAPE.test(getShape(tokens));
+}
+
+/** "100 Stück" or "VPE100" */
+export function isPackSize(tokens: readonly string[]): boolean {
+  return PACK_SIZE.test(tokens.join(' '));
 }
 
 /** "B16" or "C 32 A" */

@@ -1,5 +1,5 @@
 import type { SearchIndex } from '../indexing/search-index';
-import { isPartNumber, isQuantity } from './shapes';
+import { isPackSize, isPartNumber, isQuantity } from './shapes';
 import { getWord, type Term } from './term';
 import { findSynonyms, isProperty } from './vocabulary';
 
@@ -12,13 +12,16 @@ export type Weight = { heading: number; elsewhere: number };
  */
 const WEIGHTS_BY_ROLE = {
   partNumber: { heading: 1.3, elsewhere: 1.3 },
-  manufacturer: { heading: 1.4, elsewhere: 1.4 },
+  manufacturer: { heading: 1.75, elsewhere: 1.75 },
   word: { heading: 1.1, elsewhere: 0.95 },
+  dimensions: { heading: 0.95, elsewhere: 0.95 },
   fragment: { heading: 0.8, elsewhere: 0.7 },
   property: { heading: 0.75, elsewhere: 0.75 },
+  rating: { heading: 0.6, elsewhere: 0.6 },
+  packSize: { heading: 0.3, elsewhere: 0.3 },
 } satisfies Record<string, Weight>;
 
-export const ADJACENCY_WEIGHT: Weight = { heading: 0.2, elsewhere: 0.2 };
+export const ADJACENCY_WEIGHT: Weight = { heading: 0.1, elsewhere: 0.1 };
 export const NEAR_MISS_WEIGHT: Weight = { heading: 1, elsewhere: 0.7 };
 
 export function getTermWeight(
@@ -26,7 +29,9 @@ export function getTermWeight(
   { tokens, isFragment }: Term,
   occurrenceCount: number,
 ): Weight {
-  if (isQuantity(tokens) || isProperty(tokens)) return WEIGHTS_BY_ROLE.property;
+  if (isPackSize(tokens)) return WEIGHTS_BY_ROLE.packSize;
+  if (isQuantity(tokens)) return tokens.includes('x') ? WEIGHTS_BY_ROLE.dimensions : WEIGHTS_BY_ROLE.rating;
+  if (isProperty(tokens)) return WEIGHTS_BY_ROLE.property;
   if (isFragment) return WEIGHTS_BY_ROLE.fragment;
   if (isPartNumber(tokens)) return WEIGHTS_BY_ROLE.partNumber;
 

@@ -17,6 +17,8 @@ export const QUALITY = {
   prefix: 0.6,
   compoundMiddle: 0.5,
   nearMiss: 0.3,
+  /** A name with another value is a worse partial match than one that leaves the value out. */
+  contradiction: -0.4,
 };
 
 /** Returns no variant if all `occurrenceLists` are empty. */

@@ -13,7 +13,9 @@ const PROPERTIES = new Set(
     .flat()
     .flatMap((rule) => parseRule(rule).sources.map((source) => source.join(''))),
 );
-const STOP_WORDS = new Set(tradeVocabulary.stopWords.flatMap(tokenize));
+const STOP_WORDS = new Set(
+  tradeVocabulary.stopWords.flatMap((line) => line.split(' ')).map((word) => tokenize(word).join(' ')),
+);
 
 /** Returns the phrases that `tokens` also finds. Separators and inflection in `tokens` do not matter. */
 export function findSynonyms(tokens: readonly string[]): Phrase[] {
