@@ -20,7 +20,11 @@ export class ProductRepository {
   private readonly selectNewest;
 
   constructor(catalog: Database) {
-    this.selectByIds = catalog.select().from(products).where(isInJsonArray(products.id, 'ids')).prepare();
+    this.selectByIds = catalog
+      .select(getTableColumns(products))
+      .from(sql`json_each(${sql.placeholder('ids')}) as ids`)
+      .innerJoin(products, eq(products.id, sql`ids.value`))
+      .prepare();
     this.selectByArticleNumbers = catalog
       .select()
       .from(products)

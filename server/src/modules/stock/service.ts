@@ -1,9 +1,9 @@
-import { inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Clock } from '@/domain/clock';
 import type { Database } from '../../db/databases';
 import type { ProductRow } from '../../db/schema/catalog';
 import { stock } from '../../db/schema/stock';
-import { isInJsonArray, prepareInsert, runInTransaction } from '../../db/statements';
+import { prepareInsert, runInTransaction } from '../../db/statements';
 import type { BranchService } from '../branches/service';
 import type { ArticleStock, StockInfo } from './schemas';
 
@@ -27,8 +27,8 @@ export class StockService {
         deliveryQty: stock.deliveryQty,
         branchQty: sql<number>`coalesce(${stock.branchQuantities} ->> ${sql.placeholder('branchPath')}, 0)`,
       })
-      .from(stock)
-      .where(isInJsonArray(stock.articleNumber, 'articleNumbers'))
+      .from(sql`json_each(${sql.placeholder('articleNumbers')}) as article_numbers`)
+      .innerJoin(stock, eq(stock.articleNumber, sql`article_numbers.value`))
       .prepare();
     this.insertRow = prepareInsert(database, stock);
   }
