@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { findNearbyPartitionPoint } from '../../src/search/collections/binary-search';
 import { sortDistinct } from '../../src/search/collections/bitset';
 import { getList, groupByKey } from '../../src/search/collections/packed-lists';
 import { selectTop } from '../../src/search/collections/select-top';
@@ -8,6 +9,12 @@ import {
   findEqualRange,
   findPrefixRange,
 } from '../../src/search/collections/string-table';
+
+describe('findNearbyPartitionPoint', () => {
+  it.each([2, 3, 4, 5, 8, 9, 11, 12])('finds the partition point %i between 2 and 12', (expectedIndex) => {
+    expect(findNearbyPartitionPoint(2, 12, (index) => index < expectedIndex)).toBe(expectedIndex);
+  });
+});
 
 describe('string table', () => {
   const table = createStringTable(['ab', 'ab', 'abc', 'b']);

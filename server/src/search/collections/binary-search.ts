@@ -12,3 +12,18 @@ export function findPartitionPoint(start: number, end: number, isBefore: (index:
   }
   return low;
 }
+
+/** Exponential search: like `findPartitionPoint`, but faster if the result is close to `start`. */
+export function findNearbyPartitionPoint(
+  start: number,
+  end: number,
+  isBefore: (index: number) => boolean,
+): number {
+  let low = start;
+  let step = 1;
+  while (low + step <= end && isBefore(low + step - 1)) {
+    low += step;
+    step *= 2;
+  }
+  return findPartitionPoint(low, Math.min(low + step - 1, end), isBefore);
+}

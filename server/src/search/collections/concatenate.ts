@@ -7,7 +7,7 @@ export function concatenate(lists: readonly Uint32Array[]): Uint32Array {
   const result = new Uint32Array(totalLength);
   let offset = 0;
   for (const list of lists) {
-    result.set(list, offset);
+    if (list.length > 0) result.set(list, offset);
     offset += list.length;
   }
   return result;

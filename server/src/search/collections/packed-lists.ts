@@ -3,6 +3,8 @@ import type { IndexRange } from './binary-search';
 /** Many integer lists in two arrays: list i runs from `offsets[i]` to `offsets[i + 1]` in `values`. */
 export type PackedLists = { offsets: Uint32Array; values: Uint32Array };
 
+const EMPTY_LIST = new Uint32Array();
+
 export class PackedListsBuilder {
   private readonly offsets = [0];
   private readonly values: number[] = [];
@@ -27,6 +29,7 @@ export function getList(lists: PackedLists, index: number): Uint32Array {
 
 /** Returns the lists of `range` as one list, without copying. */
 export function getAdjacentLists(lists: PackedLists, range: IndexRange): Uint32Array {
+  if (range.start === range.end) return EMPTY_LIST;
   return lists.values.subarray(lists.offsets[range.start], lists.offsets[range.end]);
 }
 

@@ -1,4 +1,4 @@
-import { findPartitionPoint, type IndexRange } from './binary-search';
+import { findNearbyPartitionPoint, type IndexRange } from './binary-search';
 
 const BEYOND_LATIN_1 = /[\u0100-\uffff]/;
 
@@ -52,7 +52,7 @@ export function findEqualRange(table: StringTable, value: string): IndexRange {
 export function findPrefixRange(table: StringTable, prefix: string, range = getFullRange(table)): IndexRange {
   const hasPrefix = (index: number): boolean => comparePrefix(table, index, prefix) === 0;
   const start = findLowerBound(table, prefix, range);
-  return { start, end: hasPrefix(start) ? findPartitionPoint(start, range.end, hasPrefix) : start };
+  return { start, end: findNearbyPartitionPoint(start, range.end, hasPrefix) };
 }
 
 /** Returns the first index whose string is not below `value`. A callback would double the cost of a lookup. */

@@ -1,4 +1,4 @@
-import { findPartitionPoint, type IndexRange } from '../collections/binary-search';
+import { findNearbyPartitionPoint, findPartitionPoint, type IndexRange } from '../collections/binary-search';
 import { getAdjacentLists, getListCount } from '../collections/packed-lists';
 import { findEqualRange, findPrefixRange, getFullRange, getStringLength } from '../collections/string-table';
 import {
@@ -24,6 +24,7 @@ const EMPTY_PHRASE: PhraseMatch = { occurrences: new Uint32Array(), length: 0 };
 
 export function findPhrase(index: TextIndex, tokens: readonly string[]): LiteralMatches {
   const leadingPhrase = matchTokens(index, tokens.slice(0, -1));
+  if (isAbsent(leadingPhrase)) return { whole: [], continued: [] };
   const { equal, longer } = findTokenIds(index, tokens.at(-1) ?? '');
   return {
     whole: [extendPhrase(index, leadingPhrase, equal).occurrences],
@@ -82,10 +83,17 @@ function findTokenIds(
 }
 
 function matchTokens(index: TextIndex, tokens: readonly string[]): PhraseMatch {
-  return tokens.reduce(
-    (phrase, token) => extendPhrase(index, phrase, findEqualRange(index.tokens, token)),
-    EMPTY_PHRASE,
-  );
+  let phrase = EMPTY_PHRASE;
+  for (const token of tokens) {
+    phrase = extendPhrase(index, phrase, findEqualRange(index.tokens, token));
+    if (isAbsent(phrase)) break;
+  }
+  return phrase;
+}
+
+/** Whether no product has the phrase, and so none has a longer one that starts with it. */
+function isAbsent({ occurrences, length }: PhraseMatch): boolean {
+  return length > 0 && occurrences.length === 0;
 }
 
 function extendPhrase(index: TextIndex, phrase: PhraseMatch, tokenIds: IndexRange): PhraseMatch {
@@ -112,6 +120,6 @@ function selectFollowedBy(
   const isBeforeStart = (position: number): boolean => isBelow(occurrences[position] ?? 0, tokenIds.start);
   const isBeforeEnd = (position: number): boolean => isBelow(occurrences[position] ?? 0, tokenIds.end);
   const start = findPartitionPoint(0, occurrences.length, isBeforeStart);
-  if (start === occurrences.length || !isBeforeEnd(start)) return EMPTY_PHRASE.occurrences;
-  return occurrences.subarray(start, findPartitionPoint(start, occurrences.length, isBeforeEnd));
+  const end = findNearbyPartitionPoint(start, occurrences.length, isBeforeEnd);
+  return start === end ? EMPTY_PHRASE.occurrences : occurrences.subarray(start, end);
 }
