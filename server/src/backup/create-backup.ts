@@ -2,12 +2,10 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Database, Databases } from '../db/databases';
-import { getDataPaths } from '../paths';
+import { getDataPaths, OWNER_ONLY_MODE } from '../paths';
 
 /** Written last, so that a backup without it is known to be incomplete. */
 export const COMPLETION_MARKER_NAME = 'backup-complete';
-
-const OWNER_ONLY_MODE = 0o700;
 
 /** Copies all pages in one step, because SQLite restarts a stepwise backup after each write by the server. */
 async function copyDatabase(database: Database, destinationPath: string): Promise<void> {

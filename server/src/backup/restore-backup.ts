@@ -3,10 +3,8 @@ import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { isBusyError } from '../db/busy-error';
-import { getDataPaths } from '../paths';
+import { getDataPaths, OWNER_ONLY_MODE } from '../paths';
 import { COMPLETION_MARKER_NAME } from './create-backup';
-
-const OWNER_ONLY_MODE = 0o700;
 
 function listDatabasePaths(directory: string): string[] {
   const { commerceDatabase, catalogDatabase } = getDataPaths(directory);

@@ -15,7 +15,7 @@ import { runWithDatabases } from './run-with-databases';
 const PERCENT_TOTAL = 100;
 const PROGRESS_LOG_INTERVAL_MS = 10_000;
 /** Holds the barcode index, which an import writes in random order. */
-const PAGE_CACHE_KIB = 64 * 1024;
+const PAGE_CACHE_KIB = 32 * 1024;
 
 type CommandOptions = Pick<ImportOptions, 'replace' | 'force' | 'dryRun' | 'language'> & { etim?: string };
 

@@ -3,9 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
-import { getDataPaths, MIGRATIONS_DIRECTORY } from '../paths';
-
-const OWNER_ONLY_MODE = 0o700;
+import { getDataPaths, MIGRATIONS_DIRECTORY, OWNER_ONLY_MODE } from '../paths';
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 

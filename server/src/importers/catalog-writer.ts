@@ -7,10 +7,12 @@ import { getOutcome, type OutcomeCounts, ProductOutcomes } from './product-outco
 import { type ProductRecord, validateProductRecord } from './product-record';
 import { ProductStore } from './product-store';
 import type { ReaderContext } from './reader-context';
+import { syncWriteAheadLog } from './sync-write-ahead-log';
 
 const MAX_DISCONTINUED_SHARE = 1 / 5;
 /** Alternating between reading and writing for each record is slower than doing so for each batch. */
 const BATCH_LENGTH = 100;
+const BATCHES_PER_LOG_SYNC = 30;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const UNKNOWN_ARTICLE_KIND = 'updates of articles that are not in the catalog';
 
@@ -31,6 +33,7 @@ function validateMetalFields(merged: ProductRow, { fields, location }: ProductRe
 
 /** The validation and write path of every format. It runs inside the import's transaction. */
 export class CatalogWriter {
+  private readonly database: Database;
   private readonly options: WriterOptions;
   private readonly products: ProductStore;
   private readonly categories: CategoryStore;
@@ -39,8 +42,10 @@ export class CatalogWriter {
   private readonly previouslyActiveIds: number[];
   private readonly previousMaxProductId: number;
   private maxProductId: number;
+  private batchCount = 0;
 
   constructor(database: Database, options: WriterOptions) {
+    this.database = database;
     this.options = options;
     this.products = new ProductStore(database);
     this.categories = new CategoryStore(database);
@@ -72,6 +77,8 @@ export class CatalogWriter {
       if (record.isCategoryAssignment) this.assignCategory(record);
       else this.writeRecord(record);
     }
+    this.batchCount += 1;
+    if (this.batchCount % BATCHES_PER_LOG_SYNC === 0) syncWriteAheadLog(this.database);
   }
 
   private writeRecord(record: ProductRecord): void {

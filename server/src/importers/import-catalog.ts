@@ -105,8 +105,8 @@ export async function importCatalog(database: Database, options: ImportOptions):
     options.onProgress?.({ step: INDEX_STEP, ratio: 0 });
     rebuildSearchIndex(connection);
     connection.exec('COMMIT');
-    // The write-ahead log has grown to the size of the import.
-    connection.pragma('wal_checkpoint(TRUNCATE)');
+    // Not TRUNCATE: freeing the log's blocks stalls the disk for orders, and the next import reuses them.
+    connection.pragma('wal_checkpoint(RESTART)');
     options.onProgress?.({ step: INDEX_STEP, ratio: 1 });
     return report;
   } finally {
