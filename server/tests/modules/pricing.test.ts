@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { PricingService } from '../../src/modules/pricing/service';
 import {
   BREAKER,
   CABLE,
@@ -38,6 +39,19 @@ async function startServerWithCopperCable() {
   await importProducts(server, [COPPER_CABLE]);
   await saveCopperQuotation(server.erp, 52_500);
   return server;
+}
+
+async function createPricingWithArticlePrices(customerNumber: string, priceCount: number) {
+  const server = await startSeededServer();
+  await createCustomerClient(server, customerNumber);
+  const pricing = new PricingService(server.databases.commerce, server.clock);
+  const articlePrices = Array.from({ length: priceCount }, (_, index) => ({
+    articleNumber: String(index),
+    priceCents: 100,
+    priceUnit: 1,
+  }));
+  pricing.replaceCustomerPrices(customerNumber, { discounts: [], articlePrices });
+  return pricing;
 }
 
 describe('net price', () => {
@@ -174,5 +188,25 @@ describe('metal surcharge', () => {
     const order = await createOrder(client, QUOTE_ORDER);
 
     expect(order.lines[1]).toMatchObject({ unitPriceCents: 10_000, metalSurchargeCents: 0 });
+  });
+});
+
+describe('preloadPriceList', () => {
+  it('loads every page of a long list', async () => {
+    const pricing = await createPricingWithArticlePrices('4711', 4001);
+
+    await pricing.preloadPriceList('4711');
+
+    expect(pricing.getPriceList('4711').pricesByArticleNumber.size).toBe(4001);
+  });
+
+  it('discards prices that are replaced while it runs', async () => {
+    const pricing = await createPricingWithArticlePrices('4711', 3);
+
+    const preload = pricing.preloadPriceList('4711');
+    pricing.replaceCustomerPrices('4711', { discounts: [], articlePrices: [] });
+    await preload;
+
+    expect(pricing.getPriceList('4711').pricesByArticleNumber.size).toBe(0);
   });
 });

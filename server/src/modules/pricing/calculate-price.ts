@@ -3,7 +3,7 @@ import { applyDiscount } from '@/domain/money';
 import type { ProductRow } from '../../db/schema/catalog';
 import type { MetalQuotationRow } from '../../db/schema/prices';
 
-type BasePrice = { priceCents: number; priceUnit: number };
+export type BasePrice = { priceCents: number; priceUnit: number };
 
 /** Everything that determines one customer's prices. An update replaces the object and never mutates it. */
 export type PriceList = {

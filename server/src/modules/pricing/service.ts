@@ -4,7 +4,9 @@ import type { Clock } from '@/domain/clock';
 import type { Database } from '../../db/databases';
 import { articlePrices, discounts, metalQuotations } from '../../db/schema/prices';
 import { prepareInsert, runInTransaction } from '../../db/statements';
-import type { PriceList } from './calculate-price';
+import { mapInTimeSlices } from '../../map-in-time-slices';
+import { ArticlePriceReader } from './article-price-reader';
+import type { BasePrice, PriceList } from './calculate-price';
 import type { CustomerPrices, MetalQuotationInput } from './schemas';
 
 const MAX_CACHED_PRICE_LIST_COUNT = 10_000;
@@ -12,15 +14,17 @@ const MAX_CACHED_ENTRY_COUNT = 1_000_000;
 
 export class PricingService {
   private readonly selectDiscounts;
-  private readonly selectArticlePrices;
+  private readonly articlePriceReader: ArticlePriceReader;
   private readonly selectQuotations;
   private readonly priceLists = new LRUCache<string, PriceList>({
     max: MAX_CACHED_PRICE_LIST_COUNT,
     maxSize: MAX_CACHED_ENTRY_COUNT,
     sizeCalculation: (priceList) =>
       1 + priceList.discountBasisPointsByGroup.size + priceList.pricesByArticleNumber.size,
-    memoMethod: (customerNumber) => this.loadPriceList(customerNumber),
+    memoMethod: (customerNumber) =>
+      this.loadPriceList(customerNumber, new Map(this.articlePriceReader.readPrices(customerNumber))),
   });
+  private updateCount = 0;
 
   constructor(
     private readonly database: Database,
@@ -32,22 +36,27 @@ export class PricingService {
       .from(discounts)
       .where(eq(discounts.customerNumber, customerNumber))
       .prepare();
-    // One JSON array per column loads 100,000 prices in half the time that their rows take.
-    this.selectArticlePrices = database
-      .select({
-        articleNumbers: sql`json_group_array(${articlePrices.articleNumber})`.mapWith(parseJsonArray<string>),
-        pricesCents: sql`json_group_array(${articlePrices.priceCents})`.mapWith(parseJsonArray<number>),
-        priceUnits: sql`json_group_array(${articlePrices.priceUnit})`.mapWith(parseJsonArray<number>),
-      })
-      .from(articlePrices)
-      .where(eq(articlePrices.customerNumber, customerNumber))
-      .prepare();
+    this.articlePriceReader = new ArticlePriceReader(database);
     this.selectQuotations = database.select().from(metalQuotations).prepare();
   }
 
   /** Returns the same object until the customer's prices or a metal quotation change. */
   getPriceList(customerNumber: string): PriceList {
     return this.priceLists.memo(customerNumber);
+  }
+
+  /** Fills the cache of `getPriceList` in time slices, so that a long list does not block the event loop. */
+  async preloadPriceList(customerNumber: string): Promise<void> {
+    if (this.priceLists.has(customerNumber)) return;
+    const initialUpdateCount = this.updateCount;
+    const prices = new Map<string, BasePrice>();
+    await mapInTimeSlices(this.articlePriceReader.readPrices(customerNumber), (entry) =>
+      prices.set(...entry),
+    );
+
+    const isStale = this.updateCount !== initialUpdateCount;
+    if (isStale || this.priceLists.has(customerNumber)) return;
+    this.priceLists.set(customerNumber, this.loadPriceList(customerNumber, prices));
   }
 
   replaceCustomerPrices(customerNumber: string, prices: CustomerPrices): void {
@@ -60,6 +69,7 @@ export class PricingService {
       for (const price of prices.articlePrices) insertArticlePrice({ customerNumber, ...price });
     });
     this.priceLists.delete(customerNumber);
+    this.updateCount += 1;
   }
 
   saveMetalQuotation(metalCode: string, quotation: MetalQuotationInput): void {
@@ -76,29 +86,15 @@ export class PricingService {
     this.priceLists.clear();
   }
 
-  private loadPriceList(customerNumber: string): PriceList {
+  private loadPriceList(customerNumber: string, pricesByArticleNumber: Map<string, BasePrice>): PriceList {
     const discountRows = this.selectDiscounts.all({ customerNumber });
     const quotationRows = this.selectQuotations.all();
     return {
       discountBasisPointsByGroup: new Map(
         discountRows.map((row) => [row.discountGroup, row.discountBasisPoints]),
       ),
-      pricesByArticleNumber: this.loadArticlePrices(customerNumber),
+      pricesByArticleNumber,
       quotationsByMetalCode: new Map(quotationRows.map((row) => [row.metalCode, row])),
     };
   }
-
-  private loadArticlePrices(customerNumber: string): PriceList['pricesByArticleNumber'] {
-    const columns = this.selectArticlePrices.get({ customerNumber });
-    const { articleNumbers = [], pricesCents = [], priceUnits = [] } = columns ?? {};
-    const prices = new Map<string, { priceCents: number; priceUnit: number }>();
-    for (const [index, articleNumber] of articleNumbers.entries()) {
-      prices.set(articleNumber, { priceCents: pricesCents[index] ?? 0, priceUnit: priceUnits[index] ?? 1 });
-    }
-    return prices;
-  }
-}
-
-function parseJsonArray<Item>(json: string): Item[] {
-  return JSON.parse(json);
 }

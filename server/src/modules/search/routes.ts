@@ -2,7 +2,7 @@ import type { Services } from '../../create-services';
 import { defineRoute, type Route } from '../../http/route';
 import { searchQuerySchema, searchResultSchema } from './schemas';
 
-export function createSearchRoutes({ products, search }: Services): Route[] {
+export function createSearchRoutes({ pricing, products, search }: Services): Route[] {
   return [
     defineRoute({
       method: 'get',
@@ -12,8 +12,10 @@ export function createSearchRoutes({ products, search }: Services): Route[] {
       authentication: 'user',
       request: { query: searchQuerySchema },
       response: searchResultSchema,
-      handle: ({ query, user }) =>
-        search.searchProducts(query, products.createBuyerContext(user, query.branchId)),
+      handle: async ({ query, user }) => {
+        await pricing.preloadPriceList(user.customerNumber);
+        return search.searchProducts(query, products.createBuyerContext(user, query.branchId));
+      },
     }),
   ];
 }
