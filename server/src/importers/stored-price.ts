@@ -32,11 +32,19 @@ function createStoredPrice(euros: number | null, sourcePriceUnit: number, isNetP
   };
 }
 
+/** A price per metre says nothing about an article that is now sold by the ring. */
+function hasListPriceForUnit(stored: ProductRow, unit = stored.unit): boolean {
+  return (
+    stored.listPriceCents !== null && !stored.isNetPrice && unit.toLowerCase() === stored.unit.toLowerCase()
+  );
+}
+
 /** Returns the price columns after `record`. A list price, new or stored, wins over a net price. */
-export function mergePrice(stored: StoredPrice, record: ProductRecord): StoredPrice {
+export function mergePrice(stored: ProductRow, record: ProductRecord): StoredPrice {
   const { listPrice, netPrice, priceUnit: sourcePriceUnit = stored.sourcePriceUnit } = record.fields;
   const { listPriceCents, priceUnit, isNetPrice } = stored;
-  const hasListPrice = listPrice === undefined ? listPriceCents !== null && !isNetPrice : Boolean(listPrice);
+  const hasListPrice =
+    listPrice === undefined ? hasListPriceForUnit(stored, record.fields.unit) : Boolean(listPrice);
 
   if (netPrice !== undefined && !hasListPrice) return createStoredPrice(netPrice, sourcePriceUnit, true);
   if (listPrice !== undefined) return createStoredPrice(listPrice, sourcePriceUnit, false);

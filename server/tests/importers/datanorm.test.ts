@@ -108,6 +108,11 @@ describe('DATANORM 4', () => {
       { listPriceCents: 10_150, discountGroup: 'K10' },
     ],
     [
+      'a net price over the list price of another unit',
+      'A;A;0048210;;;;2;0;RG;2358;;;;',
+      { unit: 'RG', listPriceCents: 2358, priceUnit: 1, discountGroup: null },
+    ],
+    [
       'a new price unit with its price',
       'A;A;0048210;;;;1;3;;99000;;;;',
       { listPriceCents: 99_000, priceUnit: 1000 },
