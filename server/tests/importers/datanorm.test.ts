@@ -110,7 +110,7 @@ describe('DATANORM 4', () => {
     [
       'a net price over the list price of another unit',
       'A;A;0048210;;;;2;0;RG;2358;;;;',
-      { unit: 'RG', listPriceCents: 2358, priceUnit: 1, discountGroup: null },
+      { unit: 'Ring', listPriceCents: 2358, priceUnit: 1, discountGroup: null },
     ],
     [
       'a new price unit with its price',
