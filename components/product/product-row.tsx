@@ -17,6 +17,8 @@ type ProductRowProps = {
   onPress: (product: ProductPreview) => void;
   /** The quantity that the plus button adds. Defaults to one pack; null hides the button. */
   addQty?: number | null;
+  /** Branch stock below this quantity is shown as a warning. */
+  requiredQty?: number;
   /** An extra line below the article number, with its text for screen readers. */
   detail?: { content: ReactNode; spokenText: string };
 };
@@ -25,12 +27,13 @@ export const ProductRow = memo(function ProductRow({
   product,
   onPress,
   addQty = product.packSize,
+  requiredQty,
   detail,
 }: ProductRowProps): ReactNode {
   const i18n = useI18n();
   const { isCompact, isLargeText } = useLayout();
   const addToCart = useAddToCart();
-  const stockSummary = useStockSummary(product);
+  const stockSummary = useStockSummary(product, requiredQty);
   const { name, manufacturer, articleNumber } = product;
   const spokenParts = [
     name,

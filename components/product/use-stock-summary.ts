@@ -24,26 +24,29 @@ export function summarizeBackorder(product: ProductPreview, t: Dictionary): Stoc
 function summarizeStock(
   product: ProductPreview,
   branchName: string,
+  requiredQty: number,
   { t, formatQuantity }: I18n,
 ): StockSummary {
   const { stock } = product;
   if (product.isDiscontinued) return { label: t.product.discontinued, tone: 'error', icon: 'close-circle' };
   if (!stock) return summarizeUnknownStock(t);
   if (stock.branchQty > 0) {
-    const label = t.product.stockAtBranch(formatQuantity(stock.branchQty, product.unit), branchName);
-    return { label, tone: 'success', icon: 'checkmark-circle' };
+    const quantity = formatQuantity(stock.branchQty, product.unit);
+    return stock.branchQty < requiredQty
+      ? { label: t.cart.partialPickup(quantity, branchName), tone: 'warning', icon: 'alert-circle' }
+      : { label: t.product.stockAtBranch(quantity, branchName), tone: 'success', icon: 'checkmark-circle' };
   }
   if (stock.deliveryQty > 0) return { label: t.product.deliveryOnly, tone: 'accent', icon: 'cube' };
   return summarizeBackorder(product, t);
 }
 
 /** Returns the fastest way to get `product`, with the stock's time once it is stale. */
-export function useStockSummary(product: ProductPreview): StockSummary {
+export function useStockSummary(product: ProductPreview, requiredQty = 1): StockSummary {
   const i18n = useI18n();
   const { stock } = product;
   const branch = useBranch(stock?.branchId);
   const isStale = useIsStockStale(stock?.fetchedAt);
-  const summary = summarizeStock(product, branch?.name ?? i18n.t.product.yourBranch, i18n);
+  const summary = summarizeStock(product, branch?.name ?? i18n.t.product.yourBranch, requiredQty, i18n);
 
   if (!stock || !isStale || product.isDiscontinued) return summary;
   const age = i18n.t.product.stockAsOf(i18n.formatRecentTime(stock.fetchedAt));

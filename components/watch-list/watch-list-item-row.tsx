@@ -71,7 +71,7 @@ export const WatchListItemRow = memo(function WatchListItemRow({
       {item.product ? (
         <View style={styles.row}>
           <View style={styles.product}>
-            <ProductRow product={item.product} addQty={null} onPress={openProduct} />
+            <ProductRow product={item.product} addQty={null} requiredQty={item.qty} onPress={openProduct} />
           </View>
           <ItemControls
             product={item.product}

@@ -5,9 +5,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 const SELECTABLE_PERIOD_DAYS = 28;
 
-/** Returns Monday to Friday of the four weeks from `today`. All dates are `YYYY-MM-DD`. */
+/** Returns Monday to Friday of the four weeks after `today`. All dates are `YYYY-MM-DD`. */
 export function listSelectableDates(today: string): string[] {
-  return Array.from({ length: SELECTABLE_PERIOD_DAYS }, (_, index) => addDays(parseISO(today), index))
+  return Array.from({ length: SELECTABLE_PERIOD_DAYS }, (_, index) => addDays(parseISO(today), index + 1))
     .filter((date) => !isWeekend(date))
     .map((date) => formatISO(date, { representation: 'date' }));
 }

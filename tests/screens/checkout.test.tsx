@@ -189,6 +189,17 @@ describe('An order without a response', () => {
     expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
   });
 
+  it('locks the cart until the outcome is known', async () => {
+    const app = await launchApp({ url: '/cart/checkout', cart: CART });
+    await screen.findByRole('button', { name: 'Place order', disabled: false });
+    await server.setFaults({ mode: 'hang', pathPrefix: '/orders' });
+
+    await pressButton('Place order');
+    await app.relaunch({ url: '/cart' });
+
+    expect(await screen.findByRole('button', { name: 'Empty cart' })).toBeDisabled();
+  });
+
   it('can be sent again from another tab if it did not arrive', async () => {
     const app = await launchApp({ url: '/cart', cart: CART });
     await openPickupCheckout();

@@ -121,6 +121,12 @@ describe('Watch list detail', () => {
     ]);
   });
 
+  it('warns when the branch has less than the listed quantity', async () => {
+    await launchApp(await createCustomerWithList([{ articleNumber: '10424030', qty: 24 }]));
+
+    expect(await screen.findByText('Only 12 pc in Kassel')).toBeVisible();
+  });
+
   it('is shared as a CSV file', async () => {
     const app = await launchApp(await createCustomerWithList([{ articleNumber: '10231150', qty: 150 }]));
 
