@@ -10,7 +10,6 @@ export { useStackOptions } from './theme/use-stack-options';
 
 export { BrandMark } from './primitives/brand-mark';
 export { Divider } from './primitives/divider';
-export { EdgeFade } from './primitives/edge-fade';
 export { Column, Row } from './primitives/flex';
 export { Icon, type IconName } from './primitives/icon';
 export { IconTile } from './primitives/icon-tile';

@@ -30,16 +30,20 @@ export function MetalSurcharge({ product, quotation }: MetalSurchargeProps): Rea
       <Sheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        title={surcharge.title}
+        title={surcharge.title(metalName)}
         closeLabel={t.common.close}
       >
-        <SurchargeBreakdown product={product} quotation={quotation} />
+        <SurchargeBreakdown product={product} quotation={quotation} metalName={metalName} />
       </Sheet>
     </View>
   );
 }
 
-function SurchargeBreakdown({ product, quotation }: MetalSurchargeProps): ReactNode {
+function SurchargeBreakdown({
+  product,
+  quotation,
+  metalName,
+}: MetalSurchargeProps & { metalName: string }): ReactNode {
   const { t, formatDate, formatMoney, formatNumber, formatPriceUnit, formatQuantity } = useI18n();
   const { surcharge } = t.productDetail;
   const { netPriceCents, metalSurchargeCents, priceUnit, unit } = product;
@@ -60,19 +64,19 @@ function SurchargeBreakdown({ product, quotation }: MetalSurchargeProps): ReactN
           label={surcharge.articlePrice}
           value={formatArticlePrice(netPriceCents - metalSurchargeCents)}
         />
-        <ValueRow label={surcharge.title} value={formatArticlePrice(metalSurchargeCents)} />
+        <ValueRow label={surcharge.title(metalName)} value={formatArticlePrice(metalSurchargeCents)} />
         <ValueRow label={surcharge.netPrice} value={formatArticlePrice(netPriceCents)} isEmphasized />
       </ListGroup>
       <Text tone="secondary">{surcharge.explanation}</Text>
       <ListGroup>
-        <ValueRow label={surcharge.weight} value={weight} />
+        <ValueRow label={surcharge.weight(metalName)} value={weight} />
         <ValueRow
           label={surcharge.basePrice}
           value={formatMetalPrice(product.metalBasePriceCentsPer100Kg ?? 0)}
         />
         {quotation && (
           <ValueRow
-            label={surcharge.quotation(formatDate(quotation.updatedAt))}
+            label={surcharge.quotation(metalName, formatDate(quotation.updatedAt))}
             value={formatMetalPrice(quotation.priceCentsPer100Kg)}
           />
         )}

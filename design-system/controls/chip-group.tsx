@@ -34,7 +34,7 @@ export function ChipGroup({ isScrollable, isInset, children }: ChipGroupProps): 
       >
         {children}
       </ScrollView>
-      {isInset && <EdgeFade edge="right" width={FADE_WIDTH} />}
+      {isInset && <EdgeFade width={FADE_WIDTH} />}
     </View>
   );
 }

@@ -162,7 +162,7 @@ describe('The watch-list edit queue', () => {
       { articleNumber: '00000000', name: 'Old fuse', qty: 1 },
       { ...connector, qty: 50 },
     ]);
-    expect(await screen.findByText(/^Old fuse: no longer in the range/)).toBeVisible();
+    expect(await screen.findByText(/^Old fuse: we could not save this change/)).toBeVisible();
 
     await pressButton('OK');
 

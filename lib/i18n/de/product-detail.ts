@@ -45,14 +45,14 @@ export const productDetail: typeof en.productDetail = {
     otherMetal: 'Metall',
     included: (amount, metal) => `Inkl. ${amount} ${metal}zuschlag`,
     details: 'Details',
-    title: 'Metallzuschlag',
+    title: (metal) => `${metal}zuschlag`,
     explanation:
       'Im Artikelpreis ist das Metall bis zur Basis enthalten. Der Zuschlag ist die Differenz zur aktuellen Notierung zuzüglich Bezugskosten.',
     articlePrice: 'Ihr Artikelpreis',
     netPrice: 'Nettopreis',
-    weight: 'Metallzahl',
-    basePrice: 'Metallbasis',
-    quotation: (date) => `Notierung ${date}`,
+    weight: (metal) => `${metal}zahl`,
+    basePrice: 'Basispreis',
+    quotation: (metal, date) => `${metal}notierung ${date}`,
     procurement: 'Bezugskosten',
   },
 };

@@ -41,7 +41,7 @@ export const scanner: typeof en.scanner = {
   rejections: {
     notFound: {
       title: 'Code nicht gefunden',
-      message: 'Versuchen Sie die Artikelnummer oder einen anderen Barcode.',
+      message: 'Artikelnummer eingeben oder anderen Barcode scannen.',
     },
     invalidCheckDigit: {
       title: 'Falsche Prüfziffer',

@@ -48,7 +48,7 @@ export const watchList: typeof en.watchList = {
     deleteList: 'Die Liste konnte nicht gelöscht werden.',
     removeItem: 'Eine Position konnte nicht entfernt werden.',
     setItems: (names) =>
-      `${names}: nicht mehr im Sortiment, andere Verpackungseinheit oder die Liste ist voll.`,
+      `${names}: Die Änderung wurde nicht gespeichert. Bitte prüfen Sie Artikel und Menge.`,
     andMore: (names, count) => `${names} und ${count} weitere`,
   },
 };

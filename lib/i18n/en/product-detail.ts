@@ -1,4 +1,4 @@
-const metals: Partial<Record<string, string>> = { CU: 'copper', AL: 'aluminium', AG: 'silver', MS: 'brass' };
+const metals: Partial<Record<string, string>> = { CU: 'Copper', AL: 'Aluminium', AG: 'Silver', MS: 'Brass' };
 
 export const productDetail = {
   imageOf: (position: number, count: number): string => `Product image ${position} of ${count}`,
@@ -42,17 +42,18 @@ export const productDetail = {
   },
   surcharge: {
     metals,
-    otherMetal: 'metal',
-    included: (amount: string, metal: string): string => `Includes ${amount} ${metal} surcharge`,
+    otherMetal: 'Metal',
+    included: (amount: string, metal: string): string =>
+      `Includes ${amount} ${metal.toLowerCase()} surcharge`,
     details: 'Details',
-    title: 'Metal surcharge',
+    title: (metal: string): string => `${metal} surcharge`,
     explanation:
       'The article price includes the metal at its base price. The surcharge adds the rest of the current metal price, and procurement costs.',
     articlePrice: 'Your article price',
     netPrice: 'Net price',
-    weight: 'Metal weight',
+    weight: (metal: string): string => `${metal} weight`,
     basePrice: 'Base price',
-    quotation: (date: string): string => `Metal price on ${date}`,
+    quotation: (metal: string, date: string): string => `${metal} price on ${date}`,
     procurement: 'Procurement costs',
   },
 };

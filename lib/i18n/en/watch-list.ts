@@ -43,7 +43,7 @@ export const watchList = {
     deleteList: 'The list could not be deleted.',
     removeItem: 'An item could not be removed.',
     setItems: (names: string): string =>
-      `${names}: no longer in the range, sold in a different pack size, or the list is full.`,
+      `${names}: we could not save this change. Check the article and quantity, then try again.`,
     andMore: (names: string, count: string): string => `${names} and ${count} more`,
   },
 };
