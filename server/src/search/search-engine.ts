@@ -9,6 +9,7 @@ import type { Term } from './query/term';
 import { VariantCache } from './query/variant-cache';
 import { listBrowsedProducts, listCategoryProducts } from './results/browse';
 import { buildFacets, type Facets } from './results/build-facets';
+import { createFacetCounters, type FacetCounters } from './results/count-facets';
 import { Matcher, type ProductPredicate } from './results/matcher';
 import { ProductFilter } from './results/product-filter';
 import { createSortKey, type SortKey } from './results/rank';
@@ -27,11 +28,13 @@ type MatchedQuery = { terms: Term[]; expandedQuery: ExpandedQuery };
 export class SearchEngine {
   private readonly index: CachedIndex;
   private readonly matcher: Matcher;
+  private readonly facetCounters: FacetCounters;
   private readonly categoryNames: CategoryNames;
 
   constructor(index: SearchIndex) {
     this.index = { ...index, variants: new VariantCache(index.text) };
     this.matcher = new Matcher(index.products);
+    this.facetCounters = createFacetCounters(index.facets);
     this.categoryNames = new CategoryNames(index.facets);
   }
 
@@ -105,7 +108,7 @@ export class SearchEngine {
     return {
       totalCount: filtered.hits.length,
       productIds: rankedHits.slice((page - 1) * size).map(this.getProductId),
-      facets: buildFacets(this.index.facets, filtered, filter),
+      facets: buildFacets(this.index.facets, filtered, filter, this.facetCounters),
     };
   }
 

@@ -7,6 +7,11 @@ export class Counter {
     this.counts = new Uint32Array(capacity);
   }
 
+  clear(): void {
+    for (const key of this.keys) this.counts[key] = 0;
+    this.keys.length = 0;
+  }
+
   add(key: number, amount: number): void {
     const count = this.get(key);
     if (count === 0) this.keys.push(key);

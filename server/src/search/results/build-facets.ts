@@ -5,7 +5,13 @@ import {
   FIRST_ATTRIBUTE_FACET_ID,
   MANUFACTURER_FACET_ID,
 } from '../indexing/facet-index';
-import { countAvailable, countFacetValues, findPriceRange, type PriceRange } from './count-facets';
+import {
+  countAvailable,
+  countFacetValues,
+  type FacetCounters,
+  findPriceRange,
+  type PriceRange,
+} from './count-facets';
 import { getAttributeFacetId } from './facet-selection';
 import type { FilteredMatches, ProductFilter } from './product-filter';
 import { sortAttributeValues } from './sort-attribute-values';
@@ -31,8 +37,9 @@ export function buildFacets(
   index: FacetIndex,
   filtered: FilteredMatches,
   { filters, selection, buyer }: ProductFilter,
+  counters: FacetCounters,
 ): Facets {
-  const counts = groupByFacet(index, countFacetValues(index, filtered, selection));
+  const counts = groupByFacet(index, countFacetValues(index, filtered, selection, counters));
   return {
     manufacturers: limitValues(counts.get(MANUFACTURER_FACET_ID) ?? [], filters.manufacturers ?? []),
     categories: buildCategoryFacet(index, counts.get(CATEGORY_FACET_ID) ?? [], filters.categoryId),

@@ -7,14 +7,25 @@ import { FILTER, type FilteredMatches } from './product-filter';
 
 export type PriceRange = { minCents: number; maxCents: number };
 
-/** Counts the matches of each manufacturer, category and attribute value, by value id. */
+/** Reused for all requests, because allocating them costs more than counting a typical result. */
+export type FacetCounters = { combinationCounts: Counter; valueCounts: Counter };
+
+export function createFacetCounters(index: FacetIndex): FacetCounters {
+  return {
+    combinationCounts: new Counter(getListCount(index.combinations)),
+    valueCounts: new Counter(index.values.length),
+  };
+}
+
+/** Counts the matches of each facet value, by value id. The next call overwrites the result. */
 export function countFacetValues(
   index: FacetIndex,
   filtered: FilteredMatches,
   selection: FacetSelection,
+  { combinationCounts, valueCounts }: FacetCounters,
 ): Counter {
-  const combinationCounts = countCombinations(index, filtered);
-  const valueCounts = new Counter(index.values.length);
+  countCombinations(index, filtered, combinationCounts);
+  valueCounts.clear();
   const { offsets, values: valueIds } = index.combinations;
   for (const combinationId of combinationCounts.keys) {
     const failedFacet = selection.getFailedFacet(combinationId);
@@ -61,13 +72,16 @@ export function findPriceRange(
   return minCents <= maxCents ? { minCents, maxCents } : null;
 }
 
-function countCombinations(index: FacetIndex, { matches, failedFilters }: FilteredMatches): Counter {
-  const counts = new Counter(getListCount(index.combinations));
+function countCombinations(
+  index: FacetIndex,
+  { matches, failedFilters }: FilteredMatches,
+  counts: Counter,
+): void {
+  counts.clear();
   for (let position = 0; position < matches.length; position += 1) {
     if (!passesAllBut(failedFilters[position], FILTER.facetValues)) continue;
     counts.add(index.combinationIds[matches[position] ?? 0] ?? 0, 1);
   }
-  return counts;
 }
 
 function passesAllBut(failedFilters: number | undefined, ignoredFilter: number): boolean {
