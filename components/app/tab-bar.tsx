@@ -2,7 +2,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, useTheme } from '@/design-system';
+import { sizes, useTheme, useToast } from '@/design-system';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
@@ -20,10 +20,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { colors } = useTheme();
   const { t } = useI18n();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const { hideToast } = useToast();
   const cartLineCount = useCart((cart) => cart.lines.length);
   const selectedRouteName = state.routes[state.index]?.name;
 
   function selectTab(routeName: string): void {
+    hideToast();
     // On this event the selected tab's stack returns to its first screen.
     const target = state.routes.find((route) => route.name === routeName)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
