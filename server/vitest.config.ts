@@ -4,6 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@/domain': fileURLToPath(new URL('../domain', import.meta.url)) } },
   test: {
+    maxWorkers: '100%',
     include: ['tests/**/*.test.ts'],
     globalSetup: 'tests/support/build-server.ts',
     isolate: false,

@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express, type NextFunction, type Request, type Response } from 'express';
 import helmet from 'helmet';
@@ -19,7 +20,12 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.disable('etag');
-  app.use(createRequestLogger(logger), helmet(), disableCaching, compression());
+  app.use(
+    createRequestLogger(logger),
+    helmet(),
+    disableCaching,
+    compression({ level: zlibConstants.Z_BEST_SPEED }),
+  );
   app.use(router, handleUnknownRoute, handleError);
   return app;
 }
