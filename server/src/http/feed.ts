@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const FEED_PAGE_SIZE = 100;
+export const FEED_PAGE_SIZE = 50;
 
 export type Feed<Item> = { items: Item[]; nextCursor: string };
 
