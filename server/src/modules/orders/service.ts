@@ -19,10 +19,7 @@ export class OrderService {
     return this.orderRepository.loadDetail(row);
   }
 
-  /**
-   * The cursor is `<sequence>.<order id>`. Sequences are reused after a backup is restored, and the id
-   * exposes a cursor that would silently skip the new orders.
-   */
+  /** The cursor is `<sequence>.<order id>`. The id tells the ERP that a restore has removed orders. */
   getFeed(cursor = '0'): Feed<Order> {
     const [sequence, orderId] = cursor.split('.');
     if (orderId && !this.orderRepository.findById(orderId)) {
@@ -35,7 +32,7 @@ export class OrderService {
     const rows = limitLineCount(this.orderRepository.listSubmittedAfter(Number(sequence), FEED_PAGE_SIZE));
     const lastRow = rows.at(-1);
     return {
-      items: rows.map((row) => this.orderRepository.loadDetail(row)),
+      items: rows.map(this.orderRepository.loadDetailLookup(rows)),
       nextCursor: lastRow ? `${lastRow.sequence}.${lastRow.id}` : cursor,
     };
   }
