@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 const TIME_SLICE_MS = 5;
 
@@ -12,7 +12,7 @@ export async function mapInTimeSlices<Item, Result>(
   for await (const item of items) {
     results.push(mapItem(item));
     if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
-    await setImmediate();
+    await yieldToEventLoop();
     sliceStartTime = performance.now();
   }
   return results;

@@ -1,30 +1,17 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { customers } from './customers';
 
-export const discounts = sqliteTable(
-  'discounts',
-  {
-    customerNumber: text('customer_number')
-      .notNull()
-      .references(() => customers.customerNumber),
-    discountGroup: text('discount_group').notNull(),
-    discountBasisPoints: integer('discount_basis_points').notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.customerNumber, table.discountGroup] })],
-);
+type DiscountEntry = [discountGroup: string, discountBasisPoints: number];
+type ArticlePriceEntry = [articleNumber: string, priceCents: number, priceUnit: number];
 
-export const articlePrices = sqliteTable(
-  'article_prices',
-  {
-    customerNumber: text('customer_number')
-      .notNull()
-      .references(() => customers.customerNumber),
-    articleNumber: text('article_number').notNull(),
-    priceCents: integer('price_cents').notNull(),
-    priceUnit: integer('price_unit').notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.customerNumber, table.articleNumber] })],
-);
+/** One row per customer, because a list is only ever read and replaced as a whole. */
+export const priceLists = sqliteTable('price_lists', {
+  customerNumber: text('customer_number')
+    .primaryKey()
+    .references(() => customers.customerNumber),
+  discounts: text('discounts', { mode: 'json' }).$type<DiscountEntry[]>().notNull(),
+  articlePrices: text('article_prices', { mode: 'json' }).$type<ArticlePriceEntry[]>().notNull(),
+});
 
 export const metalQuotations = sqliteTable('metal_quotations', {
   /** Upper case, such as `CU`. */
@@ -34,4 +21,5 @@ export const metalQuotations = sqliteTable('metal_quotations', {
   updatedAt: text('updated_at').notNull(),
 });
 
+export type PriceListRow = typeof priceLists.$inferSelect;
 export type MetalQuotationRow = typeof metalQuotations.$inferSelect;

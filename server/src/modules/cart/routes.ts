@@ -12,8 +12,8 @@ export function createCartRoutes({ cart, products }: Services): Route[] {
       authentication: 'user',
       request: { body: cartPreviewRequestSchema },
       response: cartPreviewSchema,
-      handle: ({ user, body }) =>
-        cart.priceCart(body.lines, products.createBuyerContext(user, body.branchId)),
+      handle: async ({ user, body }) =>
+        cart.priceCart(body.lines, await products.loadBuyerContext(user, body.branchId)),
     }),
   ];
 }

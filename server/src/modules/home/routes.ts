@@ -13,7 +13,7 @@ export function createHomeRoutes({ home, products }: Services): Route[] {
       authentication: 'user',
       request: { query: branchQuerySchema },
       response: homeSchema,
-      handle: ({ user, query }) => home.getHome(products.createBuyerContext(user, query.branchId)),
+      handle: async ({ user, query }) => home.getHome(await products.loadBuyerContext(user, query.branchId)),
     }),
   ];
 }

@@ -13,8 +13,8 @@ export function createOfferRoutes({ offers, products }: Services): Route[] {
       authentication: 'user',
       request: { params: idParamsSchema, query: branchQuerySchema },
       response: offerDetailSchema,
-      handle: ({ user, params, query }) =>
-        offers.getCurrentOffer(params.id, products.createBuyerContext(user, query.branchId)),
+      handle: async ({ user, params, query }) =>
+        offers.getCurrentOffer(params.id, await products.loadBuyerContext(user, query.branchId)),
     }),
   ];
 }

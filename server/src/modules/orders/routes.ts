@@ -16,12 +16,12 @@ export function createOrderRoutes({ checkout, orderHistory, orders, products }: 
       response: orderSchema,
       status: 201,
       errorStatuses: [404, 409],
-      handle: ({ user, headers, body }) =>
+      handle: async ({ user, headers, body }) =>
         checkout.submitOrder({
           request: body,
           idempotencyKey: headers['idempotency-key'],
           userId: user.id,
-          buyer: products.createBuyerContext(user),
+          buyer: await products.loadBuyerContext(user),
         }),
     }),
     defineRoute({

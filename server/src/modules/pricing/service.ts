@@ -2,74 +2,68 @@ import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '@/domain/clock';
 import type { Database } from '../../db/databases';
-import { articlePrices, discounts, metalQuotations } from '../../db/schema/prices';
-import { prepareInsert, runInTransaction } from '../../db/statements';
+import {
+  type MetalQuotationRow,
+  metalQuotations,
+  type PriceListRow,
+  priceLists,
+} from '../../db/schema/prices';
 import { mapInTimeSlices } from '../../map-in-time-slices';
-import { ArticlePriceReader } from './article-price-reader';
+import { yieldToEventLoop } from '../../yield-to-event-loop';
 import type { BasePrice, PriceList } from './calculate-price';
 import type { CustomerPrices, MetalQuotationInput } from './schemas';
 
 const MAX_CACHED_PRICE_LIST_COUNT = 10_000;
 const MAX_CACHED_ENTRY_COUNT = 1_000_000;
 
+type PriceEntries = Pick<PriceListRow, 'discounts' | 'articlePrices'>;
+
 export class PricingService {
-  private readonly selectDiscounts;
-  private readonly articlePriceReader: ArticlePriceReader;
+  private readonly selectEntries;
   private readonly selectQuotations;
-  private readonly priceLists = new LRUCache<string, PriceList>({
+  /** Holds promises, so that concurrent requests share one load and an update discards a pending one. */
+  private readonly cache = new LRUCache<string, Promise<PriceList>>({
     max: MAX_CACHED_PRICE_LIST_COUNT,
     maxSize: MAX_CACHED_ENTRY_COUNT,
-    sizeCalculation: (priceList) =>
-      1 + priceList.discountBasisPointsByGroup.size + priceList.pricesByArticleNumber.size,
-    memoMethod: (customerNumber) =>
-      this.loadPriceList(customerNumber, new Map(this.articlePriceReader.readPrices(customerNumber))),
   });
-  private updateCount = 0;
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
   ) {
-    const customerNumber = sql.placeholder('customerNumber');
-    this.selectDiscounts = database
+    this.selectEntries = database
       .select()
-      .from(discounts)
-      .where(eq(discounts.customerNumber, customerNumber))
+      .from(priceLists)
+      .where(eq(priceLists.customerNumber, sql.placeholder('customerNumber')))
       .prepare();
-    this.articlePriceReader = new ArticlePriceReader(database);
     this.selectQuotations = database.select().from(metalQuotations).prepare();
   }
 
-  /** Returns the same object until the customer's prices or a metal quotation change. */
-  getPriceList(customerNumber: string): PriceList {
-    return this.priceLists.memo(customerNumber);
+  /** Resolves to the same object until the customer's prices or a metal quotation change. */
+  loadPriceList(customerNumber: string): Promise<PriceList> {
+    const cachedPriceList = this.cache.get(customerNumber);
+    if (cachedPriceList) return cachedPriceList;
+
+    const entries = this.selectEntries.get({ customerNumber }) ?? { discounts: [], articlePrices: [] };
+    const priceList = buildPriceList(entries, this.selectQuotations.all());
+    const size = 1 + entries.discounts.length + entries.articlePrices.length;
+    this.cache.set(customerNumber, priceList, { size });
+    return priceList;
   }
 
-  /** Fills the cache of `getPriceList` in time slices, so that a long list does not block the event loop. */
-  async preloadPriceList(customerNumber: string): Promise<void> {
-    if (this.priceLists.has(customerNumber)) return;
-    const initialUpdateCount = this.updateCount;
-    const prices = new Map<string, BasePrice>();
-    await mapInTimeSlices(this.articlePriceReader.readPrices(customerNumber), (entry) =>
-      prices.set(...entry),
-    );
-
-    const isStale = this.updateCount !== initialUpdateCount;
-    if (isStale || this.priceLists.has(customerNumber)) return;
-    this.priceLists.set(customerNumber, this.loadPriceList(customerNumber, prices));
-  }
-
-  replaceCustomerPrices(customerNumber: string, prices: CustomerPrices): void {
-    const insertDiscount = prepareInsert(this.database, discounts);
-    const insertArticlePrice = prepareInsert(this.database, articlePrices);
-    runInTransaction(this.database, () => {
-      this.database.delete(discounts).where(eq(discounts.customerNumber, customerNumber)).run();
-      this.database.delete(articlePrices).where(eq(articlePrices.customerNumber, customerNumber)).run();
-      for (const discount of prices.discounts) insertDiscount({ customerNumber, ...discount });
-      for (const price of prices.articlePrices) insertArticlePrice({ customerNumber, ...price });
-    });
-    this.priceLists.delete(customerNumber);
-    this.updateCount += 1;
+  /** Writes one row in one statement, so neither a crash nor a concurrent call can leave a mixed list. */
+  async replaceCustomerPrices(customerNumber: string, prices: CustomerPrices): Promise<void> {
+    await yieldToEventLoop();
+    const entries = toPriceEntries(prices);
+    this.database
+      .insert(priceLists)
+      .values({ customerNumber, ...entries })
+      .onConflictDoUpdate({
+        target: priceLists.customerNumber,
+        set: { discounts: sql`excluded.discounts`, articlePrices: sql`excluded.article_prices` },
+      })
+      .run();
+    this.cache.delete(customerNumber);
   }
 
   saveMetalQuotation(metalCode: string, quotation: MetalQuotationInput): void {
@@ -83,18 +77,24 @@ export class PricingService {
       .values(row)
       .onConflictDoUpdate({ target: metalQuotations.metalCode, set: row })
       .run();
-    this.priceLists.clear();
+    this.cache.clear();
   }
+}
 
-  private loadPriceList(customerNumber: string, pricesByArticleNumber: Map<string, BasePrice>): PriceList {
-    const discountRows = this.selectDiscounts.all({ customerNumber });
-    const quotationRows = this.selectQuotations.all();
-    return {
-      discountBasisPointsByGroup: new Map(
-        discountRows.map((row) => [row.discountGroup, row.discountBasisPoints]),
-      ),
-      pricesByArticleNumber,
-      quotationsByMetalCode: new Map(quotationRows.map((row) => [row.metalCode, row])),
-    };
-  }
+function toPriceEntries({ discounts, articlePrices }: CustomerPrices): PriceEntries {
+  return {
+    discounts: discounts.map((discount) => [discount.discountGroup, discount.discountBasisPoints]),
+    articlePrices: articlePrices.map((price) => [price.articleNumber, price.priceCents, price.priceUnit]),
+  };
+}
+
+async function buildPriceList(entries: PriceEntries, quotations: MetalQuotationRow[]): Promise<PriceList> {
+  const discountBasisPointsByGroup = new Map<string, number>();
+  await mapInTimeSlices(entries.discounts, (entry) => discountBasisPointsByGroup.set(...entry));
+  const pricesByArticleNumber = new Map<string, BasePrice>();
+  await mapInTimeSlices(entries.articlePrices, ([articleNumber, priceCents, priceUnit]) =>
+    pricesByArticleNumber.set(articleNumber, { priceCents, priceUnit }),
+  );
+  const quotationsByMetalCode = new Map(quotations.map((row) => [row.metalCode, row]));
+  return { discountBasisPointsByGroup, pricesByArticleNumber, quotationsByMetalCode };
 }

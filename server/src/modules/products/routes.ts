@@ -14,8 +14,11 @@ export function createProductRoutes({ products }: Services): Route[] {
       authentication: 'user',
       request: { params: z.object({ code: identifierSchema }), query: branchQuerySchema },
       response: createListSchema(productWithStockSchema),
-      handle: ({ user, params, query }) => ({
-        items: products.listProductsByBarcode(params.code, products.createBuyerContext(user, query.branchId)),
+      handle: async ({ user, params, query }) => ({
+        items: products.listProductsByBarcode(
+          params.code,
+          await products.loadBuyerContext(user, query.branchId),
+        ),
       }),
     }),
     defineRoute({
@@ -26,8 +29,8 @@ export function createProductRoutes({ products }: Services): Route[] {
       authentication: 'user',
       request: { params: z.object({ articleNumber: identifierSchema }) },
       response: productDetailSchema,
-      handle: ({ user, params }) =>
-        products.getProductDetail(params.articleNumber, products.createBuyerContext(user)),
+      handle: async ({ user, params }) =>
+        products.getProductDetail(params.articleNumber, await products.loadBuyerContext(user)),
     }),
   ];
 }

@@ -27,14 +27,14 @@ export class ProductService {
   ) {}
 
   /** `branchId` defaults to the user's branch. An unknown one is a `ValidationError`. */
-  createBuyerContext(
+  async loadBuyerContext(
     { customerNumber, defaultBranchId }: AuthenticatedUser,
     branchId?: string,
-  ): BuyerContext {
+  ): Promise<BuyerContext> {
     if (branchId) this.branches.assertExists(branchId);
     return {
       customerNumber,
-      priceList: this.pricing.getPriceList(customerNumber),
+      priceList: await this.pricing.loadPriceList(customerNumber),
       branchId: branchId ?? defaultBranchId,
     };
   }

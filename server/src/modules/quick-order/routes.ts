@@ -28,7 +28,7 @@ export function createQuickOrderRoutes({ products, quickOrder }: Services): Rout
       request: { query: branchQuerySchema, body: binaryBodySchema },
       response: quickOrderResultSchema,
       handle: async ({ user, query, body, response }) => {
-        const buyer = products.createBuyerContext(user, query.branchId);
+        const buyer = await products.loadBuyerContext(user, query.branchId);
         return { rows: await quickOrder.resolveList(body, buyer, () => response.closed) };
       },
     }),

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { MAX_QUANTITY, normalizeQuantity } from '@/domain/quantity';
 import { ApiError, ValidationError } from '../../http/errors';
 import { mapInTimeSlices } from '../../map-in-time-slices';
@@ -6,6 +5,7 @@ import { MaterialListError } from '../../material-lists/list-error';
 import type { ListRow } from '../../material-lists/list-item';
 import { convertQuantity, hasUnitMismatch, type Quantity } from '../../material-lists/quantity';
 import { readMaterialList } from '../../material-lists/read-material-list';
+import { yieldToEventLoop } from '../../yield-to-event-loop';
 import type { ProductWithStock } from '../products/schemas';
 import type { BuyerContext, ProductService } from '../products/service';
 import type { ItemMatch, ItemMatcher } from './item-matcher';
@@ -26,7 +26,7 @@ export class QuickOrderService {
     const resolvedRows: QuickOrderRow[] = [];
     for (let start = 0; start < rows.length && !isAborted(); start += BATCH_ROW_COUNT) {
       resolvedRows.push(...(await this.resolveBatch(rows.slice(start, start + BATCH_ROW_COUNT), buyer)));
-      await setImmediate();
+      await yieldToEventLoop();
     }
     return resolvedRows;
   }

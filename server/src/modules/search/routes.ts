@@ -2,7 +2,7 @@ import type { Services } from '../../create-services';
 import { defineRoute, type Route } from '../../http/route';
 import { searchQuerySchema, searchResultSchema } from './schemas';
 
-export function createSearchRoutes({ pricing, products, search }: Services): Route[] {
+export function createSearchRoutes({ products, search }: Services): Route[] {
   return [
     defineRoute({
       method: 'get',
@@ -12,10 +12,8 @@ export function createSearchRoutes({ pricing, products, search }: Services): Rou
       authentication: 'user',
       request: { query: searchQuerySchema },
       response: searchResultSchema,
-      handle: async ({ query, user }) => {
-        await pricing.preloadPriceList(user.customerNumber);
-        return search.searchProducts(query, products.createBuyerContext(user, query.branchId));
-      },
+      handle: async ({ query, user }) =>
+        search.searchProducts(query, await products.loadBuyerContext(user, query.branchId)),
     }),
   ];
 }

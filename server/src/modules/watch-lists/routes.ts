@@ -44,8 +44,8 @@ export function createWatchListRoutes({ products, watchLists }: Services): Route
       authentication: 'user',
       request: { params: idParamsSchema, query: branchQuerySchema },
       response: watchListSchema,
-      handle: ({ user, params, query }) =>
-        watchLists.getWatchList(params.id, products.createBuyerContext(user, query.branchId)),
+      handle: async ({ user, params, query }) =>
+        watchLists.getWatchList(params.id, await products.loadBuyerContext(user, query.branchId)),
     }),
     defineRoute({
       method: 'patch',
