@@ -18,6 +18,7 @@ import { OfferService } from './modules/offers/service';
 import { CheckoutService } from './modules/orders/checkout-service';
 import { OrderHistoryService } from './modules/orders/history-service';
 import { OrderRepository } from './modules/orders/repository';
+import { OrderSearch } from './modules/orders/search';
 import { OrderService } from './modules/orders/service';
 import { PricingService } from './modules/pricing/service';
 import { ProductRepository } from './modules/products/repository';
@@ -73,14 +74,17 @@ export function createServices(dependencies: AppDependencies): Services {
   const { commerce, catalog } = dependencies.databases;
   const clock = createSupplierClock(dependencies.clock, config.timeZone);
 
-  const orderRepository = new OrderRepository(commerce);
+  const orderSearch = new OrderSearch(commerce);
+  orderSearch.fillEmptyIndex();
+
+  const orderRepository = new OrderRepository(commerce, orderSearch);
   const productRepository = new ProductRepository(catalog);
   const quoteRepository = new QuoteRepository(commerce);
 
   const addresses = new AddressService(commerce);
   const branches = new BranchService(commerce);
   const categories = new CategoryService(catalog);
-  const orderHistory = new OrderHistoryService(commerce, orderRepository);
+  const orderHistory = new OrderHistoryService(commerce, orderRepository, orderSearch);
   const pricing = new PricingService(commerce, clock);
   const sessions = new SessionService(commerce, clock);
   const users = new UserService(commerce, branches);

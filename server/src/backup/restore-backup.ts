@@ -5,6 +5,7 @@ import Sqlite from 'better-sqlite3';
 import { isBusyError } from '../db/busy-error';
 import { getDataPaths, OWNER_ONLY_MODE } from '../paths';
 import { COMPLETION_MARKER_NAME } from './create-backup';
+import { reserveOrderSequences } from './reserve-order-sequences';
 
 function listDatabasePaths(directory: string): string[] {
   const { commerceDatabase, catalogDatabase } = getDataPaths(directory);
@@ -74,6 +75,7 @@ export async function restoreBackup(backupDirectory: string, dataDirectory: stri
     if (damagedPath)
       throw new Error(`${path.basename(damagedPath)} in ${backupDirectory} is missing or damaged`);
 
+    reserveOrderSequences(stagingDirectory, dataDirectory);
     const archiveDirectory = await archiveCurrentData(dataDirectory);
     await moveData(stagingDirectory, dataDirectory);
     return archiveDirectory;

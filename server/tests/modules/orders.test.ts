@@ -166,7 +166,7 @@ describe('GET /integration/orders', () => {
     expect(items).toEqual(newOrders);
   });
 
-  it('refuses a cursor whose order was lost in a restore, instead of skipping a new order', async () => {
+  it('refuses a cursor whose order was lost in a restore', async () => {
     const original = await startSeededServer();
     await createOrder(original.client);
     const { nextCursor } = await getBody(original.erp, '/integration/orders');

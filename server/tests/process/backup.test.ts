@@ -13,7 +13,7 @@ import {
 } from '../support/builders';
 import { runCli, startServerProcess } from '../support/server-process';
 import { createTemporaryDirectory } from '../support/temporary-directory';
-import type { Client } from '../support/test-server';
+import { type Client, startTestServer } from '../support/test-server';
 
 async function startServerWithBackup() {
   const server = await startSeededServer();
@@ -27,6 +27,14 @@ async function createProcessClient(dataDirectory: string) {
   const server = await startServerProcess(dataDirectory);
   const { accessToken } = await createSession(server.guest);
   return server.createClient(accessToken);
+}
+
+async function createOrderIn(dataDirectory: string) {
+  const { guest, createClient, databases } = await startTestServer({ DATA_DIRECTORY: dataDirectory });
+  const { accessToken } = await createSession(guest);
+  const order = await createOrder(createClient(accessToken));
+  databases.close();
+  return order;
 }
 
 async function createOrdersUntilAborted(client: Client, signal: AbortSignal) {
@@ -103,6 +111,36 @@ describe('restoreBackup', () => {
 
     const archiveClient = await createProcessClient(String(archiveDirectory));
     expect(await archiveClient.get(`/orders/${laterOrder.id}`)).toHaveProperty('status', 200);
+  });
+
+  it('continues above the order numbers of the data that it replaces', async () => {
+    const { client, databases, dataDirectory, backupDirectory } = await startServerWithBackup();
+    await createOrder(client);
+    databases.close();
+
+    await restoreBackup(backupDirectory, dataDirectory);
+
+    expect(await createOrderIn(dataDirectory)).toHaveProperty('number', 'SO-200002');
+  });
+
+  it('skips order numbers when the data that it replaces is damaged', async () => {
+    const { databases, dataDirectory, backupDirectory } = await startServerWithBackup();
+    databases.close();
+    truncateSync(path.join(dataDirectory, 'commerce.db'), 10_000);
+
+    await restoreBackup(backupDirectory, dataDirectory);
+
+    expect(await createOrderIn(dataDirectory)).toHaveProperty('number', 'SO-200001');
+  });
+
+  it('continues above the order numbers that an earlier restore skipped', async () => {
+    const { backupDirectory } = await startServerWithBackup();
+    const dataDirectory = createTemporaryDirectory();
+    await restoreBackup(backupDirectory, dataDirectory);
+
+    await restoreBackup(backupDirectory, dataDirectory);
+
+    expect(await createOrderIn(dataDirectory)).toHaveProperty('number', 'SO-300001');
   });
 
   it('refuses an interrupted backup', async () => {

@@ -16,9 +16,9 @@ describe('create-api-key', () => {
   });
 
   it('refuses a name that is in use', async () => {
-    const { config } = await startTestServer();
+    const { config, apiKeyName } = await startTestServer();
 
-    const result = runCli(config.dataDirectory, 'create-api-key', 'test-erp');
+    const result = runCli(config.dataDirectory, 'create-api-key', apiKeyName);
 
     expect(result).toMatchObject({
       status: 1,
@@ -30,9 +30,9 @@ describe('create-api-key', () => {
 
 describe('revoke-api-key', () => {
   it('takes effect in a running server', async () => {
-    const { config, erp } = await startTestServer();
+    const { config, erp, apiKeyName } = await startTestServer();
 
-    runCli(config.dataDirectory, 'revoke-api-key', 'test-erp');
+    runCli(config.dataDirectory, 'revoke-api-key', apiKeyName);
 
     expect(await erp.get('/integration/orders')).toHaveProperty('status', 401);
   });

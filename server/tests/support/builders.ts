@@ -4,7 +4,6 @@ import path from 'node:path';
 import sharp from 'sharp';
 import type { Response } from 'supertest';
 import { expect } from 'vitest';
-import { apiKeys } from '../../src/db/schema/credentials';
 import { errorResponseSchema } from '../../src/http/errors';
 import { importCatalog } from '../../src/importers/import-catalog';
 import type { Session } from '../../src/modules/auth/schemas';
@@ -63,8 +62,6 @@ async function createSeedSnapshot() {
   await createCustomerClient(server, LOGIN.customerNumber);
   const { accessToken } = await createSession(server.guest);
   const { commerce, catalog } = server.databases;
-  // Each copy creates its own API key under the same name.
-  commerce.delete(apiKeys).run();
   return { accessToken, commerce: commerce.$client.serialize(), catalog: catalog.$client.serialize() };
 }
 

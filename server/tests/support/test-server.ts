@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { pino } from 'pino';
 import supertest from 'supertest';
@@ -28,8 +29,9 @@ export async function startTestServer(environment: Record<string, string> = {}) 
 
   const createClient = (token: string) => supertest.agent(httpServer).auth(token, { type: 'bearer' });
   const guest = supertest.agent(httpServer);
-  const erp = createClient(new ApiKeyService(databases.commerce).createKey('test-erp'));
-  return { config, databases, clock, logLines, guest, erp, createClient };
+  const apiKeyName = randomUUID();
+  const erp = createClient(new ApiKeyService(databases.commerce).createKey(apiKeyName));
+  return { config, databases, clock, logLines, guest, erp, apiKeyName, createClient };
 }
 
 function createTestClock(startTime: string) {

@@ -88,4 +88,9 @@ export const orderStatusChanges = sqliteTable(
   (table) => [index('order_status_changes_order').on(table.orderSequence)],
 );
 
+/** A restore adds a row, because orders that it removed may have used the sequences up to `lastSequence`. */
+export const reservedOrderSequences = sqliteTable('reserved_order_sequences', {
+  lastSequence: integer('last_sequence').primaryKey(),
+});
+
 export type OrderRow = typeof orders.$inferSelect;

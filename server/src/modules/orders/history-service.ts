@@ -1,42 +1,25 @@
-import { and, desc, eq, lt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { isFinalOrderStatus, ORDER_STATUSES } from '@/domain/order-status';
 import type { Database } from '../../db/databases';
-import { orderLines, orders, orderSearchTexts } from '../../db/schema/orders';
+import { orderLines, orders } from '../../db/schema/orders';
 import type { OrderRepository } from './repository';
 import type { OrderLine, OrderPage, OrderQuery, OrderSummary } from './schemas';
-import { splitSearchWords } from './search-text';
+import type { OrderSearch } from './search';
 
 const ORDER_PAGE_SIZE = 30;
 const ACTIVE_STATUSES = ORDER_STATUSES.filter((status) => !isFinalOrderStatus(status));
 
 /** Lists one customer's orders, newest first. It selects them by index alone, and then loads their rows. */
 export class OrderHistoryService {
-  private readonly selectPage;
   private readonly selectByStatus;
   private readonly selectRecentLines;
 
   constructor(
     database: Database,
     private readonly orderRepository: OrderRepository,
+    private readonly orderSearch: OrderSearch,
   ) {
     const customerNumber = sql.placeholder('customerNumber');
-    const { orderSequence, text } = orderSearchTexts;
-    // The first word rejects most orders without the cost of the subquery.
-    const containsEveryWord = sql`instr(${text}, ${sql.placeholder('firstWord')}) and not exists (
-      select 1 from json_each(${sql.placeholder('otherWords')}) where not instr(${text}, value))`;
-    this.selectPage = database
-      .select({ sequence: orderSequence })
-      .from(orderSearchTexts)
-      .where(
-        and(
-          eq(orderSearchTexts.customerNumber, customerNumber),
-          lt(orderSequence, sql.placeholder('cursor')),
-          containsEveryWord,
-        ),
-      )
-      .orderBy(desc(orderSequence))
-      .limit(ORDER_PAGE_SIZE + 1)
-      .prepare();
     this.selectByStatus = database
       .select({ sequence: orders.sequence })
       .from(orders)
@@ -82,9 +65,9 @@ export class OrderHistoryService {
       const row = this.orderRepository.findByIdempotencyKey(customerNumber, idempotencyKey);
       return row ? [row.sequence] : [];
     }
-    const [firstWord = '', ...otherWords] = splitSearchWords(q);
-    return this.selectPage
-      .all({ customerNumber, cursor: cursor || Infinity, firstWord, otherWords: JSON.stringify(otherWords) })
-      .map((row) => row.sequence);
+    return this.orderSearch.findSequences(customerNumber, q, {
+      cursor: cursor || Infinity,
+      limit: ORDER_PAGE_SIZE + 1,
+    });
   }
 }

@@ -8,13 +8,14 @@ import {
   orderLines,
   type OrderRow,
   orders,
-  orderSearchTexts,
   orderStatusChanges,
+  reservedOrderSequences,
 } from '../../db/schema/orders';
 import { createRowDecoder, isInJsonArray, prepareInsert, runInTransaction } from '../../db/statements';
 import { groupBy } from '../../group-by';
 import { selectPreviewImageUrls } from '../media/image-url';
 import type { Order, OrderLine, OrderSummary } from './schemas';
+import type { OrderSearch } from './search';
 import { buildSearchText } from './search-text';
 import { toOrderSummary } from './to-order-summary';
 
@@ -35,14 +36,17 @@ export class OrderRepository {
   private readonly selectByIdempotencyKey;
   private readonly selectBySequences;
   private readonly selectLastSequence;
+  private readonly selectLastReservedSequence;
   private readonly selectUsersAndBranches;
   private readonly selectLines;
   private readonly selectStatusChanges;
   private readonly insertOrderRow;
   private readonly insertLine;
-  private readonly insertSearchText;
 
-  constructor(private readonly database: Database) {
+  constructor(
+    private readonly database: Database,
+    private readonly orderSearch: OrderSearch,
+  ) {
     this.selectById = database
       .select()
       .from(orders)
@@ -69,6 +73,10 @@ export class OrderRepository {
       .select({ sequence: max(orders.sequence) })
       .from(orders)
       .prepare();
+    this.selectLastReservedSequence = database
+      .select({ sequence: max(reservedOrderSequences.lastSequence) })
+      .from(reservedOrderSequences)
+      .prepare();
     this.selectUsersAndBranches = database
       .select({ sequence: orders.sequence, username: users.username, branch: branches })
       .from(orders)
@@ -90,7 +98,6 @@ export class OrderRepository {
       .prepare();
     this.insertOrderRow = prepareInsert(database, orders);
     this.insertLine = prepareInsert(database, orderLines);
-    this.insertSearchText = prepareInsert(database, orderSearchTexts);
   }
 
   findById(orderId: string): OrderRow | undefined {
@@ -154,7 +161,7 @@ export class OrderRepository {
 
   /** Has to run inside a transaction. */
   insertOrder(order: NewOrder, lines: OrderLine[]): OrderRow {
-    const orderSequence = (this.selectLastSequence.get()?.sequence ?? 0) + 1;
+    const orderSequence = this.getNextSequence();
     const row: OrderRow = {
       ...order,
       sequence: orderSequence,
@@ -166,7 +173,7 @@ export class OrderRepository {
     };
     this.insertOrderRow(row);
     for (const [position, line] of lines.entries()) this.insertLine({ orderSequence, position, ...line });
-    this.insertSearchText({
+    this.orderSearch.addOrder({
       orderSequence,
       customerNumber: row.customerNumber,
       text: buildSearchText(row, lines),
@@ -180,6 +187,11 @@ export class OrderRepository {
       this.database.update(orders).set({ status }).where(eq(orders.sequence, orderSequence)).run();
       this.insertStatusChange(orderSequence, status, changedAt);
     });
+  }
+
+  private getNextSequence(): number {
+    const lastSequence = this.selectLastSequence.get()?.sequence ?? 0;
+    return Math.max(lastSequence, this.selectLastReservedSequence.get()?.sequence ?? 0) + 1;
   }
 
   private insertStatusChange(orderSequence: number, status: OrderStatus, changedAt: string): void {

@@ -1,0 +1,3 @@
+CREATE TABLE `reserved_order_sequences` (
+	`last_sequence` integer PRIMARY KEY NOT NULL
+);
