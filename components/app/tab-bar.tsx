@@ -9,11 +9,11 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { TabBarItem } from './tab-bar-item';
 
 const TABS = [
-  { routeName: '(_home)', labelKey: 'home', icon: 'home' },
-  { routeName: '(catalog)', labelKey: 'catalog', icon: 'grid' },
-  { routeName: '(watch-lists)', labelKey: 'watchLists', icon: 'bookmark' },
-  { routeName: '(orders)', labelKey: 'orders', icon: 'receipt' },
-  { routeName: '(cart)', labelKey: 'cart', icon: 'cart' },
+  { routeName: '(_home)', labelKey: 'home', icon: 'home-outline', selectedIcon: 'home' },
+  { routeName: '(catalog)', labelKey: 'catalog', icon: 'grid-outline', selectedIcon: 'grid' },
+  { routeName: '(watch-lists)', labelKey: 'watchLists', icon: 'bookmark-outline', selectedIcon: 'bookmark' },
+  { routeName: '(orders)', labelKey: 'orders', icon: 'receipt-outline', selectedIcon: 'receipt' },
+  { routeName: '(cart)', labelKey: 'cart', icon: 'cart-outline', selectedIcon: 'cart' },
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -41,11 +41,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, labelKey, icon }) => (
+        {TABS.map(({ routeName, labelKey, icon, selectedIcon }) => (
           <TabBarItem
             key={routeName}
             label={t.common.tabs[labelKey]}
-            icon={routeName === selectedRouteName ? icon : `${icon}-outline`}
+            icon={routeName === selectedRouteName ? selectedIcon : icon}
             itemCount={labelKey === 'cart' ? cartLineCount : 0}
             isSelected={routeName === selectedRouteName}
             onPress={() => selectTab(routeName)}

@@ -6,6 +6,8 @@ export const FONT_FAMILIES = {
   monospace: 'IBMPlexMono-Regular',
 } as const;
 
+export const ICON_FONT_FAMILY = 'Ionicons-Subset';
+
 export type FontWeight = Exclude<keyof typeof FONT_FAMILIES, 'monospace'>;
 
 type TypeStyle = { fontSize: number; lineHeight: number; weight: FontWeight; maxScale: number };

@@ -5,13 +5,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 
+import iconGlyphMap from '@/assets/fonts/Ionicons-Subset.json';
+
 import { PROJECT_DIRECTORY, runExpo } from './run-expo';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const MAX_BUNDLE_BYTES = 6_000_000;
-
-// expo-router imports Material Symbols on Android, whichever navigators the app uses.
-const LIBRARY_FONTS = ['Ionicons.ttf', 'MaterialSymbols_400Regular.ttf'];
+const APP_SOURCE_PATTERN = /^\/(app|components|design-system|lib)\//;
 
 type Platform = (typeof PLATFORMS)[number];
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string }> };
@@ -25,6 +25,10 @@ function readExportedJson(relativePath: string) {
 function getBundlePath(platform: Platform) {
   const metadata: ExportMetadata = readExportedJson('metadata.json');
   return metadata.fileMetadata[platform].bundle;
+}
+
+function readSourceMap(platform: Platform): { sources: string[]; sourcesContent: string[] } {
+  return readExportedJson(`${getBundlePath(platform)}.map`);
 }
 
 before(() => {
@@ -44,12 +48,25 @@ after(() => rmSync(outputDirectory, { recursive: true, force: true }));
 
 for (const platform of PLATFORMS) {
   void test(`the ${platform} bundle has no file from dev/, tests/ or server/`, () => {
-    const { sources }: { sources: string[] } = readExportedJson(`${getBundlePath(platform)}.map`);
+    const { sources } = readSourceMap(platform);
 
     const unexpectedSources = sources.filter((source) => /^\/(dev|tests|server)\//.test(source));
 
     assert.ok(sources.includes('/index.tsx'), 'Source paths are not relative to the project');
     assert.deepEqual(unexpectedSources, []);
+  });
+
+  void test(`the ${platform} bundle names every icon of the icon font`, () => {
+    const { sources, sourcesContent } = readSourceMap(platform);
+    const appCode = sourcesContent
+      .filter((_content, index) => APP_SOURCE_PATTERN.test(sources[index] ?? ''))
+      .join('\n');
+
+    const unusedIconNames = Object.keys(iconGlyphMap).filter(
+      (name) => !new RegExp(`['"]${name}['"]`).test(appCode),
+    );
+
+    assert.deepEqual(unusedIconNames, []);
   });
 
   void test(`the ${platform} bundle is under 6 MB`, (context) => {
@@ -70,5 +87,5 @@ void test('the export holds only the fonts in use', () => {
     .filter((asset) => asset.type === 'ttf')
     .map((asset) => `${asset.name}.ttf`);
 
-  assert.deepEqual(exportedFonts.sort(), [...appFonts, ...LIBRARY_FONTS].sort());
+  assert.deepEqual(exportedFonts.sort(), appFonts.sort());
 });
