@@ -47,7 +47,10 @@ function printSummary(lanAddress: string): void {
 async function runProcesses(size: SeedSize, lanAddress: string): Promise<void> {
   const { result } = concurrently(
     [
-      { name: 'api', command: `tsx dev/server/main.ts --size ${size} --host ${ALL_INTERFACES_HOST}` },
+      {
+        name: 'api',
+        command: `npm run --silent build --prefix server && tsx dev/server/main.ts --size ${size} --host ${ALL_INTERFACES_HOST}`,
+      },
       {
         name: 'phone',
         command: `expo start --dev-client --port ${METRO_PORT}`,

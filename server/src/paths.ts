@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 // This file and the bundles in dist/ are both one directory below the package root.
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+export const WORKBOOK_WORKER_PATH = fileURLToPath(new URL('../dist/workbook-worker.js', import.meta.url));
 
 /** The mode of a directory that holds data or a backup. */
 export const OWNER_ONLY_MODE = 0o700;

@@ -14,6 +14,8 @@ export type ListItem = {
   quantity: Quantity;
 };
 
+export type CellParser = (cells: string[]) => ListItem;
+
 export type ListRow = ListItem & { rowNumber: number; rawText: string };
 
 /** Tells whether `text` is specific enough that an equal part number is no coincidence. */

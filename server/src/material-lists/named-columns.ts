@@ -1,6 +1,6 @@
 import type { DecimalSeparator } from '../text-files/decimal-number';
 import { type Columns, findColumns } from './columns';
-import { isSingleCode, type ListItem } from './list-item';
+import { type CellParser, isSingleCode, type ListItem } from './list-item';
 import { findMetersEach, parseLine } from './parse-line';
 import {
   createAmbiguousQuantity,
@@ -67,13 +67,13 @@ function parseCells(cells: string[], layout: Layout): ListItem {
 }
 
 /** Returns a parser for the rows of `table`, which stand below `headerCells`. */
-export function createNamedColumnParser(table: Table, headerCells: string[]): (cells: string[]) => ListItem {
+export async function createNamedColumnParser(table: Table, headerCells: string[]): Promise<CellParser> {
   const columns = findColumns(headerCells);
   const numericColumns = new Set([...columns.quantity, ...columns.price]);
   const layout = {
     columns,
     columnCount: headerCells.length,
-    decimalSeparator: findDecimalSeparator(table, (index) => numericColumns.has(index)),
+    decimalSeparator: await findDecimalSeparator(table, (index) => numericColumns.has(index)),
   };
   return (cells) => {
     // A line without a delimiter was typed below the table.

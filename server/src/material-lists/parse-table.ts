@@ -1,9 +1,11 @@
+import { MAX_MATERIAL_LIST_ROW_COUNT } from '@/domain/material-list-limits';
 import { mapInTimeSlices } from '../map-in-time-slices';
 import { findHeader, hasColumnName } from './columns';
-import type { ListItem, ListRow } from './list-item';
+import { assertWithinLimit } from './list-error';
+import type { CellParser, ListItem, ListRow } from './list-item';
 import { createNamedColumnParser } from './named-columns';
 import { parseLine } from './parse-line';
-import type { Table, TableRow } from './table';
+import { assertTableSize, type Table, type TableRow } from './table';
 import { createUnnamedColumnParser } from './unnamed-columns';
 
 const TOTAL_ROW =
@@ -16,7 +18,7 @@ function toListRow({ rowNumber, rawText }: TableRow, item: ListItem): ListRow {
   return { rowNumber, rawText, ...item };
 }
 
-function parseRows(rows: TableRow[], parseCells: (cells: string[]) => ListItem): Promise<ListRow[]> {
+function parseRows(rows: TableRow[], parseCells: CellParser): Promise<ListRow[]> {
   const itemRows = rows.filter((row) => !TOTAL_ROW.test(row.rawText));
   return mapInTimeSlices(itemRows, (row) => toListRow(row, parseCells(row.cells)));
 }
@@ -29,11 +31,11 @@ function parseRowsAboveHeader(rows: TableRow[]): ListRow[] {
 }
 
 /** Returns every row of `table` but its titles, headers and totals. */
-export async function parseTable({ source, rows }: Table): Promise<ListRow[]> {
+async function parseTable({ source, rows }: Table): Promise<ListRow[]> {
   const header = findHeader(rows);
   if (!header) {
     const bodyRows = rows.filter((row, index) => index > 0 || !hasColumnName(row.cells));
-    return parseRows(bodyRows, createUnnamedColumnParser({ source, rows: bodyRows }));
+    return parseRows(bodyRows, await createUnnamedColumnParser({ source, rows: bodyRows }));
   }
 
   const headerIndex = rows.indexOf(header);
@@ -41,6 +43,17 @@ export async function parseTable({ source, rows }: Table): Promise<ListRow[]> {
   const bodyRows = rows
     .slice(headerIndex)
     .filter(({ rawText }) => rawText !== header.rawText && !UNUSED_FORM_ROW.test(rawText));
-  const parseCells = createNamedColumnParser({ source, rows: bodyRows }, header.cells);
+  const parseCells = await createNamedColumnParser({ source, rows: bodyRows }, header.cells);
   return [...parseRowsAboveHeader(rows.slice(0, headerIndex)), ...(await parseRows(bodyRows, parseCells))];
+}
+
+/** Returns the item rows of all `tables`, or throws a `MaterialListError` if there are too many. */
+export async function parseTables(tables: Table[]): Promise<ListRow[]> {
+  const rows: ListRow[] = [];
+  for (const table of tables) {
+    assertTableSize(table.rows);
+    rows.push(...(await parseTable(table)));
+    assertWithinLimit(rows.length, MAX_MATERIAL_LIST_ROW_COUNT, 'rows');
+  }
+  return rows;
 }

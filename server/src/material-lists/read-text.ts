@@ -6,7 +6,9 @@ import { LINE_BREAK } from '../text-files/normalize-text';
 import { isHeader } from './columns';
 import { normalizeFreeText } from './free-text';
 import { assertWithinLimit, MaterialListError } from './list-error';
-import { createTableRow, hasContent, MAX_LINE_COUNT, type Table, type TableRow } from './table';
+import type { ListRow } from './list-item';
+import { parseTables } from './parse-table';
+import { createTableRow, hasContent, MAX_LINE_COUNT, type TableRow } from './table';
 
 const MAX_LINE_LENGTH = 10_000;
 const SAMPLE_LINE_LENGTH = 1000;
@@ -45,8 +47,8 @@ async function readFreeTextRows(lines: string[]): Promise<TableRow[]> {
   return normalizeFreeText(rows.filter(hasContent));
 }
 
-/** Reads pasted text or a CSV file. */
-export async function readTextTable(bytes: Buffer): Promise<Table> {
+/** Reads pasted text or a CSV file, or throws a `MaterialListError`. */
+export async function readTextList(bytes: Buffer): Promise<ListRow[]> {
   const encoding = await detectEncoding([bytes]);
   if (!encoding) throw new MaterialListError('unreadable', 'Expected text, a CSV file or an xlsx file');
 
@@ -57,5 +59,5 @@ export async function readTextTable(bytes: Buffer): Promise<Table> {
 
   const delimiter = findDelimiter(lines);
   const rows = delimiter ? await readDelimitedRows(lines, delimiter) : await readFreeTextRows(lines);
-  return { source: 'text', rows: rows.filter(hasContent) };
+  return parseTables([{ source: 'text', rows: rows.filter(hasContent) }]);
 }

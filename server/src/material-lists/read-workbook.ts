@@ -1,7 +1,8 @@
-import type { Row, Sheet } from 'read-excel-file/universal';
-import { mapInTimeSlices } from '../map-in-time-slices';
+import readExcelFile, { type Row, type Sheet } from 'read-excel-file/universal';
 import { findColumns, findHeader } from './columns';
 import { MaterialListError } from './list-error';
+import type { ListRow } from './list-item';
+import { parseTables } from './parse-table';
 import { createTableRow, hasContent, type Table } from './table';
 import { repackWithinLimits } from './workbook-limits';
 
@@ -15,8 +16,6 @@ function formatCell(value: Row[number]): string {
 }
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  // Loaded on first use, which shortens start-up.
-  const { default: readExcelFile } = await import('read-excel-file/universal');
   try {
     return await readExcelFile(await repackWithinLimits(bytes));
   } catch (error) {
@@ -29,14 +28,18 @@ function hasQuantityColumn({ rows }: Table): boolean {
   return findColumns(findHeader(rows)?.cells ?? []).quantity.length > 0;
 }
 
-/** Returns the sheets with a quantity column, which leaves out covers and price lists, or else all sheets. */
-export async function readWorkbookTables(bytes: Buffer): Promise<Table[]> {
-  const tables: Table[] = [];
-  for (const { data } of await readSheets(bytes)) {
-    const rows = await mapInTimeSlices(data.entries(), ([index, values]) =>
-      createTableRow(index + 1, values.some((value) => value !== null) ? values.map(formatCell) : [], '\t'),
-    );
-    tables.push({ source: 'workbook', rows: rows.filter(hasContent) });
-  }
-  return tables.some(hasQuantityColumn) ? tables.filter(hasQuantityColumn) : tables;
+function toTable({ data }: Sheet): Table {
+  const rows = data.map((values, index) =>
+    createTableRow(index + 1, values.some((value) => value !== null) ? values.map(formatCell) : [], '\t'),
+  );
+  return { source: 'workbook', rows: rows.filter(hasContent) };
+}
+
+/**
+ * Reads the sheets with a quantity column, which leaves out covers and price lists, or else all sheets.
+ * It throws a `MaterialListError`, and blocks its thread, so the server calls it through `WorkbookQueue`.
+ */
+export async function readWorkbookList(bytes: Buffer): Promise<ListRow[]> {
+  const tables = (await readSheets(bytes)).map(toTable);
+  return parseTables(tables.some(hasQuantityColumn) ? tables.filter(hasQuantityColumn) : tables);
 }

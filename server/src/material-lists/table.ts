@@ -1,4 +1,5 @@
 import { MAX_MATERIAL_LIST_ROW_COUNT } from '@/domain/material-list-limits';
+import { mapInTimeSlices } from '../map-in-time-slices';
 import { type DecimalSeparator, detectDecimalSeparator } from '../text-files/decimal-number';
 import { normalizeLine } from '../text-files/normalize-text';
 import { unwrapIdentifier } from '../text-files/spreadsheet-identifier';
@@ -58,15 +59,15 @@ export function isPositionSequence(numbers: number[]): boolean {
  * Returns the separator that all prices and quantities agree on. Other columns prove nothing, because
  * "1.2" may be a position. Nor do a workbook's numbers, which are stored without a convention.
  */
-export function findDecimalSeparator(
+export async function findDecimalSeparator(
   { source, rows }: Table,
   isNumericColumn: (columnIndex: number) => boolean,
-): DecimalSeparator | null {
-  const numberCells = rows.flatMap(({ cells }) =>
-    cells.filter((cell, index) => CURRENCY.test(cell) || (source === 'text' && isNumericColumn(index))),
+): Promise<DecimalSeparator | null> {
+  const separatorsByRow = await mapInTimeSlices(rows, ({ cells }) =>
+    cells
+      .filter((cell, index) => CURRENCY.test(cell) || (source === 'text' && isNumericColumn(index)))
+      .flatMap((cell) => detectDecimalSeparator(cell.replace(CURRENCY, '').trim()) ?? []),
   );
-  const [separator = null, otherSeparator] = new Set(
-    numberCells.flatMap((cell) => detectDecimalSeparator(cell.replace(CURRENCY, '').trim()) ?? []),
-  );
+  const [separator = null, otherSeparator] = new Set(separatorsByRow.flat());
   return otherSeparator ? null : separator;
 }

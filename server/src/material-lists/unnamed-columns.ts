@@ -1,6 +1,6 @@
 import type { DecimalSeparator } from '../text-files/decimal-number';
 import { cleanLine } from './clean-line';
-import { isSingleCode, type ListItem } from './list-item';
+import { type CellParser, isSingleCode, type ListItem } from './list-item';
 import { parseLine } from './parse-line';
 import { createAmbiguousQuantity, looksLikeQuantity, parseQuantity, type Quantity } from './quantity';
 import { CURRENCY, findDecimalSeparator, isPositionSequence, type Table } from './table';
@@ -81,14 +81,17 @@ function parseCells(
 }
 
 /** Returns a parser for the rows of a table without a header. It tells cells apart by their content. */
-export function createUnnamedColumnParser(table: Table): (cells: string[]) => ListItem {
+export async function createUnnamedColumnParser(table: Table): Promise<CellParser> {
   const sampleRows = table.rows
     .map((row) => row.cells)
     .filter((cells) => cells.length > 1)
     .slice(0, SAMPLE_ROW_COUNT);
   const firstIndex = hasPositionColumn(sampleRows) ? 1 : 0;
   const usualIndex = findUsualQuantityIndex(sampleRows.map((cells) => cells.slice(firstIndex)));
-  const decimalSeparator = findDecimalSeparator(table, (index) => index >= firstIndex + (usualIndex ?? 0));
+  const decimalSeparator = await findDecimalSeparator(
+    table,
+    (index) => index >= firstIndex + (usualIndex ?? 0),
+  );
 
   return (allCells) => {
     if (allCells.length === 1) return parseLine(allCells.join(''));

@@ -1,8 +1,16 @@
 import { strToU8, zipSync } from 'fflate';
 
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 type Cell = string | number;
+
+/** Returns A for 0, and AA for 26. */
+function getColumnName(index: number): string {
+  return index < 0
+    ? ''
+    : getColumnName(Math.floor(index / LETTERS.length) - 1) + LETTERS[index % LETTERS.length];
+}
 
 function createCellXml(value: Cell, reference: string) {
   if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`;
@@ -11,7 +19,9 @@ function createCellXml(value: Cell, reference: string) {
 
 export function createRowsXml(rows: Cell[][]) {
   const rowElements = rows.map((values, rowIndex) => {
-    const cells = values.map((value, index) => createCellXml(value, `${'ABCDEFGH'[index]}${rowIndex + 1}`));
+    const cells = values.map((value, index) =>
+      createCellXml(value, `${getColumnName(index)}${rowIndex + 1}`),
+    );
     return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
   });
   return rowElements.join('');

@@ -4,7 +4,8 @@ import { mapInTimeSlices } from '../../map-in-time-slices';
 import { MaterialListError } from '../../material-lists/list-error';
 import type { ListRow } from '../../material-lists/list-item';
 import { convertQuantity, hasUnitMismatch, type Quantity } from '../../material-lists/quantity';
-import { readMaterialList } from '../../material-lists/read-material-list';
+import { readTextList } from '../../material-lists/read-text';
+import { isWorkbook, WorkbookQueue } from '../../material-lists/workbook-queue';
 import { yieldToEventLoop } from '../../yield-to-event-loop';
 import type { ProductWithStock } from '../products/schemas';
 import type { BuyerContext, ProductService } from '../products/service';
@@ -15,6 +16,8 @@ import type { QuickOrderCandidate, QuickOrderRow } from './schemas';
 const BATCH_ROW_COUNT = 50;
 
 export class QuickOrderService {
+  private readonly workbookQueue = new WorkbookQueue();
+
   constructor(
     private readonly matcher: ItemMatcher,
     private readonly products: ProductService,
@@ -22,7 +25,10 @@ export class QuickOrderService {
 
   /** Stops early once `isAborted` tells that nobody waits for the result. */
   async resolveList(bytes: Buffer, buyer: BuyerContext, isAborted: () => boolean): Promise<QuickOrderRow[]> {
-    const rows = await readMaterialList(bytes).catch(throwApiError);
+    const pendingRows = isWorkbook(bytes)
+      ? this.workbookQueue.readList(bytes, isAborted)
+      : readTextList(bytes);
+    const rows = await pendingRows.catch(throwApiError);
     const resolvedRows: QuickOrderRow[] = [];
     for (let start = 0; start < rows.length && !isAborted(); start += BATCH_ROW_COUNT) {
       resolvedRows.push(...(await this.resolveBatch(rows.slice(start, start + BATCH_ROW_COUNT), buyer)));

@@ -1,20 +1,11 @@
-import { Readable } from 'node:stream';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { readMaterialList } from '../../src/material-lists/read-material-list';
-import { readTrimmedXml } from '../../src/material-lists/workbook-xml';
-import { createRowsXml, createWorkbook } from '../support/workbook';
+import { readTextList } from '../../src/material-lists/read-text';
+import { EXPECTED_ITEMS, summarizeRows } from './summarize-rows';
 
-/** Returns each row's first identifier with its quantity or the quantity's problem. */
 async function readItems(content: string | Uint8Array) {
-  const rows = await readMaterialList(Buffer.from(content));
-  return rows.map(({ identifiers, quantity }) => [identifiers[0], quantity.problem ?? quantity.amount]);
+  return summarizeRows(await readTextList(Buffer.from(content)));
 }
-
-const EXPECTED_ITEMS = [
-  ['048210', 120],
-  ['MBN116', 5],
-];
 
 describe('text and CSV', () => {
   it.each([
@@ -98,7 +89,7 @@ describe('text and CSV', () => {
   });
 
   it('numbers rows by their line in the file', async () => {
-    const rows = await readMaterialList(Buffer.from('Site A\nItem;Qty\n"Box\ndeep";1\n\nLid;2'));
+    const rows = await readTextList(Buffer.from('Site A\nItem;Qty\n"Box\ndeep";1\n\nLid;2'));
 
     expect(rows.map((row) => row.rowNumber)).toEqual([3, 6]);
   });
@@ -135,63 +126,5 @@ describe('text and CSV', () => {
 
   it('names the line of a quotation mark that is not closed', async () => {
     await expect(readItems('Item;Qty\nBox;1\n"Lid;2\nTape;3')).rejects.toThrow(/^Line 3: /);
-  });
-});
-
-describe('xlsx', () => {
-  const LIST_SHEET = createRowsXml([['Auefeld'], [], ['Artikel', 'Menge'], ['048210', 120], ['MBN116', 5]]);
-
-  it('skips a cover sheet', async () => {
-    const workbook = createWorkbook(createRowsXml([['Elektro Brandt']]), LIST_SHEET);
-
-    expect(await readItems(workbook)).toEqual(EXPECTED_ITEMS);
-  });
-
-  it('reads every sheet that has a quantity column', async () => {
-    expect(await readItems(createWorkbook(LIST_SHEET, LIST_SHEET))).toHaveLength(4);
-  });
-
-  it('reads numbers as Excel shows them', async () => {
-    const workbook = createWorkbook(createRowsXml([[4_012_345_678_901, 0.1 * 3 * 10]]));
-
-    expect(await readItems(workbook)).toEqual([['4012345678901', 3]]);
-  });
-
-  it('accepts empty rows down to the end of the sheet', async () => {
-    expect(await readItems(createWorkbook(`${LIST_SHEET}<row r="1048576"/>`))).toEqual(EXPECTED_ITEMS);
-  });
-
-  it('removes empty distant rows and cells before the grid is allocated', async () => {
-    const xml = '<sheetData><row r="1"><c r="A1"/><c r="XFD1"/></row><row r="1048576"></row></sheetData>';
-
-    expect(await readTrimmedXml(Readable.from([xml]))).toBe(
-      '<sheetData><row r="1"><c r="A1"/></row></sheetData>',
-    );
-  });
-
-  it('refuses a value in a distant cell', async () => {
-    const workbook = createWorkbook('<row r="9000"><c r="XFD9000"><v>1</v></c></row>');
-
-    await expect(readItems(workbook)).rejects.toThrow('The list has more than 100 columns');
-  });
-
-  it('refuses an archive that inflates beyond the limit', async () => {
-    const workbook = createWorkbook(' '.repeat(17 * 1024 * 1024));
-
-    await expect(readItems(workbook)).rejects.toMatchObject({ reason: 'tooLarge' });
-  });
-
-  it('refuses an entry that is larger than it declares', async () => {
-    const workbook = createWorkbook(LIST_SHEET);
-    const uncompressedSizeOffset = workbook.lastIndexOf('PK\u0001\u0002') + 24;
-    workbook.writeUInt32LE(10, uncompressedSizeOffset);
-
-    await expect(readItems(workbook)).rejects.toMatchObject({ reason: 'unreadable' });
-  });
-
-  it('refuses a truncated file', async () => {
-    const workbook = createWorkbook(LIST_SHEET).subarray(0, 200);
-
-    await expect(readItems(workbook)).rejects.toThrow('The file is not a valid xlsx workbook');
   });
 });
