@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { ValidationError } from './errors';
 
 const REQUEST_PARTS = ['params', 'query', 'headers', 'body'] as const;
-const MAX_REPORTED_FIELD_COUNT = 20;
+export const MAX_REPORTED_FIELD_COUNT = 20;
 
 export type RequestSchemas = {
   params?: z.ZodObject;

@@ -193,6 +193,22 @@ describe('metal surcharge', () => {
   });
 });
 
+describe('PUT /integration/customers/{customerNumber}/prices', () => {
+  it('names the first 20 invalid entries of a long list', async () => {
+    const { erp } = await startSeededServer();
+    const articlePrices = createPrices(100, 100).articlePrices.map((price, index) => ({
+      ...price,
+      priceUnit: 1 - (index % 2),
+    }));
+
+    const response = await savePrices(erp, { articlePrices });
+
+    expect(listInvalidFields(response)).toEqual(
+      Array.from({ length: 20 }, (_, index) => `articlePrices.${2 * index + 1}.priceUnit`),
+    );
+  });
+});
+
 describe('PricingService', () => {
   const { customerNumber } = LOGIN;
 

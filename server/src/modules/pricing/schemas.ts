@@ -7,6 +7,7 @@ import {
   requireUnique,
   timestampSchema,
 } from '../../http/schemas';
+import { MAX_REPORTED_FIELD_COUNT } from '../../http/validation';
 
 const MAX_PRICE_ENTRY_COUNT = 100_000;
 
@@ -18,21 +19,37 @@ const articlePriceSchema = z.object({
   priceUnit: priceUnitSchema,
 });
 
-// Compiled, because that validates a long list ten times as fast.
+/**
+ * Cuts a list after as many invalid items as a response names. An issue for each of 100,000 items would
+ * block the event loop.
+ */
+function createEntryListSchema<Entry extends Record<Key, unknown>, Key extends string>(
+  entrySchema: z.ZodType<Entry>,
+  uniqueKey: Key,
+): z.ZodType<Entry[]> {
+  const compiledEntrySchema = z.compile(entrySchema);
+
+  function truncateInvalidList(entries: unknown): unknown {
+    if (!Array.isArray(entries) || entries.length > MAX_PRICE_ENTRY_COUNT) return entries;
+    let invalidCount = 0;
+    for (const [index, entry] of entries.entries()) {
+      if (!z.validate(compiledEntrySchema, entry)) invalidCount += 1;
+      if (invalidCount === MAX_REPORTED_FIELD_COUNT) return entries.slice(0, index + 1);
+    }
+    return entries;
+  }
+
+  const listSchema = z.array(entrySchema).max(MAX_PRICE_ENTRY_COUNT).superRefine(requireUnique(uniqueKey));
+  // Compiled, because that validates a long list ten times as fast.
+  return z.preprocess(truncateInvalidList, z.compile(listSchema));
+}
+
 export const customerPricesSchema = z
-  .compile(
-    z.object({
-      discounts: z
-        .array(discountSchema)
-        .max(MAX_PRICE_ENTRY_COUNT)
-        .superRefine(requireUnique('discountGroup')),
-      articlePrices: z
-        .array(articlePriceSchema)
-        .max(MAX_PRICE_ENTRY_COUNT)
-        .superRefine(requireUnique('articleNumber')),
-    }),
-  )
-  .register(z.globalRegistry, { id: 'CustomerPrices' });
+  .object({
+    discounts: createEntryListSchema(discountSchema, 'discountGroup'),
+    articlePrices: createEntryListSchema(articlePriceSchema, 'articleNumber'),
+  })
+  .meta({ id: 'CustomerPrices' });
 
 export const metalQuotationInputSchema = z
   .object({ priceCentsPer100Kg: priceCentsSchema, procurementBasisPoints: basisPointsSchema })
