@@ -1,3 +1,4 @@
+import { startSeededServer } from './builders';
 import type { Client } from './test-server';
 
 /** Sends edits of one list. Each takes its `editedAt` as seconds after 08:00, an hour before the test clock. */
@@ -16,6 +17,13 @@ export function createWatchListEditor(client: Client, listId = 'list-1') {
     removeItem: (articleNumber: string, second: number) =>
       client.delete(`${url}/items/${articleNumber}`).query(getEditTime(second)),
   };
+}
+
+export async function startServerWithList() {
+  const server = await startSeededServer();
+  const editor = createWatchListEditor(server.client);
+  await editor.createList('Site A', 0).expect(201);
+  return { ...server, editor };
 }
 
 function getEditTime(second: number) {

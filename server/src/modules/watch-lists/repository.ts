@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, lte, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/databases';
 import { watchListItems, type WatchListRow, watchLists } from '../../db/schema/watch-lists';
 import { isInJsonArray, runInTransaction } from '../../db/statements';
@@ -46,7 +46,7 @@ export class WatchListRepository {
       .select({ itemCount: count(watchListItems.qty) })
       .from(watchLists)
       .innerJoin(watchListItems, eq(watchListItems.listId, watchLists.id))
-      .where(isCurrentListOfCustomer)
+      .where(and(isCurrentListOfCustomer, ne(watchLists.id, sql.placeholder('listId'))))
       .prepare();
     const editedAt = sql.placeholder('editedAt');
     this.upsertItem = database
@@ -79,9 +79,8 @@ export class WatchListRepository {
     return this.selectItems.all({ listIds: JSON.stringify(listIds) });
   }
 
-  /** Counts the items in all of the customer's lists. */
-  countItems(customerNumber: string): number {
-    return this.selectItemCount.get({ customerNumber })?.itemCount ?? 0;
+  countItemsOutsideList(customerNumber: string, listId: string): number {
+    return this.selectItemCount.get({ customerNumber, listId })?.itemCount ?? 0;
   }
 
   insertList(list: Pick<WatchListRow, 'id' | 'customerNumber' | 'name'>, editedAt: string): void {

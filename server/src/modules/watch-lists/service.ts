@@ -8,7 +8,7 @@ import type { BuyerContext, ProductService } from '../products/service';
 import type { ItemRow, WatchListRepository } from './repository';
 import type { WatchList, WatchListSummary } from './schemas';
 import { listPreviewArticleNumbers, toSummary } from './to-summary';
-import { type Item, validateItems } from './validate-items';
+import { type Item, MAX_CUSTOMER_ITEM_COUNT, validateItems } from './validate-items';
 
 const MAX_LIST_COUNT = 1000;
 
@@ -48,12 +48,7 @@ export class WatchListService {
   /** Creating an existing list is a write to its name, so that the request can be replayed. */
   createWatchList(customerNumber: string, edit: NameEdit): WatchListSummary {
     if (this.watchListRepository.findById(edit.id)) return this.renameWatchList(customerNumber, edit);
-    if (this.watchListRepository.listByCustomer(customerNumber).length >= MAX_LIST_COUNT) {
-      throw new ValidationError({
-        field: 'id',
-        message: `A customer has at most ${MAX_LIST_COUNT} watch lists`,
-      });
-    }
+    this.assertCapacityForList(customerNumber, edit.id);
     this.watchListRepository.insertList(
       { id: edit.id, customerNumber, name: edit.name },
       this.getWriteTime(edit),
@@ -62,7 +57,7 @@ export class WatchListService {
   }
 
   renameWatchList(customerNumber: string, edit: NameEdit): WatchListSummary {
-    const { id } = this.getOwnRow(customerNumber, edit.id);
+    const { id } = this.getEditableRow(customerNumber, edit);
     this.watchListRepository.writeName(id, edit.name, this.getWriteTime(edit));
     return this.getSummary(customerNumber, id);
   }
@@ -79,20 +74,20 @@ export class WatchListService {
 
   /** Writes the valid items, and returns the errors of the others by article number. */
   setItems(customerNumber: string, edit: ListEdit & { items: Item[] }): Map<string, ApiError> {
-    const { id } = this.getOwnRow(customerNumber, edit.id);
+    const { id } = this.getEditableRow(customerNumber, edit);
     const products = this.productRepository.indexByArticleNumber(
       edit.items.map((item) => item.articleNumber),
     );
     const { validItems, errors } = validateItems(edit.items, products, {
       listItems: this.watchListRepository.listItems([id]),
-      customerItemCount: this.watchListRepository.countItems(customerNumber),
+      otherItemCount: this.watchListRepository.countItemsOutsideList(customerNumber, id),
     });
     if (validItems.length > 0) this.watchListRepository.writeItems(id, validItems, this.getWriteTime(edit));
     return errors;
   }
 
   removeItem(customerNumber: string, edit: ListEdit & Pick<Item, 'articleNumber'>): void {
-    const { id } = this.getOwnRow(customerNumber, edit.id);
+    const { id } = this.getEditableRow(customerNumber, edit);
     // An unknown article is in no list, so its tombstone would only take space.
     if (!this.productRepository.findByArticleNumber(edit.articleNumber)) return;
     const tombstone = { articleNumber: edit.articleNumber, qty: null };
@@ -108,6 +103,26 @@ export class WatchListService {
     const row = this.watchListRepository.findById(listId);
     if (row?.customerNumber !== customerNumber) throw new NotFoundError('Watch list', listId);
     return row;
+  }
+
+  /** A newer edit restores a deleted list, which then counts towards the customer's limits again. */
+  private getEditableRow(customerNumber: string, edit: ListEdit): WatchListRow {
+    const row = this.getOwnRow(customerNumber, edit.id);
+    if (row.isDeleted && row.updatedAt <= this.getWriteTime(edit))
+      this.assertCapacityForList(customerNumber, row.id);
+    return row;
+  }
+
+  private assertCapacityForList(customerNumber: string, listId: string): void {
+    const listCount = this.watchListRepository.listByCustomer(customerNumber).length + 1;
+    const itemCount =
+      this.watchListRepository.countItemsOutsideList(customerNumber, listId) +
+      this.watchListRepository.listItems([listId]).length;
+    if (listCount <= MAX_LIST_COUNT && itemCount <= MAX_CUSTOMER_ITEM_COUNT) return;
+    throw new ValidationError({
+      field: 'id',
+      message: `A customer has at most ${MAX_LIST_COUNT} watch lists and ${MAX_CUSTOMER_ITEM_COUNT} items`,
+    });
   }
 
   private getSummary(customerNumber: string, listId: string): WatchListSummary {

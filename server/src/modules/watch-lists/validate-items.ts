@@ -7,21 +7,20 @@ import type { ItemRow } from './repository';
 // A whole list has to fit into one order.
 const MAX_LIST_ITEM_COUNT = MAX_ORDER_LINE_COUNT;
 // GET /watchlists names the items of all lists.
-const MAX_CUSTOMER_ITEM_COUNT = 30_000;
+export const MAX_CUSTOMER_ITEM_COUNT = 30_000;
 
 export type Item = { articleNumber: string; qty: number };
 
-type StoredState = { listItems: ItemRow[]; customerItemCount: number };
+type StoredState = { listItems: ItemRow[]; otherItemCount: number };
 type ValidatedItems = { validItems: Item[]; errors: Map<string, ApiError> };
 
 /** Splits `items` into those that the list can take, and errors by article number. */
 export function validateItems(
   items: Item[],
   products: Map<string, ProductRow>,
-  { listItems, customerItemCount }: StoredState,
+  { listItems, otherItemCount }: StoredState,
 ): ValidatedItems {
   const listedArticleNumbers = new Set(listItems.map((item) => item.articleNumber));
-  const otherItemCount = customerItemCount - listItems.length;
   const capacity = Math.min(MAX_LIST_ITEM_COUNT, MAX_CUSTOMER_ITEM_COUNT - otherItemCount);
   const result: ValidatedItems = { validItems: [], errors: new Map() };
   for (const item of items) {
