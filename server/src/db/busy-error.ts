@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
-/** Tells whether SQLite refused a lock because another connection holds it. */
+/** Tells whether SQLite refused a lock because another connection holds it, under any extended code. */
 export function isBusyError(error: unknown): boolean {
-  return error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+  return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
 }
