@@ -60,7 +60,7 @@ function readUsablePrices(priceBlock: XmlElement, context: BmecatContext): Price
   return prices;
 }
 
-/** An expired price is the supplier's last word, so it stands in where its type has no current one. */
+/** An expired price is the fallback for a price type that has no current one. */
 function compareByPreference(left: Price, right: Price): number {
   return (
     Number(left.euros === 0) - Number(right.euros === 0) ||

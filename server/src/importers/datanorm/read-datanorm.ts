@@ -64,10 +64,10 @@ async function stageFile(file: SourceFile, delivery: Delivery, context: ReaderCo
   return { headerVersion, recordCount, lastRecord, hasFinalLineBreak, hasEndOfFileMark };
 }
 
-function findSignOfTruncation(summary: FileSummary): string | null {
+function findTruncationReason(summary: FileSummary): string | null {
   const { lastRecord, recordCount } = summary;
   if (isEndRecord(lastRecord)) {
-    // Some suppliers do not count the V and E records, so a lower count is no sign.
+    // Some suppliers do not count the V and E records, so a lower count indicates no truncation.
     const statedCount = Number(lastRecord.getText(2));
     return statedCount > recordCount
       ? `its E record counts ${statedCount} records, not ${recordCount}`
@@ -80,10 +80,10 @@ function findSignOfTruncation(summary: FileSummary): string | null {
 }
 
 function validateCompleteness(summary: FileSummary): void {
-  const sign = findSignOfTruncation(summary);
-  if (sign === null) return;
+  const reason = findTruncationReason(summary);
+  if (reason === null) return;
   throw new ImportError(
-    `The file looks truncated: ${sign}. Get the complete file, or add --force`,
+    `The file looks truncated: ${reason}. Get the complete file, or add --force`,
     summary.lastRecord.location,
   );
 }

@@ -23,7 +23,7 @@ export class QuickOrderService {
     private readonly products: ProductService,
   ) {}
 
-  /** Stops early once `isAborted` tells that nobody waits for the result. */
+  /** Returns an incomplete result once `isAborted` returns true. */
   async resolveList(bytes: Buffer, buyer: BuyerContext, isAborted: () => boolean): Promise<QuickOrderRow[]> {
     const pendingRows = isWorkbook(bytes)
       ? this.workbookQueue.readList(bytes, isAborted)
