@@ -53,4 +53,12 @@ describe('findPhraseNotFollowedBy', () => {
 
     expect(toProductIndexes(findPhraseNotFollowedBy(text, ['16'], text.unitTokenIds))).toEqual([1, 3, 4]);
   });
+
+  it('finds a long phrase only where it has no unit', () => {
+    const { text } = createTestIndex(['4x2x0,6 mm', '4x2x0,6 grau', '4x2x0,8']);
+
+    const occurrenceLists = findPhraseNotFollowedBy(text, ['4', 'x', '2', 'x', '0.6'], text.unitTokenIds);
+
+    expect(toProductIndexes(occurrenceLists)).toEqual([1]);
+  });
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { MIN_PRODUCT_SET_SIZE } from '../../src/search/results/matcher';
 import { createTestEngine } from './test-engine';
 
 describe('relevance', () => {
@@ -20,6 +21,23 @@ describe('relevance', () => {
     const { search } = createTestEngine([{ isStockItem: false }, { isStockItem: true }]);
 
     expect(search('kabel').productIds).toEqual([2, 1]);
+  });
+});
+
+describe('a term that thousands of products have', () => {
+  const { searchNames } = createTestEngine([
+    'Drehknopf für Dimmer Luxa',
+    'Dimmer mit Drehknopf Luxa',
+    'Schalter Luxa',
+    ...Array.from({ length: 2 * MIN_PRODUCT_SET_SIZE }, () => 'Dimmer'),
+  ]);
+
+  it('still narrows the matches of a rare term', () => {
+    expect(searchNames('schalter dimmer')).toEqual([]);
+  });
+
+  it('still ranks a product above its accessory', () => {
+    expect(searchNames('luxa dimmer')).toEqual(['Dimmer mit Drehknopf Luxa', 'Drehknopf für Dimmer Luxa']);
   });
 });
 

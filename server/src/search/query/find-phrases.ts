@@ -1,5 +1,5 @@
 import { findNearbyPartitionPoint, findPartitionPoint, type IndexRange } from '../collections/binary-search';
-import { getAdjacentLists, getListCount } from '../collections/packed-lists';
+import { getAdjacentLists } from '../collections/packed-lists';
 import { findEqualRange, findPrefixRange, getFullRange, getStringLength } from '../collections/string-table';
 import {
   FIELD_END_ID,
@@ -38,26 +38,45 @@ export function findPhraseNotFollowedBy(
   tokens: readonly string[],
   excludedTokenIds: readonly number[],
 ): Uint32Array[] {
-  const phrase = matchTokens(index, tokens);
-  if (phrase.occurrences.length === 0) return [];
-  return [...excludedTokenIds, getListCount(index.occurrences)].map((end, position) => {
-    const start = position === 0 ? 0 : (excludedTokenIds[position - 1] ?? 0) + 1;
-    return extendPhrase(index, phrase, { start, end }).occurrences;
-  });
+  const { occurrences, length } = matchTokens(index, tokens);
+  const getNextTokenId = (position: number): number =>
+    getFollowingTokenId(index.productTokens, occurrences[position] ?? 0, length);
+  if (length >= SORTED_PHRASE_LENGTH)
+    return [occurrences.filter((_, position) => !excludedTokenIds.includes(getNextTokenId(position)))];
+
+  const occurrenceLists: Uint32Array[] = [];
+  let start = 0;
+  for (const tokenId of excludedTokenIds) {
+    const end = findNearbyPartitionPoint(
+      start,
+      occurrences.length,
+      (position) => getNextTokenId(position) < tokenId,
+    );
+    if (end > start) occurrenceLists.push(occurrences.subarray(start, end));
+    start = findNearbyPartitionPoint(
+      end,
+      occurrences.length,
+      (position) => getNextTokenId(position) === tokenId,
+    );
+  }
+  return [...occurrenceLists, occurrences.subarray(start)];
 }
 
 /** Finds every run of tokens that spells `text`, so that "221413" finds "221-413" and the other way round. */
 export function findIgnoringSeparators(index: TextIndex, text: string, minTokenLength = 1): LiteralMatches {
   const matches: Required<LiteralMatches> = { whole: [], continued: [], final: [] };
 
-  function matchRemainder(phrase: PhraseMatch, remainder: string): void {
+  function matchRemainder(leadingPhrase: PhraseMatch, remainder: string): void {
+    // Each character of `remainder` narrows the possible next tokens, and the occurrences that one follows.
     let tokenIds = getFullRange(index.tokens);
+    let phrase = leadingPhrase;
     for (let length = minTokenLength; length < remainder.length; length += 1) {
       const { equal, longer } = findTokenIds(index, remainder.slice(0, length), tokenIds);
       const extendedPhrase = extendPhrase(index, phrase, equal);
       if (extendedPhrase.occurrences.length > 0) matchRemainder(extendedPhrase, remainder.slice(length));
-      if (longer.start === longer.end) return;
       tokenIds = longer;
+      phrase = { occurrences: selectFollowedBy(index, phrase, longer), length: phrase.length };
+      if (phrase.occurrences.length === 0) return;
     }
     const { equal, longer } = findTokenIds(index, remainder, tokenIds);
     const wholePhrase = extendPhrase(index, phrase, equal);

@@ -11,11 +11,10 @@ const ENTRY_OVERHEAD = 400;
 
 /** Remembers recent lookups, because each keystroke sends the earlier terms of a query again. */
 export class VariantCache {
-  private readonly variantsByKey = new LRUCache<string, Variant[], () => Variant[]>({
+  private readonly variantsByKey = new LRUCache<string, Variant[]>({
     maxSize: MAX_CACHE_SIZE,
     maxEntrySize: MAX_ENTRY_SIZE,
     sizeCalculation: (variants) => ENTRY_OVERHEAD + this.countCopiedOccurrences(variants),
-    memoMethod: (_key, _staleVariants, { context: findVariants }) => findVariants(),
   });
 
   constructor(private readonly index: TextIndex) {}
@@ -41,6 +40,12 @@ export class VariantCache {
   }
 
   private memoize(kind: string, tokens: readonly string[], findVariants: () => Variant[]): Variant[] {
-    return this.variantsByKey.memo(`${kind} ${tokens.join(' ')}`, { context: findVariants });
+    const key = `${kind} ${tokens.join(' ')}`;
+    const cachedVariants = this.variantsByKey.get(key);
+    if (cachedVariants) return cachedVariants;
+
+    const variants = findVariants();
+    this.variantsByKey.set(key, variants);
+    return variants;
   }
 }

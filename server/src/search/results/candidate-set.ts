@@ -1,9 +1,21 @@
 import { Bitset, sortDistinct } from '../collections/bitset';
 import { selectTop } from '../collections/select-top';
-import { PRODUCT_INDEX_SHIFT } from '../indexing/text-index';
+import { getProductIndex, isInHeading, PRODUCT_INDEX_SHIFT } from '../indexing/text-index';
+import type { Alternative } from '../query/clause';
+import type { ProductSet } from './product-set-cache';
 
 /** From this many matches on, it pays to read their columns in product index order instead of at random. */
 const MIN_SORTED_COUNT = 30_000;
+
+/** What a match of one clause does to a member. */
+export type ClauseEffect = {
+  /** From 1. Only a member's first match of a clause counts. */
+  clauseId: number;
+  /** The terms that the member matches from then on. */
+  termMask: number;
+  /** A member that matches one of these terms stays as it is. */
+  excludedMask: number;
+};
 
 /**
  * The products that match at least one term, each with its score and one bit per matched term.
@@ -22,7 +34,9 @@ export class CandidateSet {
   private readonly lastClauseIds: Uint8Array;
   private readonly resultBuffer: Uint32Array;
 
-  constructor(productCount: number) {
+  /** A member starts with its entry in `baseScores`, which is by product index. */
+  constructor(private readonly baseScores: Uint8Array) {
+    const productCount = baseScores.length;
     this.members = new Bitset(productCount);
     this.slots = new Uint32Array(productCount);
     this.productIndexes = new Uint32Array(productCount);
@@ -37,41 +51,60 @@ export class CandidateSet {
     this.size = 0;
   }
 
-  has(productIndex: number): boolean {
-    return this.members.has(productIndex);
+  /** Adds and scores the products of `alternative` while `size` is below `limit`. Returns where it stopped. */
+  addOccurrences(
+    alternative: Alternative,
+    effect: ClauseEffect,
+    limit: number,
+    isAdmitted?: (productIndex: number) => boolean,
+  ): number {
+    const { occurrences } = alternative;
+    let position = 0;
+    for (; position < occurrences.length && this.size < limit; position += 1) {
+      const occurrence = occurrences[position] ?? 0;
+      const productIndex = getProductIndex(occurrence);
+      const score = isInHeading(occurrence) ? alternative.headingScore : alternative.score;
+      if (this.members.has(productIndex)) this.recordMatch(this.getSlot(productIndex), effect, score);
+      else if (!isAdmitted || isAdmitted(productIndex)) this.add(productIndex, effect, score);
+    }
+    return position;
   }
 
-  add(productIndex: number, initialScore: number): void {
-    const slot = this.size;
-    this.size += 1;
-    this.members.set(productIndex, true);
-    this.slots[productIndex] = slot;
-    this.productIndexes[slot] = productIndex;
-    this.termMasks[slot] = 0;
-    this.scores[slot] = initialScore;
-    this.lastClauseIds[slot] = 0;
+  /** Scores the members among the occurrences of `alternative` from `start` on. */
+  scoreOccurrences(alternative: Alternative, effect: ClauseEffect, start: number): void {
+    const { occurrences } = alternative;
+    let position = this.members.findNextMember(occurrences, start, PRODUCT_INDEX_SHIFT);
+    while (position < occurrences.length) {
+      const occurrence = occurrences[position] ?? 0;
+      const score = isInHeading(occurrence) ? alternative.headingScore : alternative.score;
+      this.recordMatch(this.getSlot(getProductIndex(occurrence)), effect, score);
+      position = this.members.findNextMember(occurrences, position + 1, PRODUCT_INDEX_SHIFT);
+    }
   }
 
-  /** Returns the first position from `start` at which a member occurs, or the length of `occurrences`. */
-  findNextOccurrence(occurrences: Uint32Array, start: number): number {
-    return this.members.findNextMember(occurrences, start, PRODUCT_INDEX_SHIFT);
-  }
-
-  /** Only a member's first match of a clause counts. `clauseId` starts at 1. */
-  recordMatch(productIndex: number, clauseId: number, termMask: number, score: number): void {
-    const slot = this.slots[productIndex] ?? 0;
-    if (this.lastClauseIds[slot] === clauseId) return;
-    this.lastClauseIds[slot] = clauseId;
-    this.termMasks[slot] = (this.termMasks[slot] ?? 0) | termMask;
-    this.scores[slot] = (this.scores[slot] ?? 0) + score;
+  /** Like `scoreOccurrences`, but looks each member up in the product set of `alternative`. */
+  scoreProductSet(
+    alternative: Alternative,
+    effect: ClauseEffect,
+    { products, headingProducts }: ProductSet,
+  ): void {
+    for (let slot = 0; slot < this.size; slot += 1) {
+      const productIndex = this.productIndexes[slot] ?? 0;
+      if (!products.has(productIndex)) continue;
+      this.recordMatch(
+        slot,
+        effect,
+        headingProducts.has(productIndex) ? alternative.headingScore : alternative.score,
+      );
+    }
   }
 
   getTermMask(productIndex: number): number {
-    return this.termMasks[this.slots[productIndex] ?? 0] ?? 0;
+    return this.termMasks[this.getSlot(productIndex)] ?? 0;
   }
 
   getScore(productIndex: number): number {
-    return this.scores[this.slots[productIndex] ?? 0] ?? 0;
+    return this.scores[this.getSlot(productIndex)] ?? 0;
   }
 
   /** Returns the members that match every term of `termMask`. The next call overwrites the result. */
@@ -90,5 +123,28 @@ export class CandidateSet {
   selectBest(limit: number, isEligible: (productIndex: number) => boolean): number[] {
     const getSortKey = (_: number, slot: number): number => -(this.scores[slot] ?? 0);
     return selectTop(this.productIndexes.subarray(0, this.size), { limit, getSortKey, isEligible });
+  }
+
+  private getSlot(productIndex: number): number {
+    return this.slots[productIndex] ?? 0;
+  }
+
+  private add(productIndex: number, { clauseId, termMask }: ClauseEffect, score: number): void {
+    const slot = this.size;
+    this.size += 1;
+    this.members.set(productIndex, true);
+    this.slots[productIndex] = slot;
+    this.productIndexes[slot] = productIndex;
+    this.lastClauseIds[slot] = clauseId;
+    this.termMasks[slot] = termMask;
+    this.scores[slot] = (this.baseScores[productIndex] ?? 0) + score;
+  }
+
+  private recordMatch(slot: number, { clauseId, termMask, excludedMask }: ClauseEffect, score: number): void {
+    const matchedTerms = this.termMasks[slot] ?? 0;
+    if (this.lastClauseIds[slot] === clauseId || (matchedTerms & excludedMask) !== 0) return;
+    this.lastClauseIds[slot] = clauseId;
+    this.termMasks[slot] = matchedTerms | termMask;
+    this.scores[slot] = (this.scores[slot] ?? 0) + score;
   }
 }
