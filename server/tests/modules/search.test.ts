@@ -178,6 +178,27 @@ describe('search on a running server', () => {
     expect(await searchArticleNumbers(client, { q: 'b16', inStockAtBranch: true })).toEqual([]);
   });
 
+  it('shows a quantity of 0 when the stock moves to another branch', async () => {
+    const { client, erp } = await startSeededServer();
+    await saveBranch(erp, 'fulda');
+    await saveBreakerStock(erp, 'kassel', 7);
+
+    await saveBreakerStock(erp, 'fulda', 7);
+
+    expect(await search(client, { q: 'b16' })).toMatchObject({ items: [{ stock: { branchQty: 0 } }] });
+  });
+
+  it('shows the quantity of the requested branch after an import', async () => {
+    const server = await startSeededServer();
+    await saveBranch(server.erp, 'fulda');
+    await saveBreakerStock(server.erp, 'fulda', 9);
+
+    await importProducts(server, [RELAY_A]);
+
+    const { items } = await search(server.client, { q: 'b16', branchId: 'fulda' });
+    expect(items).toMatchObject([{ stock: { branchId: 'fulda', branchQty: 9 } }]);
+  });
+
   it('shows an import by another connection', async () => {
     const { client, config } = await startSeededServer();
     await search(client, { q: 'b16' });

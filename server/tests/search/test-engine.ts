@@ -1,3 +1,4 @@
+import { createDefaultProduct } from '../../src/importers/merge-product';
 import type { PriceList } from '../../src/modules/pricing/calculate-price';
 import type { IndexedCategory, IndexedProduct } from '../../src/search/indexing/read-catalog';
 import { buildSearchIndex } from '../../src/search/indexing/search-index';
@@ -26,36 +27,13 @@ const LIST_PRICES: PriceList = {
   quotationsByMetalCode: new Map(),
 };
 
-const DEFAULT_FIELDS: Omit<TestProduct, 'id' | 'articleNumber'> = {
-  name: 'Kabel',
-  manufacturer: '',
-  manufacturerPartNo: '',
-  eans: [],
-  attributes: {},
-  categoryId: null,
-  unit: 'pc',
-  packSize: 1,
-  listPriceCents: 100,
-  priceUnit: 1,
-  discountGroup: null,
-  isStockItem: false,
-  isNew: false,
-  leadTimeDays: null,
-  isDiscontinued: false,
-  successorArticleNumber: null,
-  metalCode: null,
-  metalWeightKgPer1000Units: null,
-  metalBasePriceCentsPer100Kg: null,
-  isInStockAtBranch: false,
-  isDeliverable: false,
-};
+const DEFAULT_FIELDS = { name: 'Kabel', listPriceCents: 100, isInStockAtBranch: false, isDeliverable: false };
 
 /** Ids count from 1, and article numbers from 10000001. */
 export function createProducts(inputs: ProductInput[]): TestProduct[] {
   return inputs.map((input, index) => ({
+    ...createDefaultProduct(index + 1, String(10_000_001 + index)),
     ...DEFAULT_FIELDS,
-    id: index + 1,
-    articleNumber: String(10_000_001 + index),
     ...(typeof input === 'string' ? { name: input } : input),
   }));
 }
@@ -70,7 +48,8 @@ export function createTestEngine(inputs: ProductInput[]) {
   const engine = new SearchEngine(index);
   const availability = new Availability(index.products);
   for (const { articleNumber, isDeliverable, isInStockAtBranch } of products) {
-    availability.update({ articleNumber, isDeliverable, branchIds: isInStockAtBranch ? [BRANCH_ID] : [] });
+    const branches = [{ branchId: BRANCH_ID, qty: Number(isInStockAtBranch) }];
+    availability.update({ articleNumber, deliveryQty: Number(isDeliverable), branches });
   }
 
   function search(query: string | undefined, request: Partial<SearchRequest> = {}, priceList = LIST_PRICES) {

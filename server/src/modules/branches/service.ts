@@ -7,6 +7,8 @@ import type { Branch, BranchInput } from './schemas';
 export class BranchService {
   private readonly selectAll;
   private readonly selectById;
+  /** Branches are never deleted, so one that exists has to be looked up only once. */
+  private readonly knownIds = new Set<string>();
 
   constructor(private readonly database: Database) {
     this.selectAll = database.select().from(branches).orderBy(branches.name).prepare();
@@ -23,8 +25,10 @@ export class BranchService {
 
   /** Throws a `ValidationError` for the request's `field` unless the branch exists. */
   assertExists(branchId: string, field = 'branchId'): void {
+    if (this.knownIds.has(branchId)) return;
     if (!this.selectById.get({ branchId }))
       throw new ValidationError({ field, message: `Unknown branch ${branchId}` });
+    this.knownIds.add(branchId);
   }
 
   saveBranch(id: string, { street = null, phone = null, ...fields }: BranchInput): void {

@@ -5,7 +5,7 @@ import type { BranchService } from '../branches/service';
 import type { CategoryService } from '../categories/service';
 import type { PriceList } from '../pricing/calculate-price';
 import type { PricingService } from '../pricing/service';
-import type { StockService } from '../stock/service';
+import type { StockLookup, StockService } from '../stock/service';
 import type { ProductRepository } from './repository';
 import type { ProductDetail, ProductWithStock } from './schemas';
 import { toProduct } from './to-product';
@@ -39,8 +39,11 @@ export class ProductService {
     };
   }
 
-  addPricesAndStock(rows: ProductRow[], { priceList, branchId }: BuyerContext): ProductWithStock[] {
-    const getStock = this.stock.loadStockLookup(rows, branchId);
+  addPricesAndStock(
+    rows: ProductRow[],
+    { priceList, branchId }: BuyerContext,
+    getStock: StockLookup<ProductRow> = this.stock.loadStockLookup(rows, branchId),
+  ): ProductWithStock[] {
     return rows.map((row) => Object.assign(toProduct(row, priceList), { stock: getStock(row) }));
   }
 
@@ -62,7 +65,8 @@ export class ProductService {
     const row = this.productRepository.findByArticleNumber(articleNumber);
     if (!row) throw new NotFoundError('Product', articleNumber);
 
-    const successorRow = this.productRepository.findByArticleNumber(row.successorArticleNumber ?? '');
+    const successorRow =
+      row.successorArticleNumber && this.productRepository.findByArticleNumber(row.successorArticleNumber);
     return {
       ...toProduct(row, priceList),
       description: row.description,

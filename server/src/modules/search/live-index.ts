@@ -11,7 +11,6 @@ import type { PriceList } from '../pricing/calculate-price';
 import type { ProductRepository } from '../products/repository';
 import type { StockService } from '../stock/service';
 import { ProductRowCache } from './product-row-cache';
-import { readAvailability, toAvailability } from './read-availability';
 
 const MAX_CACHED_PRICE_LIST_COUNT = 100;
 const MAX_CACHED_ARTICLE_PRICE_COUNT = 500_000;
@@ -34,12 +33,12 @@ export class LiveIndex {
   constructor(
     private readonly databases: Databases,
     private readonly productRepository: ProductRepository,
-    stock: StockService,
+    private readonly stock: StockService,
   ) {
     this.storage = new IndexStorage(databases.catalog.$client);
     this.loadedIndex = this.loadIndex();
     stock.addChangeListener((items) => {
-      for (const item of items) this.loadedIndex.availability.update(toAvailability(item));
+      for (const item of items) this.loadedIndex.availability.update(item);
     });
   }
 
@@ -52,7 +51,7 @@ export class LiveIndex {
   private loadIndex(): LoadedIndex {
     const { buildId, index } = this.databases.catalog.transaction(() => this.readIndex());
     const availability = new Availability(index.products);
-    for (const article of readAvailability(this.databases.commerce)) availability.update(article);
+    for (const item of this.stock.readAllStock()) availability.update(item);
 
     const customerPrices = new LRUCache<PriceList, Promise<CustomerPrices>>({
       max: MAX_CACHED_PRICE_LIST_COUNT,

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { ProductRow } from '../../db/schema/catalog';
 import type { ProductRepository } from '../products/repository';
 
-const MAX_CACHED_ROW_COUNT = 2000;
+const MAX_CACHED_ROW_COUNT = 10_000;
 
 /** The rows of recent results, which the next keystroke mostly shows again. Valid for one import. */
 export class ProductRowCache {
@@ -12,10 +12,13 @@ export class ProductRowCache {
 
   /** Keeps the order of `ids`. */
   listByIds(ids: readonly number[]): ProductRow[] {
-    const missingIds = ids.filter((id) => !this.rowsById.get(id));
+    const cachedRows = ids.map((id) => this.rowsById.get(id));
+    const missingIds = ids.filter((_, position) => !cachedRows[position]);
     if (missingIds.length > 0) {
       for (const row of this.productRepository.listByIds(missingIds)) this.rowsById.set(row.id, row);
     }
-    return ids.map((id) => this.rowsById.get(id)).filter((row) => row !== undefined);
+    return ids
+      .map((id, position) => cachedRows[position] ?? this.rowsById.peek(id))
+      .filter((row) => row !== undefined);
   }
 }

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@/domain/limits';
 import type { Databases } from '../../db/databases';
+import type { ProductRow } from '../../db/schema/catalog';
 import type { RankedProduct } from '../../search/search-engine';
 import type { SearchRequest } from '../../search/search-request';
 import type { ProductRepository } from '../products/repository';
@@ -15,7 +16,7 @@ export class SearchService {
     databases: Databases,
     productRepository: ProductRepository,
     private readonly products: ProductService,
-    stock: StockService,
+    private readonly stock: StockService,
   ) {
     this.liveIndex = new LiveIndex(databases, productRepository, stock);
   }
@@ -34,7 +35,10 @@ export class SearchService {
 
     // Products are never deleted, so there is a row for every id.
     const rows = index.rows.listByIds([...productIds, ...partialMatches.map((match) => match.productId)]);
-    const products = this.products.addPricesAndStock(rows, buyer);
+    const getStock = this.stock.createStockLookup(buyer.branchId, (row: ProductRow) =>
+      index.availability.quantities.get(row.id, buyer.branchId),
+    );
+    const products = this.products.addPricesAndStock(rows, buyer, getStock);
     const partialProducts = products.slice(productIds.length);
     return {
       totalCount,

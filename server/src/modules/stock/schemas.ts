@@ -53,4 +53,5 @@ export const stockUpdateSchema = z
   .meta({ id: 'StockUpdate' });
 
 export type StockInfo = z.infer<typeof stockInfoSchema>;
+export type Quantities = Pick<StockInfo, 'deliveryQty' | 'branchQty'>;
 export type ArticleStock = z.infer<typeof articleStockSchema>;

@@ -1,15 +1,17 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Clock } from '@/domain/clock';
 import type { Database } from '../../db/databases';
 import type { ProductRow } from '../../db/schema/catalog';
 import { stock } from '../../db/schema/stock';
-import { prepareInsert, runInTransaction } from '../../db/statements';
+import { createRowDecoder, prepareInsert, runInTransaction } from '../../db/statements';
 import type { BranchService } from '../branches/service';
-import type { ArticleStock, StockInfo } from './schemas';
+import type { ArticleStock, Quantities, StockInfo } from './schemas';
 
 type StockedProduct = Pick<ProductRow, 'articleNumber' | 'leadTimeDays'>;
-type StockLookup = (product: StockedProduct) => StockInfo;
+export type StockLookup<Product = StockedProduct> = (product: Product) => StockInfo;
 type StockListener = (items: ArticleStock[]) => void;
+
+const NO_STOCK: Quantities = { deliveryQty: 0, branchQty: 0 };
 
 export class StockService {
   private readonly listeners: StockListener[] = [];
@@ -38,10 +40,20 @@ export class StockService {
     const articleNumbers = JSON.stringify(products.map((product) => product.articleNumber));
     const rows = this.selectQuantities.all({ articleNumbers, branchPath: `$.${JSON.stringify(branchId)}` });
     const rowsByArticleNumber = new Map(rows.map((row) => [row.articleNumber, row]));
-    const fetchedAt = this.clock.now().toISOString();
+    return this.createStockLookup(
+      branchId,
+      (product) => rowsByArticleNumber.get(product.articleNumber) ?? NO_STOCK,
+    );
+  }
 
-    return ({ articleNumber, leadTimeDays }) => {
-      const { deliveryQty = 0, branchQty = 0 } = rowsByArticleNumber.get(articleNumber) ?? {};
+  createStockLookup<Product extends StockedProduct>(
+    branchId: string,
+    getQuantities: (product: Product) => Quantities,
+  ): StockLookup<Product> {
+    const fetchedAt = this.clock.now().toISOString();
+    return (product) => {
+      const { articleNumber, leadTimeDays } = product;
+      const { deliveryQty, branchQty } = getQuantities(product);
       return { articleNumber, deliveryQty, branchId, branchQty, leadTimeDays, fetchedAt };
     };
   }
@@ -51,6 +63,15 @@ export class StockService {
     if (branchId) this.branches.assertExists(branchId);
     const branchIds = branchId ? [branchId] : this.branches.listBranches().map(({ id }) => id);
     return branchIds.flatMap((id) => products.map(this.loadStockLookup(products, id)));
+  }
+
+  /** Streams every article for which the ERP has sent stock. Drizzle's driver can only load all rows at once. */
+  *readAllStock(): Generator<ArticleStock> {
+    const decodeRow = createRowDecoder(getTableColumns(stock));
+    const statement = this.database.$client.prepare<[], unknown[]>(
+      this.database.select().from(stock).toSQL().sql,
+    );
+    for (const values of statement.raw().iterate()) yield toArticleStock(decodeRow(values));
   }
 
   /** `listener` runs after each committed update, with the complete new stock of its articles. */
@@ -69,6 +90,15 @@ export class StockService {
     });
     for (const listener of this.listeners) listener(items);
   }
+}
+
+function toArticleStock({
+  articleNumber,
+  deliveryQty,
+  branchQuantities,
+}: typeof stock.$inferSelect): ArticleStock {
+  const branches = Object.entries(branchQuantities).map(([branchId, qty]) => ({ branchId, qty }));
+  return { articleNumber, deliveryQty, branches };
 }
 
 function toStockRow({ articleNumber, deliveryQty, branches }: ArticleStock): typeof stock.$inferSelect {
