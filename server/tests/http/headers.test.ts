@@ -17,6 +17,7 @@ describe('response headers', () => {
     const response = await guest.get('/health');
 
     expect(response.headers).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
       'x-content-type-options': 'nosniff',
       'strict-transport-security': expect.stringContaining('max-age='),
     });
