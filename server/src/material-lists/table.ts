@@ -29,6 +29,8 @@ export type TableRow = { rowNumber: number; rawText: string; cells: string[] };
 export type Table = { source: 'text' | 'workbook'; rows: TableRow[] };
 
 function cleanCell(cell: string): string {
+  // Most cells of a sparse sheet are empty.
+  if (cell === '') return '';
   const text = cell
     .slice(0, MAX_TEXT_LENGTH)
     .replace(FORMAT_CHARACTERS, '')
