@@ -18,6 +18,7 @@ import {
   SwitchRow,
   Text,
 } from '@/design-system';
+import { useHasConsent } from '@/lib/analytics/use-has-consent';
 import { useAppConfig } from '@/lib/config/use-app-config';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useAppServices } from '@/lib/services/services-context';
@@ -30,7 +31,7 @@ export default function AccountScreen(): ReactNode {
   const router = useRouter();
   const user = useUser();
   const arePricesHidden = useSetting('arePricesHidden');
-  const hasConsent = useSetting('installationId') !== null;
+  const hasConsent = useHasConsent();
   const privacyPolicyUrl = useAppConfig().data?.privacyPolicyUrl;
 
   return (

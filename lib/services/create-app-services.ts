@@ -39,13 +39,22 @@ async function restoreState(services: AppServices): Promise<void> {
   await services.session.restoreSession();
 }
 
+/** Tells analytics who is signed in, before any screen renders for them. Returns the unsubscribe function. */
+function subscribeAnalyticsToSession({ analytics, session }: AppServices): () => void {
+  return session.store.subscribe(({ status, userServices }) => {
+    analytics.setUser(status === 'signedIn' && userServices ? userServices.userAtSignIn.id : null);
+  });
+}
+
 /** Restores the stored state and starts the background work. Returns the stop function. */
 export function startAppServices(services: AppServices): () => void {
   const stopMonitoring = monitorConnectivity(services);
+  const unsubscribeAnalytics = subscribeAnalyticsToSession(services);
   void restoreState(services);
 
   return () => {
     stopMonitoring();
+    unsubscribeAnalytics();
     services.analytics.discardEvents();
     services.session.stopUserServices();
   };

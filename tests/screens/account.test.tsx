@@ -2,10 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
+import { TEST_LOGINS } from '@/dev/test-logins';
 
 import { launchApp } from '../support/launch-app';
 import { server } from '../support/test-server';
-import { enterText, pressButton, pressControl } from '../support/user-actions';
+import { enterText, pressButton, pressControl, submitSignIn } from '../support/user-actions';
 
 describe('Tracking consent', () => {
   it('is asked before anything else at first launch', async () => {
@@ -23,6 +24,28 @@ describe('Tracking consent', () => {
       const { items } = await server.erp.get('/integration/analytics/events');
       expect(items.map((event) => event.properties)).toEqual([{ route: '(guest)/sign-in' }]);
     });
+  });
+
+  it('is asked of a second user of the device', async () => {
+    const app = await launchApp();
+    await act(() => app.services.session.signOut());
+
+    await submitSignIn(TEST_LOGINS.colleague);
+
+    expect(await screen.findByText('Help us improve Ferrule?')).toBeVisible();
+  });
+
+  it('is recorded as withdrawn although the request for the consent was still in flight', async () => {
+    const login = await server.createCustomer();
+    const api = await server.signIn(login);
+    const { services } = await launchApp({ login, url: '/watch-lists' });
+    await screen.findByText('No watch lists yet');
+
+    act(() => services.analytics.setConsent(true));
+    act(() => services.analytics.setConsent(false));
+
+    await waitFor(() => expect(services.queryClient.isMutating()).toBe(0));
+    await waitFor(async () => expect((await api.get('/me')).trackingConsent).toBe(false));
   });
 });
 

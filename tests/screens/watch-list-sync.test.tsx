@@ -123,6 +123,7 @@ describe('A watch-list edit made offline', () => {
     await app.goOnline();
 
     await submitSignIn(TEST_LOGINS.colleague);
+    await pressButton('Decline');
     await pressControl('tab', 'Lists');
 
     expect(await screen.findByText('No watch lists yet')).toBeVisible();
