@@ -19,7 +19,9 @@ export function BiometricOffer(): ReactNode {
   const enableBiometrics = useEnableBiometrics();
 
   function closeOffer(): void {
-    session.accountStore.setState({ biometricOfferUserIds: [...offerUserIds, user.id] });
+    session.accountStore.setState(({ biometricOfferUserIds }) => ({
+      biometricOfferUserIds: [...biometricOfferUserIds, user.id],
+    }));
   }
 
   if (!biometricType) return null;

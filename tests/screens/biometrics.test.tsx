@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 import { TEST_LOGINS } from '@/dev/test-logins';
@@ -43,6 +43,20 @@ describe('Biometric unlock', () => {
     await app.relaunch();
 
     expect(await screen.findByRole('button', { name: 'Unlock with face' })).toBeVisible();
+  });
+
+  it('is offered again to a user whom a colleague has replaced', async () => {
+    const app = await launchLockedApp();
+    await pressButton('Use password');
+    await submitSignIn(TEST_LOGINS.colleague);
+    await pressButton('Decline');
+    await pressButton('Turn on');
+    await waitUntilTextIsGone('Unlock with your fingerprint?');
+    await act(() => app.services.session.signOut());
+
+    await submitSignIn(TEST_LOGINS.established);
+
+    expect(await screen.findByText('Unlock with your fingerprint?')).toBeVisible();
   });
 
   it('is unavailable without enrolment', async () => {
