@@ -18,7 +18,7 @@ function selectProducts(rootKey: QueryRootKey, data: unknown): ProductPreview[] 
     case 'offer':
       return (data as Schemas['OfferDetail']).products;
     case 'watchList':
-      return (data as ListSnapshot).list?.items.map((item) => item.product) ?? [];
+      return (data as ListSnapshot).list?.items.flatMap((item) => item.product ?? []) ?? [];
     case 'product':
       return [data as Schemas['ProductDetail']];
     case 'barcode':

@@ -1,6 +1,8 @@
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 
 import { MAX_STORED_CHARACTER_COUNT } from '../storage/storage-limits';
+import { omitProducts } from '../watch-list/omit-products';
+import type { ListSnapshot } from '../watch-list/watch-list-queries';
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
@@ -50,6 +52,12 @@ function prepareForStorage(query: DehydratedQuery): DehydratedQuery {
   return { ...query, state };
 }
 
+/** Returns `query`, or its smaller form if it has one and exceeds `maxCharacterCount`. */
+function shrinkToFit(query: DehydratedQuery, maxCharacterCount: number): DehydratedQuery {
+  if (query.queryKey[0] !== 'watchList' || JSON.stringify(query).length <= maxCharacterCount) return query;
+  return { ...query, state: { ...query.state, data: omitProducts(query.state.data as ListSnapshot) } };
+}
+
 function compareByImportance(first: DehydratedQuery, second: DehydratedQuery): number {
   return (
     getCachePriority(second) - getCachePriority(first) ||
@@ -61,7 +69,8 @@ function compareByImportance(first: DehydratedQuery, second: DehydratedQuery): n
 export function selectQueriesToStore(queries: DehydratedQuery[]): DehydratedQuery[] {
   const selectedQueries: DehydratedQuery[] = [];
   let freeCharacterCount = MAX_STORED_CHARACTER_COUNT;
-  for (const query of queries.map(prepareForStorage).sort(compareByImportance)) {
+  for (const fullQuery of queries.map(prepareForStorage).sort(compareByImportance)) {
+    const query = shrinkToFit(fullQuery, freeCharacterCount);
     const characterCount = JSON.stringify(query).length;
     if (characterCount > freeCharacterCount) continue;
     selectedQueries.push(query);

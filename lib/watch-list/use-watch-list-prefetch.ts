@@ -19,7 +19,8 @@ function getListVersion({ updatedAt, name, articleNumbers }: Summary): string {
 
 function isCurrent(snapshot: ListSnapshot | undefined, summary: Summary, branchId: string): boolean {
   if (!snapshot?.list || snapshot.branchId !== branchId) return false;
-  return getListVersion(snapshot.list) === getListVersion(summary);
+  const hasAllProducts = snapshot.list.items.every((item) => item.product !== undefined);
+  return hasAllProducts && getListVersion(snapshot.list) === getListVersion(summary);
 }
 
 /** Caches the lists, and the items of those that were edited most recently or on this device. */

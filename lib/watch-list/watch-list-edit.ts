@@ -1,6 +1,6 @@
 import type { ProductPreview } from '../product/product-preview';
 
-/** An item that has not reached the server may have a `name` in place of its `product`. */
+/** An unsent item, or one of a stored large list, may have a `name` in place of its `product`. */
 export type WatchListItem = { articleNumber: string; qty: number; product?: ProductPreview; name?: string };
 
 export type WatchListReference = { id: string; name: string };

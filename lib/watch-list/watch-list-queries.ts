@@ -5,6 +5,7 @@ import type { Schemas } from '../api/api-types';
 import { PERSIST_ALWAYS, PERSIST_DETAIL } from '../query/cache-policy';
 import type { UserContext } from '../services/core-services';
 import type { AcknowledgedEdit, EditQueueStore } from './edit-queue';
+import type { WatchListItem } from './watch-list-edit';
 
 /** The cache is written to storage after a delay, so a younger response may be in memory only. */
 const CACHE_WRITE_MARGIN_MS = 5000;
@@ -12,7 +13,9 @@ const CACHE_WRITE_MARGIN_MS = 5000;
 /** `revision` is that of the edit queue when the request started. */
 type Snapshot = { revision: number };
 type SummariesSnapshot = Snapshot & { summaries: Schemas['WatchListSummary'][] };
-export type ListSnapshot = Snapshot & { branchId: string; list: Schemas['WatchList'] | null };
+/** The items lack their products if the list was too large to store whole. */
+type CachedList = Schemas['WatchListSummary'] & { items: WatchListItem[] };
+export type ListSnapshot = Snapshot & { branchId: string; list: CachedList | null };
 
 export const SUMMARIES_KEY: QueryKey = ['watchLists'];
 

@@ -4,6 +4,7 @@ import { KNOWN_ARTICLES } from '@/dev/seed/known-articles';
 import { TEST_LOGINS } from '@/dev/test-logins';
 import { prepareItems } from '@/lib/watch-list/prepare-items';
 import type { WatchListItem } from '@/lib/watch-list/watch-list-edit';
+import { getListKey, type ListSnapshot } from '@/lib/watch-list/watch-list-queries';
 
 import { launchApp } from '../support/launch-app';
 import { server } from '../support/test-server';
@@ -127,6 +128,24 @@ describe('A watch-list edit made offline', () => {
     await pressControl('tab', 'Lists');
 
     expect(await screen.findByText('No watch lists yet')).toBeVisible();
+  });
+});
+
+describe('A watch list that is too large for the response cache', () => {
+  it('opens with its names and quantities after an offline relaunch', async () => {
+    const { app, list, url } = await openList();
+    const items = await createLargestBatch();
+    await app.goOffline();
+    app.services.queryClient.setQueryData<ListSnapshot>(getListKey(list.id), (snapshot) => ({
+      ...snapshot,
+      list: { ...snapshot.list, items },
+    }));
+    await app.waitUntilCached('90001999');
+
+    await app.relaunch({ url });
+
+    expect(await screen.findByText('2,000 items')).toBeVisible();
+    expect(screen.getAllByText(breaker.name)[0]).toBeVisible();
   });
 });
 
