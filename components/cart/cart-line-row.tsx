@@ -1,17 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Column,
-  IconButton,
-  Notice,
-  Row,
-  spacing,
-  Stepper,
-  SwipeToRemove,
-  Text,
-  useLayout,
-} from '@/design-system';
+import { Column, Notice, Row, spacing, Stepper, SwipeToRemove, Text, useLayout } from '@/design-system';
 import { calculateLineTotalCents } from '@/domain/money';
 import { setCartLineQuantity } from '@/lib/cart/cart-actions';
 import { getLineError } from '@/lib/cart/cart-lines';
@@ -22,6 +12,7 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { useQuantityInput } from '@/lib/product/use-quantity-input';
 import { useUserServices } from '@/lib/services/services-context';
 
+import { RemoveButton } from '../list/remove-button';
 import { PRODUCT_IMAGE_SIZES } from '../product/product-image';
 import { formatLinePrice } from './format-line-price';
 import { LineErrorNotice } from './line-error-notice';
@@ -76,7 +67,7 @@ function LineContent({ line, articles, isFetching, onRepriceQuote }: LineContent
             isStockLoading={isFetching && !article}
           />
           <View style={styles.removeButton}>
-            <IconButton icon="close" size="small" tone="secondary" isDisabled={isLocked} {...removeAction} />
+            <RemoveButton isDisabled={isLocked} {...removeAction} />
           </View>
         </Row>
         <View style={!isCompact && styles.indented}>

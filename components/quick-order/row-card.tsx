@@ -8,6 +8,7 @@ import { getRowGroup, type ReviewRow } from '@/lib/quick-order/review-row';
 import { useUserServices } from '@/lib/services/services-context';
 import { useSetting } from '@/lib/settings/use-setting';
 
+import { RemoveButton } from '../list/remove-button';
 import { CandidateList } from './candidate-list';
 import { CorrectionForm } from './correction-form';
 import { GROUP_APPEARANCES } from './group-appearances';
@@ -77,13 +78,7 @@ function RowHeading({ row }: RowProps): ReactNode {
           onPress={() => openCorrection(quickOrder, row)}
         />
       )}
-      <IconButton
-        icon="close"
-        label={t.quickOrder.removeRow(rowNumber)}
-        size="small"
-        tone="secondary"
-        onPress={removeRow}
-      />
+      <RemoveButton label={t.quickOrder.removeRow(rowNumber)} onPress={removeRow} />
     </View>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import {
   Column,
-  IconButton,
   IconTile,
   Row,
   Spinner,
@@ -19,6 +18,8 @@ import { useI18n } from '@/lib/i18n/i18n-context';
 import { getProductHref } from '@/lib/product/product-preview';
 import type { UnresolvedScan } from '@/lib/scanner/unresolved-scan';
 import { useUserServices } from '@/lib/services/services-context';
+
+import { RemoveButton } from '../list/remove-button';
 
 const STATUS_ICONS: Record<UnresolvedScan['status'], { icon: IconName; tone: StatusTone }> = {
   pending: { icon: 'time-outline', tone: 'neutral' },
@@ -84,13 +85,7 @@ export function UnresolvedScanRow({ scan, onChooseProduct, onRemove }: Unresolve
           </Column>
         </Row>
       </Touchable>
-      <IconButton
-        icon="close"
-        label={t.scanner.removeScan(title)}
-        size="small"
-        tone="secondary"
-        onPress={onRemove}
-      />
+      <RemoveButton label={t.scanner.removeScan(title)} onPress={onRemove} />
     </Row>
   );
 }

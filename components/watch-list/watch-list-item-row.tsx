@@ -6,6 +6,7 @@ import {
   IconButton,
   Notice,
   Row,
+  sizes,
   spacing,
   Stepper,
   SwipeToRemove,
@@ -21,6 +22,7 @@ import { useAppServices } from '@/lib/services/services-context';
 import { getItemName, type WatchListItem } from '@/lib/watch-list/watch-list-edit';
 
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';
+import { RemoveButton } from '../list/remove-button';
 import { PRODUCT_IMAGE_SIZES, ProductImage } from '../product/product-image';
 import { ProductName } from '../product/product-name';
 import { ProductRow } from '../product/product-row';
@@ -56,56 +58,38 @@ export const WatchListItemRow = memo(function WatchListItemRow({
     });
   }
 
-  const removeButton = (
-    <IconButton
-      icon="trash-outline"
-      label={t.watchList.removeNamed(name)}
-      size="small"
-      tone="secondary"
-      onPress={removeItem}
-    />
-  );
-
   return (
     <SwipeToRemove label={t.watchList.remove} onRemove={removeItem}>
-      {item.product ? (
-        <View style={styles.row}>
-          <View style={styles.product}>
+      <View style={styles.row}>
+        <View style={styles.product}>
+          {item.product ? (
             <ProductRow product={item.product} addQty={null} requiredQty={item.qty} onPress={openProduct} />
-          </View>
-          <ItemControls
-            product={item.product}
-            qty={item.qty}
-            onChange={setQuantity}
-            removeButton={removeButton}
-          />
+          ) : (
+            <ItemWithoutProduct item={item} />
+          )}
         </View>
-      ) : (
-        <UnsyncedItem item={item} removeButton={removeButton} />
-      )}
+        {item.product && <ItemControls product={item.product} qty={item.qty} onChange={setQuantity} />}
+        <View style={styles.removeButton}>
+          <RemoveButton label={t.watchList.removeNamed(name)} onPress={removeItem} />
+        </View>
+      </View>
     </SwipeToRemove>
   );
 });
 
-type ItemControlsProps = {
-  product: ProductPreview;
-  qty: number;
-  onChange: (qty: number) => void;
-  removeButton: ReactNode;
-};
+type ItemControlsProps = { product: ProductPreview; qty: number; onChange: (qty: number) => void };
 
-function ItemControls({ product, qty, onChange, removeButton }: ItemControlsProps): ReactNode {
+function ItemControls({ product, qty, onChange }: ItemControlsProps): ReactNode {
   const { t } = useI18n();
   const { isCompact } = useLayout();
   const addToCart = useAddToCart();
   const { stepperProps, note } = useQuantityInput({ product, qty, onChange });
 
   return (
-    <View style={styles.controls}>
-      <Row wrap gap="md">
-        <View style={[styles.belowImage, isCompact && styles.belowSmallImage]}>{removeButton}</View>
-        <Stepper {...stepperProps} />
-        <View style={styles.cartButton}>
+    <>
+      <View style={[styles.controls, !isCompact && styles.indented]}>
+        <Row wrap gap="md" justify="between">
+          <Stepper {...stepperProps} />
           <IconButton
             icon="cart-outline"
             label={t.product.addNamedToCart(product.name)}
@@ -114,14 +98,18 @@ function ItemControls({ product, qty, onChange, removeButton }: ItemControlsProp
             isDisabled={!isOrderable(product)}
             onPress={() => isOrderable(product) && addToCart([{ product, qty }])}
           />
+        </Row>
+      </View>
+      {note !== null && (
+        <View style={styles.note}>
+          <Notice variant="plain" message={note} />
         </View>
-      </Row>
-      {note !== null && <Notice variant="plain" message={note} />}
-    </View>
+      )}
+    </>
   );
 }
 
-function UnsyncedItem({ item, removeButton }: { item: WatchListItem; removeButton: ReactNode }): ReactNode {
+function ItemWithoutProduct({ item }: { item: WatchListItem }): ReactNode {
   const { t, formatNumber } = useI18n();
   return (
     <Row gap="md" padding="md">
@@ -135,7 +123,6 @@ function UnsyncedItem({ item, removeButton }: { item: WatchListItem; removeButto
           {t.watchList.quantity(formatNumber(item.qty))}
         </Text>
       </Column>
-      {removeButton}
     </Row>
   );
 }
@@ -143,16 +130,9 @@ function UnsyncedItem({ item, removeButton }: { item: WatchListItem; removeButto
 // The controls stand beside the product where both fit, and wrap below it elsewhere.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
-  product: { flexGrow: 1000, flexShrink: 1, flexBasis: 360 },
-  controls: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 310,
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingTop: 0,
-  },
-  belowImage: { flexGrow: 1, alignItems: 'center', maxWidth: PRODUCT_IMAGE_SIZES.large },
-  belowSmallImage: { maxWidth: PRODUCT_IMAGE_SIZES.small },
-  cartButton: { marginLeft: 'auto' },
+  product: { flexGrow: 1000, flexShrink: 1, flexBasis: 360, paddingRight: sizes.touchTarget - spacing.md },
+  removeButton: { position: 'absolute', top: 0, right: 0 },
+  controls: { flexGrow: 1, flexShrink: 1, flexBasis: 310, padding: spacing.md, paddingTop: 0 },
+  indented: { paddingLeft: PRODUCT_IMAGE_SIZES.large + 2 * spacing.md },
+  note: { width: '100%', padding: spacing.md, paddingTop: 0 },
 });
