@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { BasePressable, type BasePressableProps } from '../primitives/base-pressable';
 import { Icon, type IconName } from '../primitives/icon';
-import { Spinner } from '../primitives/spinner';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { radii, sizes } from '../theme/tokens';
@@ -18,7 +17,7 @@ const VARIANTS: Record<IconButtonVariant, { tone: Tone; background?: ColorName }
   overlay: { tone: 'onDark', background: 'overlay' },
 };
 
-type IconButtonProps = Omit<BasePressableProps, 'style' | 'children' | 'feedback'> & {
+type IconButtonProps = Omit<BasePressableProps, 'style' | 'children' | 'feedback' | 'isBusy'> & {
   icon: IconName;
   label: string;
   variant?: IconButtonVariant;
@@ -51,11 +50,7 @@ export function IconButton({
         background && { backgroundColor: colors[background] },
       ]}
     >
-      {pressableProps.isBusy ? (
-        <Spinner tone={tone} />
-      ) : (
-        <Icon name={icon} tone={tone} size={size === 'small' ? 'md' : 'lg'} />
-      )}
+      <Icon name={icon} tone={tone} size={size === 'small' ? 'md' : 'lg'} />
     </BasePressable>
   );
 }

@@ -10,7 +10,7 @@ import { useLayout } from '../theme/use-layout';
 const SEGMENT_INSET = 3;
 
 type SegmentedControlProps<Value extends string> = {
-  options: readonly { value: Value; label: string; isDisabled?: boolean }[];
+  options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
   /** The accessible name of the group. */
@@ -40,7 +40,6 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            isDisabled={option.isDisabled}
             onPress={() => onChange(option.value)}
             style={[styles.target, !isLargeText && styles.equalWidth]}
           >

@@ -9,7 +9,7 @@ import { spacing } from '../theme/tokens';
 import type { StatusTone } from '../theme/tones';
 import { useAnnouncement } from './use-announcement';
 
-type EmptyStateAction = Action & { icon?: IconName; isBusy?: boolean; isDisabled?: boolean };
+type EmptyStateAction = Action & { isBusy?: boolean };
 
 type EmptyStateProps = {
   icon: IconName;

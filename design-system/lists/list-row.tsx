@@ -17,7 +17,6 @@ export type ListRowProps = AccessibilityProps & {
   trailing?: ReactNode;
   hasChevron?: boolean;
   isDestructive?: boolean;
-  isDisabled?: boolean;
   isBusy?: boolean;
   onPress?: () => void;
 };
@@ -31,7 +30,6 @@ export function ListRow({
   trailing,
   hasChevron,
   isDestructive,
-  isDisabled,
   isBusy,
   onPress,
   ...accessibilityProps
@@ -73,7 +71,6 @@ export function ListRow({
       feedback="highlight"
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       {...accessibilityProps}
-      isDisabled={isDisabled}
       isBusy={isBusy}
       onPress={onPress}
       style={styles.row}

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '../primitives/icon';
 import { ListRow, type ListRowProps } from './list-row';
 
-type RadioRowProps = Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'value' | 'trailing' | 'isDisabled' | 'isBusy' | 'aria-label'
-> & {
+type RadioRowProps = Pick<ListRowProps, 'title' | 'subtitle'> & {
   isSelected: boolean;
   onPress: () => void;
 };

@@ -10,7 +10,7 @@ import { ListRow, type ListRowProps } from './list-row';
 const THUMB_SIZE = 27;
 const THUMB_TRAVEL = 20;
 
-type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled' | 'isBusy'> & {
+type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isBusy'> & {
   value: boolean;
   onValueChange: (value: boolean) => void;
 };

@@ -8,11 +8,9 @@ import { useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/use-layout';
 
-export type SheetHeaderAction = Action & { isDisabled?: boolean };
-
 type SheetHeaderProps = {
   title: string;
-  action?: SheetHeaderAction;
+  action?: Action;
   onLayout: (event: LayoutChangeEvent) => void;
 };
 

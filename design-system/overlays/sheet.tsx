@@ -8,13 +8,14 @@ import { useCallback, useMemo, type PropsWithChildren, type ReactElement, type R
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Action } from '../controls/button';
 import { IsInsideSheetContext } from '../controls/sheet-input';
 import { ActionBar } from '../layout/action-bar';
 import { useMeasuredHeight } from '../layout/use-measured-height';
 import { ThemeOverride, useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { useOpenSheetRegistration } from './overlay-host';
-import { SheetHeader, type SheetHeaderAction } from './sheet-header';
+import { SheetHeader } from './sheet-header';
 import { SheetScrollView } from './sheet-scroll-view';
 import { useSheetPresentation } from './use-sheet-presentation';
 
@@ -26,7 +27,7 @@ type SheetProps = {
   title: string;
   /** The accessible name of the backdrop, which closes the sheet. */
   closeLabel: string;
-  headerAction?: SheetHeaderAction;
+  headerAction?: Action;
   footer?: ReactNode;
   /** Rendered in the nearest `OverlayHost`, so it sees only the contexts above that host. */
   children: ReactNode;

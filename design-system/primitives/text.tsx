@@ -18,7 +18,7 @@ type TextProps = Omit<NativeTextProps, 'style'> & {
 
 const ROOT_DEFAULTS: TextProps = { variant: 'body', tone: 'default' };
 
-export const IsInsideTextContext = createContext(false);
+const IsInsideTextContext = createContext(false);
 
 /** A `Text` inside another inherits every property that it does not set. */
 export function Text({
