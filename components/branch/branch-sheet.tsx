@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListGroup, RadioRow, Sheet } from '@/design-system';
-import { formatAddress } from '@/lib/address/format-address';
+import { formatBranchDetails } from '@/lib/branch/format-branch-details';
 import { useBranches } from '@/lib/branch/use-branches';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useAppServices } from '@/lib/services/services-context';
@@ -36,7 +36,7 @@ export function BranchSheet({ isOpen, onClose, selectedBranchId, onSelect }: Bra
               <RadioRow
                 key={branch.id}
                 title={branch.name}
-                subtitle={`${formatAddress(branch)}\n${branch.openingHours}`}
+                subtitle={formatBranchDetails(branch)}
                 isSelected={branch.id === selectedBranchId}
                 onPress={() => selectBranch(branch.id)}
               />

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Button, Notice } from '@/design-system';
 import { listLinesWithError } from '@/lib/cart/cart-lines';
+import { isOrderPending } from '@/lib/cart/order-submission';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
-import { isOrderPending, PendingOrderNotice } from '../checkout/pending-order-notice';
+import { PendingOrderNotice } from '../checkout/pending-order-notice';
 import { CartTotal } from './cart-total';
 
 /** The total and the main action: the footer on a phone, and part of the side pane on a tablet. */

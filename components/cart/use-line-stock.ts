@@ -6,8 +6,8 @@ import { useCart } from '@/lib/cart/use-cart';
 import type { CartArticle } from '@/lib/cart/use-cart-preview';
 import { useDraftField } from '@/lib/checkout/use-draft-field';
 import { useI18n, type I18n } from '@/lib/i18n/i18n-context';
-import { useIsStockStale } from '@/lib/product/use-is-stock-stale';
 
+import { useStockAgeSuffix } from '../product/use-stock-age-suffix';
 import { summarizeBackorder, summarizeUnknownStock, type StockSummary } from '../product/use-stock-summary';
 
 type LineStock = { badge: StockSummary | null; warning: string | null };
@@ -20,7 +20,6 @@ type Availability = {
   /** The stock for the chosen fulfilment. */
   availableQty: number;
   deliveryQty: number;
-  /** ", as of 06:58" for stale stock, otherwise empty. */
   ageSuffix: string;
 };
 
@@ -50,11 +49,11 @@ function getWarning(availability: Availability, { t, formatQuantity }: I18n): st
 /** Describes the stock of a line's article for the chosen fulfilment. */
 export function useLineStock(line: CartLine, article: CartArticle | undefined): LineStock {
   const i18n = useI18n();
-  const { t, formatRecentTime } = i18n;
+  const { t } = i18n;
   const { product, stock } = article ?? {};
   const [fulfilment] = useDraftField('fulfilment');
   const branch = useSelectedBranch();
-  const isStale = useIsStockStale(stock?.fetchedAt);
+  const ageSuffix = useStockAgeSuffix(stock?.fetchedAt);
   const requiredQty = useCart((cart) => getRequiredQty(cart.lines, line.articleNumber));
 
   if (!product || !stock) {
@@ -67,7 +66,7 @@ export function useLineStock(line: CartLine, article: CartArticle | undefined): 
     requiredQty,
     availableQty: getAvailableQty(stock, fulfilment),
     deliveryQty: stock.deliveryQty,
-    ageSuffix: isStale ? `, ${t.product.stockAsOf(formatRecentTime(stock.fetchedAt))}` : '',
+    ageSuffix,
   };
   return { badge: getBadge(availability, i18n), warning: getWarning(availability, i18n) };
 }

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { Button, Notice } from '@/design-system';
 import { getErrorBody } from '@/lib/api/api-error';
 import { listLinesWithError, listRepricedLines } from '@/lib/cart/cart-lines';
+import { isOrderPending } from '@/lib/cart/order-submission';
 import { useCart } from '@/lib/cart/use-cart';
 import { useOrderDetails } from '@/lib/checkout/use-order-details';
 import { useIsOffline } from '@/lib/connectivity/use-is-offline';
@@ -14,7 +15,7 @@ import { useUserServices } from '@/lib/services/services-context';
 import { useCallBranchAction } from '../branch/use-call-branch-action';
 import { CartTotal } from '../cart/cart-total';
 import { describeRefusal } from './describe-refusal';
-import { isOrderPending, PendingOrderNotice } from './pending-order-notice';
+import { PendingOrderNotice } from './pending-order-notice';
 import { PriceChangesSheet } from './price-changes-sheet';
 
 type CheckoutFooterProps = {

@@ -3,16 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Notice } from '@/design-system';
-import type { OrderSubmission } from '@/lib/cart/order-submission';
 import { useCart } from '@/lib/cart/use-cart';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useUserServices } from '@/lib/services/services-context';
 
 import { describeOutcome } from './describe-outcome';
-
-export function isOrderPending(status: OrderSubmission['status']): boolean {
-  return status === 'unknown' || status === 'notReceived' || status === 'placedEarlier';
-}
 
 /** Takes the place of the order button until the outcome of a submission is known and acknowledged. */
 export function PendingOrderNotice(): ReactNode {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { IconTile, ListGroup, ListRow } from '@/design-system';
-import { formatAddress } from '@/lib/address/format-address';
+import { formatBranchDetails } from '@/lib/branch/format-branch-details';
 import { useBranch, useSelectedBranchId } from '@/lib/branch/use-branches';
 import { useI18n } from '@/lib/i18n/i18n-context';
 import { useUserServices } from '@/lib/services/services-context';
@@ -22,7 +22,7 @@ export function PickupBranchField(): ReactNode {
         <ListRow
           leading={<IconTile icon="storefront-outline" size="small" />}
           title={branch?.name ?? t.checkout.pickupBranch}
-          subtitle={branch && `${formatAddress(branch)}\n${branch.openingHours}`}
+          subtitle={branch && formatBranchDetails(branch)}
           accessibilityHint={t.common.chooseBranch}
           hasChevron
           onPress={() => setIsSheetOpen(true)}

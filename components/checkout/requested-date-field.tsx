@@ -10,7 +10,7 @@ import { useAppServices } from '@/lib/services/services-context';
 
 export function RequestedDateField(): ReactNode {
   const { device } = useAppServices();
-  const { t, formatDate, formatWeekday } = useI18n();
+  const { t, formatDateWithWeekday } = useI18n();
   const { isWide } = useLayout();
   const today = useSupplierToday();
   const requestedDate = useRequestedDate();
@@ -18,7 +18,7 @@ export function RequestedDateField(): ReactNode {
 
   function formatOption(date: string | null): string {
     if (date === null) return t.checkout.earliestDate;
-    return date === today ? t.common.today : `${formatWeekday(date)} ${formatDate(date)}`;
+    return date === today ? t.common.today : formatDateWithWeekday(date);
   }
 
   function selectDate(date: string | null): void {

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/design-system';
 import { formatAddress } from '@/lib/address/format-address';
 import type { Schemas } from '@/lib/api/api-types';
+import { formatBranchDetails } from '@/lib/branch/format-branch-details';
 import { useI18n } from '@/lib/i18n/i18n-context';
 
 import { CallBranchButton } from '../branch/call-branch-button';
 
 export function OrderInformation({ order }: { order: Schemas['Order'] }): ReactNode {
-  const { t, formatDate, formatWeekday } = useI18n();
+  const { t, formatDateWithWeekday } = useI18n();
   const { address, branch, note, requestedDate } = order;
 
   return (
@@ -17,7 +18,7 @@ export function OrderInformation({ order }: { order: Schemas['Order'] }): ReactN
         <ListRow
           icon="storefront-outline"
           title={t.order.pickupAt(branch.name)}
-          subtitle={`${formatAddress(branch)}\n${branch.openingHours}`}
+          subtitle={formatBranchDetails(branch)}
           trailing={<CallBranchButton branch={branch} />}
         />
       )}
@@ -32,7 +33,7 @@ export function OrderInformation({ order }: { order: Schemas['Order'] }): ReactN
         <ListRow
           icon="calendar-outline"
           title={t.order.requestedDate}
-          subtitle={`${formatWeekday(requestedDate)} ${formatDate(requestedDate)}`}
+          subtitle={formatDateWithWeekday(requestedDate)}
         />
       )}
       {note !== '' && <ListRow icon="chatbox-outline" title={t.order.note} subtitle={note} />}

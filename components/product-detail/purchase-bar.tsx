@@ -6,7 +6,7 @@ import { calculateLineTotalCents } from '@/domain/money';
 import type { Schemas } from '@/lib/api/api-types';
 import { useSelectedBranch } from '@/lib/branch/use-branches';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { isOrderable, type OrderableProduct } from '@/lib/product/orderable-product';
+import { isOrderable, toPricedQuantity, type OrderableProduct } from '@/lib/product/orderable-product';
 import { useQuantityInput } from '@/lib/product/use-quantity-input';
 
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';
@@ -30,12 +30,7 @@ function AddToCartBar({
   const { isCompact, isLargeText } = useLayout();
   const addToCart = useAddToCart();
   const { stepperProps, note } = useQuantityInput({ product, qty, onChange: onQtyChange });
-  const totalCents = calculateLineTotalCents({
-    qty,
-    unitPriceCents: product.netPriceCents,
-    priceUnit: product.priceUnit,
-  });
-  const total = formatMoney(totalCents);
+  const total = formatMoney(calculateLineTotalCents(toPricedQuantity(product, qty)));
   const label = t.productDetail.addToCart(total);
   const isButtonNarrow = isCompact && !isLargeText;
   const Container = isLargeText ? Column : Row;

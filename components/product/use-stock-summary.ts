@@ -3,7 +3,8 @@ import { useBranch } from '@/lib/branch/use-branches';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n, type I18n } from '@/lib/i18n/i18n-context';
 import type { ProductPreview } from '@/lib/product/product-preview';
-import { useIsStockStale } from '@/lib/product/use-is-stock-stale';
+
+import { useStockAgeSuffix } from './use-stock-age-suffix';
 
 /** The props of a `Badge`. */
 export type StockSummary = { label: string; tone: StatusTone; icon: IconName };
@@ -45,10 +46,8 @@ export function useStockSummary(product: ProductPreview, requiredQty = 1): Stock
   const i18n = useI18n();
   const { stock } = product;
   const branch = useBranch(stock?.branchId);
-  const isStale = useIsStockStale(stock?.fetchedAt);
+  const ageSuffix = useStockAgeSuffix(stock?.fetchedAt);
   const summary = summarizeStock(product, branch?.name ?? i18n.t.product.yourBranch, requiredQty, i18n);
 
-  if (!stock || !isStale || product.isDiscontinued) return summary;
-  const age = i18n.t.product.stockAsOf(i18n.formatRecentTime(stock.fetchedAt));
-  return { ...summary, label: `${summary.label}, ${age}` };
+  return product.isDiscontinued ? summary : { ...summary, label: summary.label + ageSuffix };
 }

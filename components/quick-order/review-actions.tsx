@@ -4,8 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { Button, Column, IconButton, Row } from '@/design-system';
 import { calculateTotalCents } from '@/domain/money';
 import { useI18n } from '@/lib/i18n/i18n-context';
+import { toPricedQuantity } from '@/lib/product/orderable-product';
 import { removeRows } from '@/lib/quick-order/review-actions';
-import { listReadyItems, toPricedQuantity, type ReviewRow } from '@/lib/quick-order/review-row';
+import { listReadyItems, type ReviewRow } from '@/lib/quick-order/review-row';
 import { useUserServices } from '@/lib/services/services-context';
 
 import { useAddToCart } from '../add-to-cart/use-add-to-cart';

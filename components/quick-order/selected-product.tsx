@@ -5,11 +5,11 @@ import { IconButton, Notice, Row, spacing, Stepper, Text } from '@/design-system
 import { calculateLineTotalCents } from '@/domain/money';
 import type { Dictionary } from '@/lib/i18n/dictionaries';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { isOrderable } from '@/lib/product/orderable-product';
+import { isOrderable, toPricedQuantity } from '@/lib/product/orderable-product';
 import { useOpenProduct } from '@/lib/product/product-preview';
 import { useQuantityInput } from '@/lib/product/use-quantity-input';
 import { updateRow } from '@/lib/quick-order/review-actions';
-import { toPricedQuantity, type ReviewRow, type Selection } from '@/lib/quick-order/review-row';
+import type { ReviewRow, Selection } from '@/lib/quick-order/review-row';
 import { useUserServices } from '@/lib/services/services-context';
 
 import { CandidateSummary } from './candidate-summary';

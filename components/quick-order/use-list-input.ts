@@ -10,7 +10,7 @@ import {
 import { getErrorBody } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/i18n/error-message';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { useResolveList } from '@/lib/quick-order/use-resolve-list';
+import { useResolveList, type ListInput } from '@/lib/quick-order/use-resolve-list';
 import { useUserServices } from '@/lib/services/services-context';
 
 /** File providers disagree on the type of a CSV file. */
@@ -55,7 +55,7 @@ export function useListInput(): ListInputState {
     return code === 'VALIDATION_FAILED' ? t.quickOrder.unreadable : getErrorMessage(error, t);
   }
 
-  function submitList(input: Parameters<typeof resolveList>[0]): void {
+  function submitList(input: ListInput): void {
     hideToast();
     setErrorMessage(null);
     resolveList(input, {

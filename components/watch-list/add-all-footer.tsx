@@ -4,7 +4,7 @@ import { Button, Notice } from '@/design-system';
 import { calculateTotalCents, type PricedQuantity } from '@/domain/money';
 import { normalizeQuantity } from '@/domain/quantity';
 import { useI18n } from '@/lib/i18n/i18n-context';
-import { isOrderable, type RequestedItem } from '@/lib/product/orderable-product';
+import { isOrderable, toPricedQuantity, type RequestedItem } from '@/lib/product/orderable-product';
 import { getItemName, type WatchListItem } from '@/lib/watch-list/watch-list-edit';
 
 import { SkippedItemsSheet } from '../add-to-cart/skipped-items-sheet';
@@ -15,8 +15,7 @@ import { NetTotal } from '../product/net-total';
 function listPricedQuantities(items: WatchListItem[]): PricedQuantity[] {
   return items.flatMap(({ product, qty }) => {
     if (!product || !isOrderable(product)) return [];
-    const { netPriceCents, priceUnit, packSize } = product;
-    return { qty: normalizeQuantity(qty, packSize).qty, unitPriceCents: netPriceCents, priceUnit };
+    return toPricedQuantity(product, normalizeQuantity(qty, product.packSize).qty);
   });
 }
 

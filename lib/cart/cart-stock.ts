@@ -16,8 +16,9 @@ function sumQuantitiesByArticle(lines: CartLine[]): Map<string, number> {
 }
 
 export function getRequiredQty(lines: CartLine[], articleNumber: string): number {
-  const articleLines = lines.filter((line) => line.articleNumber === articleNumber);
-  return sumQuantitiesByArticle(articleLines).get(articleNumber) ?? 0;
+  return lines
+    .filter((line) => line.articleNumber === articleNumber)
+    .reduce((sum, line) => sum + line.qty, 0);
 }
 
 /** Counts the articles with less stock than `lines` require. Unknown stock is no shortage. */

@@ -28,3 +28,8 @@ export function isOrderAttempt(submission: OrderSubmission): submission is Order
 export function canSubmitOrder({ status }: OrderSubmission): boolean {
   return status === 'idle' || status === 'retryable';
 }
+
+/** True while the outcome is unknown, or is unexpected and the user has not acknowledged it. */
+export function isOrderPending(status: OrderSubmission['status']): boolean {
+  return status === 'unknown' || status === 'notReceived' || status === 'placedEarlier';
+}

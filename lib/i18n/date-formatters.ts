@@ -13,8 +13,8 @@ export type DateFormatters = {
   formatDate: (date: DateInput) => string;
   /** "Today", "Yesterday" or the date. */
   formatDay: (date: DateInput) => string;
-  /** "Mon" */
-  formatWeekday: (date: DateInput) => string;
+  /** "Mon 31 Jan" */
+  formatDateWithWeekday: (date: DateInput) => string;
   /** "Yesterday 16:41" */
   formatDateTime: (instant: DateInput) => string;
   /** "06:58" for today, and with the day for an earlier one. */
@@ -61,7 +61,7 @@ export function createDateFormatters(t: Dictionary, clock: Clock): DateFormatter
   return {
     formatDate,
     formatDay,
-    formatWeekday: (date) => weekdayFormat.format(parseDate(date)),
+    formatDateWithWeekday: (date) => `${weekdayFormat.format(parseDate(date))} ${formatDate(date)}`,
     formatDateTime,
     formatRecentTime: (instant) =>
       getAgeInDays(instant) === 0 ? formatTime(instant) : formatDateTime(instant),

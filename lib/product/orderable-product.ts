@@ -1,3 +1,5 @@
+import type { PricedQuantity } from '@/domain/money';
+
 import type { Schemas } from '../api/api-types';
 
 /** The fields of a product that the cart needs. */
@@ -30,4 +32,11 @@ export function isOrderable<Product extends CartProduct>(
   product: Product,
 ): product is OrderableProduct<Product> {
   return product.netPriceCents !== null && !product.isDiscontinued;
+}
+
+export function toPricedQuantity(
+  { netPriceCents, priceUnit }: OrderableProduct,
+  qty: number,
+): PricedQuantity {
+  return { qty, unitPriceCents: netPriceCents, priceUnit };
 }

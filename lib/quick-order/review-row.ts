@@ -1,5 +1,3 @@
-import type { PricedQuantity } from '@/domain/money';
-
 import type { Schemas } from '../api/api-types';
 import { isOrderable, type OrderableProduct } from '../product/orderable-product';
 
@@ -43,13 +41,6 @@ export function listReadyItems(rows: ReviewRow[]): ReadyItem[] {
       ? { rowId: id, product: selection.product, qty: selection.qty }
       : [],
   );
-}
-
-export function toPricedQuantity(
-  { netPriceCents, priceUnit }: OrderableProduct,
-  qty: number,
-): PricedQuantity {
-  return { qty, unitPriceCents: netPriceCents, priceUnit };
 }
 
 /** Returns one correction for each reading of an ambiguous quantity, with the row's unit. */

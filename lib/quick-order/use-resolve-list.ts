@@ -12,7 +12,7 @@ const TEXT_CONTENT_TYPE = 'text/plain; charset=utf-8';
 const RESOLVE_LIST_KEY = ['resolveList'];
 
 type ResolvedRows = Schemas['QuickOrderRow'][];
-type ListSource = { type: 'text'; text: string } | ({ type: 'file' } & PickedFile);
+export type ListInput = { type: 'text'; text: string } | ({ type: 'file' } & PickedFile);
 
 function useFetchRows(): (body: string | ArrayBuffer, contentType?: string) => Promise<ResolvedRows> {
   const { api } = useUserServices();
@@ -22,12 +22,12 @@ function useFetchRows(): (body: string | ArrayBuffer, contentType?: string) => P
 }
 
 /** Sends a list to the server and opens its review, also if the user has left the screen meanwhile. */
-export function useResolveList(): UseMutationResult<ResolvedRows, Error, ListSource> {
+export function useResolveList(): UseMutationResult<ResolvedRows, Error, ListInput> {
   const { device, quickOrder } = useUserServices();
   const fetchRows = useFetchRows();
   return useMutation({
     mutationKey: RESOLVE_LIST_KEY,
-    mutationFn: async (input: ListSource) =>
+    mutationFn: async (input: ListInput) =>
       input.type === 'text' ? fetchRows(input.text) : fetchRows(await input.readBytes(), input.mimeType),
     onSuccess: (rows, input) => openReview(quickOrder, input, rows),
     onError: () => device.playHaptic('error'),

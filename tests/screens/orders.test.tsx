@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_LOGINS } from '@/dev/test-logins';
 
 import { launchApp } from '../support/launch-app';
+import { setArticlePrices } from '../support/ordering';
 import { server } from '../support/test-server';
 import { getUserServices } from '../support/test-services';
 import { pressButton, pressControl, setTabletWindow, waitUntilTextIsGone } from '../support/user-actions';
@@ -89,10 +90,7 @@ describe('Reorder', () => {
         expectedTotalCents: 710,
       },
     });
-    await server.erp.put('/integration/customers/{customerNumber}/prices', {
-      path: { customerNumber: login.customerNumber },
-      body: { discounts: [], articlePrices: [{ articleNumber: '10410016', priceCents: 555, priceUnit: 1 }] },
-    });
+    await setArticlePrices(login, [{ articleNumber: '10410016', priceCents: 555, priceUnit: 1 }]);
     const app = await launchApp({ login, url: `/orders/${order.id}` });
 
     await pressButton('Reorder');

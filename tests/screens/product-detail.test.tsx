@@ -88,6 +88,24 @@ describe('Product detail', () => {
     expect(screen.queryAllByText(/^Add to cart/).length).toBe(0);
   });
 
+  it('shows the phone number on a device that cannot make calls', async () => {
+    await launchApp({ url: `/product/${noPrice.articleNumber}`, device: { canMakeCalls: false } });
+
+    await pressButton(/^Call /);
+
+    expect(await screen.findByText(/cannot make calls\. The number is \+49 69 90009110/)).toBeVisible();
+  });
+
+  it('shares the name, number and link without a price', async () => {
+    const app = await openProduct(cable);
+
+    await pressButton('Share');
+
+    expect(app.device.recorded.sharedTexts).toEqual([
+      'NYM-J 3×1.5 mm², 50 m ring\nArticle number 10231150\nferrule://product/10231150',
+    ]);
+  });
+
   it('leads from a discontinued article to its successor', async () => {
     await openProduct(discontinued);
 

@@ -1,3 +1,5 @@
+import { calculateCheckDigit } from '@/domain/barcode-gtin';
+
 import type { Illustration } from '../illustrations/illustration';
 import { KNOWN_ARTICLES, type KnownArticle } from '../known-articles';
 import { getRandomFraction, getRandomInteger } from '../random';
@@ -69,11 +71,7 @@ function createArticleNumber(source: ArticleSource, seriesIndex: number): string
 
 function createEan(articleNumber: string): string {
   const payload = EAN_PREFIX + articleNumber;
-  const weightedSum = Array.from(payload, Number).reduce(
-    (sum, digit, index) => sum + digit * (index % 2 === 0 ? 1 : 3),
-    0,
-  );
-  return `${payload}${(10 - (weightedSum % 10)) % 10}`;
+  return `${payload}${calculateCheckDigit(payload)}`;
 }
 
 function createPartNumber(
