@@ -58,11 +58,16 @@ describe('token refresh', () => {
 });
 
 describe('a request without a response', () => {
+  afterEach(() => jest.useRealTimers());
+
   it('times out after 15 seconds', async () => {
     const { api } = await startSession();
     await server.setFaults({ mode: 'hang' });
+    jest.useFakeTimers({ doNotFake: ['nextTick'] });
 
-    await expect(api.get('/me')).rejects.toThrow('timeout of 15000ms exceeded');
+    const response = Promise.all([api.get('/me'), jest.advanceTimersByTimeAsync(15_000)]);
+
+    await expect(response).rejects.toThrow('timeout of 15000ms exceeded');
   });
 });
 
