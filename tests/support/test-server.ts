@@ -28,6 +28,13 @@ function createHttpClient(bearerToken?: string) {
   });
 }
 
+function waitForPort(childProcess: ChildProcess) {
+  return new Promise<number>((resolve, reject) => {
+    childProcess.once('message', ({ port }: { port: number }) => resolve(port));
+    childProcess.once('exit', (exitCode) => reject(new Error(`Test server exited: exitCode=${exitCode}`)));
+  });
+}
+
 /** The development server of the current test file. Importing this module starts and stops it. */
 export const server = {
   get baseUrl() {
@@ -85,8 +92,7 @@ beforeAll(async () => {
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     },
   );
-  const [{ port }] = await once(serverProcess, 'message');
-  baseUrl = `http://127.0.0.1:${port}`;
+  baseUrl = `http://127.0.0.1:${await waitForPort(serverProcess)}`;
 });
 
 beforeEach(async () => {
@@ -95,6 +101,6 @@ beforeEach(async () => {
 });
 
 afterAll(async () => {
-  serverProcess.kill('SIGKILL');
-  await once(serverProcess, 'exit');
+  const isRunning = serverProcess.kill('SIGKILL');
+  if (isRunning) await once(serverProcess, 'exit');
 });
