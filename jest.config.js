@@ -15,6 +15,7 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/global-setup.js',
   globalTeardown: '<rootDir>/tests/support/global-teardown.js',
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   testTimeout: 120_000,
   projects: [
     { ...appProject, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
