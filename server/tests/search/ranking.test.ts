@@ -29,7 +29,7 @@ describe('a term that thousands of products have', () => {
     'Drehknopf für Dimmer Luxa',
     'Dimmer mit Drehknopf Luxa',
     'Schalter Luxa',
-    ...Array.from({ length: 2 * MIN_PRODUCT_SET_SIZE }, () => 'Dimmer'),
+    ...Array.from({ length: MIN_PRODUCT_SET_SIZE + 1000 }, () => 'Dimmer'),
   ]);
 
   it('still narrows the matches of a rare term', () => {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Services } from '../../create-services';
 import { defineRoute, type Route } from '../../http/route';
 import { stockUpdateSchema } from './schemas';
@@ -10,7 +11,7 @@ export function createStockIntegrationRoutes({ stock }: Services): Route[] {
       operationId: 'replaceStock',
       summary: 'Replace the stock of the listed articles',
       authentication: 'apiKey',
-      request: { body: stockUpdateSchema },
+      request: { body: z.compile(stockUpdateSchema) },
       handle: ({ body }) => stock.replaceStock(body.items),
     }),
   ];

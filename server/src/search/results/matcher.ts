@@ -14,7 +14,7 @@ const MAX_LAST_TERM_CANDIDATE_COUNT = 200;
 /** Bounds the search for candidates when a filter holds for hardly any product. */
 const MAX_REJECTION_COUNT = 150_000;
 /** A shorter occurrence list is scanned faster than its product set is built. */
-export const MIN_PRODUCT_SET_SIZE = 10_000;
+export const MIN_PRODUCT_SET_SIZE = 30_000;
 
 export type ProductPredicate = (productIndex: number) => boolean;
 
