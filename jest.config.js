@@ -17,6 +17,8 @@ module.exports = {
   maxWorkers: '100%',
   testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   testTimeout: 120_000,
+  // Without a limit, a worker grows beyond 2 GB and can miss the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     { ...appProject, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
     { ...appProject, preset: 'jest-expo/android', testMatch: ['**/tests/acceptance/*.test.ts?(x)'] },

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useIsOffline } from '../connectivity/use-is-offline';
@@ -9,6 +10,8 @@ const SLOW_SYNC_THRESHOLD_MS = 1500;
 export function useIsWaitingToSync(listId: string): boolean {
   const isOffline = useIsOffline();
   const hasPendingEdits = useEditQueue((queue) => queue.pendingEdits.some((edit) => edit.list.id === listId));
-  const [isSyncSlow] = useDebounce(hasPendingEdits, SLOW_SYNC_THRESHOLD_MS);
+  const [isSyncSlow, debounce] = useDebounce(hasPendingEdits, SLOW_SYNC_THRESHOLD_MS);
+  // useDebounce does not clear its timer on unmount.
+  useEffect(() => () => debounce.cancel(), [debounce]);
   return hasPendingEdits && (isOffline || isSyncSlow);
 }
