@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const appProject = {
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
@@ -7,6 +9,12 @@ const appProject = {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+  transformIgnorePatterns: [
+    ...expoPreset.transformIgnorePatterns,
+    // These builds are already CommonJS.
+    '/node_modules/expo-router/build/',
+    '/node_modules/react-native-(screens|svg)/lib/commonjs/',
+  ],
   setupFilesAfterEnv: ['<rootDir>/tests/support/library-mocks.js', '<rootDir>/tests/support/setup.ts'],
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.data/'],
 };

@@ -1,10 +1,13 @@
 import { configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 // React captures a stack trace for every element, which is slow at Jest's depth of 100 frames.
 Error.stackTraceLimit = 10;
+
+// Babel inlines this variable, but Jest loads expo-router without Babel.
+process.env.EXPO_OS = Platform.OS;
 
 configure({ asyncUtilTimeout: 20_000 });
 
