@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Services } from '../../create-services';
 import { defineRoute, type Route } from '../../http/route';
 import { stockUpdateSchema } from './schemas';
@@ -11,7 +10,7 @@ export function createStockIntegrationRoutes({ stock }: Services): Route[] {
       operationId: 'replaceStock',
       summary: 'Replace the stock of the listed articles',
       authentication: 'apiKey',
-      request: { body: z.compile(stockUpdateSchema) },
+      request: { body: stockUpdateSchema },
       handle: ({ body }) => stock.replaceStock(body.items),
     }),
   ];

@@ -42,7 +42,7 @@ const articleStockSchema = z.object({
 export const stockUpdateSchema = z
   .object({
     items: z
-      .array(articleStockSchema)
+      .array(z.compile(articleStockSchema))
       .max(MAX_UPDATED_QUANTITY_COUNT)
       .superRefine(requireUnique('articleNumber'))
       .refine(
