@@ -70,3 +70,5 @@ export const productGroups = sqliteTable('product_groups', {
 export type ProductGroupRow = typeof productGroups.$inferSelect;
 export type CategoryRow = typeof categories.$inferSelect;
 export type ProductRow = typeof products.$inferSelect;
+/** Without the description, which is long and which only the product detail shows. */
+export type ListedProductRow = Omit<ProductRow, 'description'>;

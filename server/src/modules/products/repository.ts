@@ -1,13 +1,15 @@
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { hasGtinFormat, normalizeGtin } from '@/domain/barcode-gtin';
 import type { Database } from '../../db/databases';
-import { productGtins, type ProductRow, products } from '../../db/schema/catalog';
+import { type ListedProductRow, productGtins, type ProductRow, products } from '../../db/schema/catalog';
 import { createRowDecoder, isInJsonArray } from '../../db/statements';
 import { groupBy } from '../../group-by';
 
 const MAX_GTIN_MATCH_COUNT = 100;
 
+const { description, ...listedColumns } = getTableColumns(products);
 const decodeRow = createRowDecoder(getTableColumns(products));
+const decodeListedRow = createRowDecoder(listedColumns);
 
 /** `code` is a GTIN or, from a shelf label, an article number. Eight digits can be either. */
 export type BarcodeLookup = (code: string) => ProductRow[];
@@ -21,7 +23,7 @@ export class ProductRepository {
 
   constructor(catalog: Database) {
     this.selectByIds = catalog
-      .select(getTableColumns(products))
+      .select(listedColumns)
       .from(sql`json_each(${sql.placeholder('ids')}) as ids`)
       .innerJoin(products, eq(products.id, sql`ids.value`))
       .prepare();
@@ -70,8 +72,8 @@ export class ProductRepository {
   }
 
   /** Keeps the order of `ids` and skips unknown ones. */
-  listByIds(ids: number[]): ProductRow[] {
-    const rows = this.selectByIds.values({ ids: JSON.stringify(ids) }).map(decodeRow);
+  listByIds(ids: number[]): ListedProductRow[] {
+    const rows = this.selectByIds.values({ ids: JSON.stringify(ids) }).map(decodeListedRow);
     const rowsById = new Map(rows.map((row) => [row.id, row]));
     return ids.flatMap((id) => rowsById.get(id) ?? []);
   }

@@ -1,4 +1,4 @@
-import type { ProductRow } from '../../db/schema/catalog';
+import type { ListedProductRow } from '../../db/schema/catalog';
 import type { AuthenticatedUser } from '../../http/authentication';
 import { NotFoundError } from '../../http/errors';
 import type { BranchService } from '../branches/service';
@@ -40,9 +40,9 @@ export class ProductService {
   }
 
   addPricesAndStock(
-    rows: ProductRow[],
+    rows: ListedProductRow[],
     { priceList, branchId }: BuyerContext,
-    getStock: StockLookup<ProductRow> = this.stock.loadStockLookup(rows, branchId),
+    getStock: StockLookup<ListedProductRow> = this.stock.loadStockLookup(rows, branchId),
   ): ProductWithStock[] {
     return rows.map((row) => Object.assign(toProduct(row, priceList), { stock: getStock(row) }));
   }

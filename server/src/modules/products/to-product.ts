@@ -1,10 +1,10 @@
 import { calculateLineTotalCents } from '@/domain/money';
-import type { ProductRow } from '../../db/schema/catalog';
+import type { ListedProductRow } from '../../db/schema/catalog';
 import { getImageUrl } from '../media/image-url';
 import { calculatePrice, type PriceList } from '../pricing/calculate-price';
 import type { Product } from './schemas';
 
-export function toProduct(row: ProductRow, priceList: PriceList): Product {
+export function toProduct(row: ListedProductRow, priceList: PriceList): Product {
   const price = calculatePrice(row, priceList);
   const priceUnit = price?.priceUnit ?? row.priceUnit;
   return {
@@ -34,7 +34,7 @@ export function toProduct(row: ProductRow, priceList: PriceList): Product {
 }
 
 /** A customer's article price can refer to another `priceUnit` than the catalog's list price. */
-function convertListPriceCents(row: ProductRow, priceUnit: number): number | null {
+function convertListPriceCents(row: ListedProductRow, priceUnit: number): number | null {
   if (row.listPriceCents === null || priceUnit === row.priceUnit) return row.listPriceCents;
   return calculateLineTotalCents({
     qty: priceUnit,

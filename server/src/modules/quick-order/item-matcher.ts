@@ -1,4 +1,4 @@
-import type { ProductRow } from '../../db/schema/catalog';
+import type { ListedProductRow } from '../../db/schema/catalog';
 import { isDistinctiveCode, type ListItem } from '../../material-lists/list-item';
 import { isRoundedIdentifier } from '../../text-files/spreadsheet-identifier';
 import type { BarcodeLookup, ProductRepository } from '../products/repository';
@@ -12,7 +12,7 @@ const MAX_UNMATCHED_WORD_SHARE = 2 / 3;
 /** What a spreadsheet may have stripped from the start of an article number or an EAN. */
 const STRIPPED_ZEROS = ['0', '00', '000'];
 
-type MatchedProduct = { product: ProductRow; unmatchedTerms: string[] };
+type MatchedProduct = { product: ListedProductRow; unmatchedTerms: string[] };
 
 export type ItemMatch = {
   /** The text that led to `products`. */
@@ -21,7 +21,7 @@ export type ItemMatch = {
   products: MatchedProduct[];
 };
 
-function toMatchedProducts(products: ProductRow[]): MatchedProduct[] {
+function toMatchedProducts(products: ListedProductRow[]): MatchedProduct[] {
   return products.slice(0, MAX_CANDIDATE_COUNT).map((product) => ({ product, unmatchedTerms: [] }));
 }
 
@@ -61,7 +61,7 @@ export class ItemMatcher {
     return products.length > 0 ? this.createExactMatch(partNumber, products) : this.searchItem(item);
   }
 
-  private createExactMatch(identifier: string, products: ProductRow[]): ItemMatch {
+  private createExactMatch(identifier: string, products: ListedProductRow[]): ItemMatch {
     const currentProducts = products.filter((product) => !product.isDiscontinued);
     if (currentProducts.length > 0) {
       return { identifier, kind: 'exact', products: toMatchedProducts(currentProducts) };
@@ -74,7 +74,7 @@ export class ItemMatcher {
     return { identifier, kind: 'discontinued', products: toMatchedProducts(successors) };
   }
 
-  private listByIdentifier(identifier: string, listByBarcode: BarcodeLookup): ProductRow[] {
+  private listByIdentifier(identifier: string, listByBarcode: BarcodeLookup): ListedProductRow[] {
     const code = removeDigitGrouping(identifier);
     for (const spelling of new Set([code, code.toUpperCase()])) {
       const products = listByBarcode(spelling);
@@ -86,7 +86,7 @@ export class ItemMatcher {
     return [...new Map(products.map((product) => [product.id, product])).values()];
   }
 
-  private listByPartNumber(partNumber: string, manufacturer = ''): ProductRow[] {
+  private listByPartNumber(partNumber: string, manufacturer = ''): ListedProductRow[] {
     const isSpecific = manufacturer === '' ? isDistinctiveCode(partNumber) : partNumber !== '';
     if (!isSpecific) return [];
     return this.productRepository

@@ -1,17 +1,17 @@
 import { LRUCache } from 'lru-cache';
-import type { ProductRow } from '../../db/schema/catalog';
+import type { ListedProductRow } from '../../db/schema/catalog';
 import type { ProductRepository } from '../products/repository';
 
-const MAX_CACHED_ROW_COUNT = 10_000;
+const MAX_CACHED_ROW_COUNT = 20_000;
 
 /** The rows of recent results, which the next keystroke mostly shows again. Valid for one import. */
 export class ProductRowCache {
-  private readonly rowsById = new LRUCache<number, ProductRow>({ max: MAX_CACHED_ROW_COUNT });
+  private readonly rowsById = new LRUCache<number, ListedProductRow>({ max: MAX_CACHED_ROW_COUNT });
 
   constructor(private readonly productRepository: ProductRepository) {}
 
   /** Keeps the order of `ids`. */
-  listByIds(ids: readonly number[]): ProductRow[] {
+  listByIds(ids: readonly number[]): ListedProductRow[] {
     const cachedRows = ids.map((id) => this.rowsById.get(id));
     const missingIds = ids.filter((_, position) => !cachedRows[position]);
     if (missingIds.length > 0) {

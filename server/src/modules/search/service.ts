@@ -1,6 +1,6 @@
 import { MAX_SEARCH_QUERY_LENGTH } from '@/domain/limits';
 import type { Databases } from '../../db/databases';
-import type { ProductRow } from '../../db/schema/catalog';
+import type { ListedProductRow } from '../../db/schema/catalog';
 import type { RankedProduct } from '../../search/search-engine';
 import type { SearchRequest } from '../../search/search-request';
 import type { ProductRepository } from '../products/repository';
@@ -35,7 +35,7 @@ export class SearchService {
 
     // Products are never deleted, so there is a row for every id.
     const rows = index.rows.listByIds([...productIds, ...partialMatches.map((match) => match.productId)]);
-    const getStock = this.stock.createStockLookup(buyer.branchId, (row: ProductRow) =>
+    const getStock = this.stock.createStockLookup(buyer.branchId, (row: ListedProductRow) =>
       index.availability.quantities.get(row.id, buyer.branchId),
     );
     const products = this.products.addPricesAndStock(rows, buyer, getStock);

@@ -7,7 +7,7 @@ import { countOccurrences, type Variant } from './variant';
 // Sizes are counted in occurrences of four bytes each.
 const MAX_CACHE_SIZE = 3_000_000;
 const MAX_ENTRY_SIZE = 200_000;
-const ENTRY_OVERHEAD = 400;
+const ENTRY_OVERHEAD = 150;
 
 /** Remembers recent lookups, because each keystroke sends the earlier terms of a query again. */
 export class VariantCache {
