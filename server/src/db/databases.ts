@@ -5,6 +5,8 @@ import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3'
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { getDataPaths, MIGRATIONS_DIRECTORY, OWNER_ONLY_MODE } from '../paths';
 
+const CATALOG_PAGE_CACHE_KIB = 4096;
+
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
 export type Databases = {
@@ -19,6 +21,9 @@ export function openDatabases(dataDirectory: string): Databases {
   const paths = getDataPaths(dataDirectory);
   const commerce = openDatabase(paths.commerceDatabase, path.join(MIGRATIONS_DIRECTORY, 'commerce'));
   const catalog = openDatabase(paths.catalogDatabase, path.join(MIGRATIONS_DIRECTORY, 'catalog'));
+
+  // Search caches product rows itself, and the operating system caches the file.
+  catalog.$client.pragma(`cache_size = -${CATALOG_PAGE_CACHE_KIB}`);
 
   function close(): void {
     commerce.$client.close();

@@ -12,7 +12,7 @@ import { buildFacets, type Facets } from './results/build-facets';
 import { createFacetCounters, type FacetCounters } from './results/count-facets';
 import { Matcher, type ProductPredicate } from './results/matcher';
 import { ProductFilter } from './results/product-filter';
-import { createSortKey, type SortKey } from './results/rank';
+import { rankHits, type SortKey } from './results/rank';
 import type { Buyer, SearchRequest } from './search-request';
 
 /** Partial matches fill up the first page to this many rows. */
@@ -103,10 +103,14 @@ export class SearchEngine {
     getRelevanceKey: SortKey,
   ): ResultPage {
     const filtered = filter.apply(matches);
-    const getSortKey = createSortKey(sort, filter.buyer.prices, getRelevanceKey);
-    const rankedHits = selectTop(filtered.hits, { limit: page * size, getSortKey });
+    const rankedHits = rankHits(filtered, {
+      sort,
+      limit: page * size,
+      prices: filter.buyer.prices,
+      getRelevanceKey,
+    });
     return {
-      totalCount: filtered.hits.length,
+      totalCount: filtered.hitCount,
       productIds: rankedHits.slice((page - 1) * size).map(this.getProductId),
       facets: buildFacets(this.index.facets, filtered, filter, this.facetCounters),
     };

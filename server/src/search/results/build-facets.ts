@@ -44,7 +44,7 @@ export function buildFacets(
     manufacturers: limitValues(counts.get(MANUFACTURER_FACET_ID) ?? [], filters.manufacturers ?? []),
     categories: buildCategoryFacet(index, counts.get(CATEGORY_FACET_ID) ?? [], filters.categoryId),
     attributes: buildAttributeFacets(index, counts, selection.valuesByAttributeName),
-    priceRange: findPriceRange(filtered, buyer),
+    priceRange: findPriceRange(filtered),
     inStockAtBranchCount: countAvailable(filtered, buyer, 'inStockAtBranch'),
     deliverableCount: countAvailable(filtered, buyer, 'deliverable'),
   };

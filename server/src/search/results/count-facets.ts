@@ -3,7 +3,7 @@ import { getListCount } from '../collections/packed-lists';
 import type { FacetIndex } from '../indexing/facet-index';
 import type { Buyer } from '../search-request';
 import { type FacetSelection, NO_FACET } from './facet-selection';
-import { FILTER, type FilteredMatches } from './product-filter';
+import { FILTER, type FilteredMatches, NO_PRICE } from './product-filter';
 
 export type PriceRange = { minCents: number; maxCents: number };
 
@@ -56,16 +56,12 @@ export function countAvailable(
 }
 
 /** Returns null if no match has a price. */
-export function findPriceRange(
-  { matches, failedFilters }: FilteredMatches,
-  { prices }: Buyer,
-): PriceRange | null {
+export function findPriceRange({ failedFilters, netPricesCents }: FilteredMatches): PriceRange | null {
   let minCents = Infinity;
   let maxCents = -Infinity;
-  for (let position = 0; position < matches.length; position += 1) {
-    if (!passesAllBut(failedFilters[position], FILTER.price)) continue;
-    const priceCents = prices.getNetPriceCents(matches[position] ?? 0);
-    if (priceCents === null) continue;
+  for (let position = 0; position < netPricesCents.length; position += 1) {
+    const priceCents = netPricesCents[position] ?? NO_PRICE;
+    if (priceCents === NO_PRICE || !passesAllBut(failedFilters[position], FILTER.price)) continue;
     if (priceCents < minCents) minCents = priceCents;
     if (priceCents > maxCents) maxCents = priceCents;
   }

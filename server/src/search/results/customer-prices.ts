@@ -59,13 +59,12 @@ export class CustomerPrices {
     return terms && applyPriceTerms(this.index.listPricesCents[productIndex] ?? 0, terms);
   }
 
-  /** Returns the price of a single unit, in fractions of a cent where need be. */
-  getSingleUnitPrice(productIndex: number): number | null {
-    const netPriceCents = this.getNetPriceCents(productIndex);
+  /** Returns the number of units to which the net price refers. */
+  getPriceUnit(productIndex: number): number {
     const pricing = this.hasArticlePrice.has(productIndex)
       ? this.articlePrices.get(productIndex)
       : getPriceClass(this.index, productIndex);
-    return netPriceCents === null || !pricing ? null : netPriceCents / pricing.priceUnit;
+    return pricing?.priceUnit ?? 1;
   }
 
   private getTerms(classId: number): PriceTerms | null {
