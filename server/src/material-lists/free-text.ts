@@ -11,6 +11,8 @@ const LEADING_NUMBER = /^\d{1,4} /;
 /** A comma or an "and" between two items, of which the second starts with a number. */
 const ITEM_SEPARATOR = /(?:[,;]| und| and| sowie| \+) (?=\d)/i;
 const REMARK = /^(?:für|for|pro|per|im|in) /i;
+/** In "NYM-J 3x1,5, 100 m Ring, RAL 7035", the length and what follows it describe the cable. */
+const PACKAGING = /^\d+ ?m (?:ring|rolle|spule|trommel|coil|drum|reel|roll),/i;
 const MAX_LINE_ITEM_COUNT = 20;
 
 function getLine({ cells }: TableRow): string {
@@ -50,7 +52,7 @@ function markTrailingQuantities(rows: TableRow[]): TableRow[] {
 /** A length is a property of the item before it, as in "5 m grau", unless a size or a type follows. */
 function isItemWithQuantity(text: string): boolean {
   const { description, quantity } = parseLine(text);
-  if (quantity.text === '' || REMARK.test(description)) return false;
+  if (quantity.text === '' || REMARK.test(description) || PACKAGING.test(text)) return false;
   return quantity.unit === 'meter' ? /\d/.test(description) : description !== '';
 }
 

@@ -65,6 +65,7 @@ describe('text and CSV', () => {
   it.each([
     '2x Patchkabel, 5 m',
     '2x Patchkabel, 5 m grau',
+    '2x H07V-K 1,5, 100 m Ring, RAL 5015',
     '2x LS, 16 A, 1 polig',
     '7x Relais, 2 Wechsler',
     '10x Dose, 5 für oben',
