@@ -13,7 +13,7 @@ const config = parseConfig({ DATA_DIRECTORY: mkdtempSync(path.join(tmpdir(), 'fe
 const databases = openDatabases(config.dataDirectory);
 try {
   const dependencies = { config, databases, clock: systemClock, logger: createLogger(config) };
-  const document = await createOpenApiDocument(createRoutes(createServices(dependencies), dependencies));
+  const document = createOpenApiDocument(createRoutes(createServices(dependencies), dependencies));
   writeFileSync(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);
 } finally {
   databases.close();

@@ -31,7 +31,7 @@ import { createUserRoutes } from './modules/users/routes';
 import { createWatchListRoutes } from './modules/watch-lists/routes';
 
 export function createRoutes(services: Services, { config, databases }: AppDependencies): Route[] {
-  const routes = [
+  return [
     ...createSystemRoutes(config, databases),
     ...createAuthRoutes(services, config),
     ...createUserRoutes(services),
@@ -61,6 +61,6 @@ export function createRoutes(services: Services, { config, databases }: AppDepen
     ...createQuoteIntegrationRoutes(services),
     ...createFeedbackIntegrationRoutes(services),
     ...createAnalyticsIntegrationRoutes(services),
+    createOpenApiRoute(),
   ];
-  return [...routes, createOpenApiRoute(routes)];
 }

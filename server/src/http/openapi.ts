@@ -1,5 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-import type { OpenApiGeneratorV31, RouteConfig, ZodContentObject } from '@asteasolutions/zod-to-openapi';
+import { OpenApiGeneratorV31, type RouteConfig, type ZodContentObject } from '@asteasolutions/zod-to-openapi';
 import type { z } from 'zod';
 import packageJson from '../../package.json' with { type: 'json' };
 import { errorResponseSchema } from './errors';
@@ -12,10 +12,8 @@ const SECURITY_SCHEMES = {
   apiKey: { type: 'http', scheme: 'bearer', description: 'API key from the create-api-key command' },
 } as const;
 
-export async function createOpenApiDocument(routes: Route[]): Promise<OpenApiDocument> {
-  // Loaded on first use, which shortens start-up.
-  const zodToOpenApi = await import('@asteasolutions/zod-to-openapi');
-  const generator = new zodToOpenApi.OpenApiGeneratorV31(
+export function createOpenApiDocument(routes: Route[]): OpenApiDocument {
+  const generator = new OpenApiGeneratorV31(
     routes.map((route) => ({ type: 'route', route: describeRoute(route) })),
   );
   const document = generator.generateDocument({

@@ -36,7 +36,7 @@ describe('GET /config', () => {
 });
 
 describe('GET /openapi.json', () => {
-  it('equals the committed file', async () => {
+  it('serves the committed file', async () => {
     const { guest } = await startTestServer();
 
     expect(await getBody(guest, '/openapi.json')).toEqual(openApiDocument);

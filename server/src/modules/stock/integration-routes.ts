@@ -1,5 +1,6 @@
 import type { Services } from '../../create-services';
 import { defineRoute, type Route } from '../../http/route';
+import { yieldToEventLoop } from '../../yield-to-event-loop';
 import { stockUpdateSchema } from './schemas';
 
 export function createStockIntegrationRoutes({ stock }: Services): Route[] {
@@ -11,7 +12,11 @@ export function createStockIntegrationRoutes({ stock }: Services): Route[] {
       summary: 'Replace the stock of the listed articles',
       authentication: 'apiKey',
       request: { body: stockUpdateSchema },
-      handle: ({ body }) => stock.replaceStock(body.items),
+      handle: async ({ body }) => {
+        // Validating and storing 5,000 articles each get their own turn of the event loop.
+        await yieldToEventLoop();
+        stock.replaceStock(body.items);
+      },
     }),
   ];
 }

@@ -1,9 +1,9 @@
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Clock } from '@/domain/clock';
 import type { Database } from '../../db/databases';
 import type { ProductRow } from '../../db/schema/catalog';
 import { stock } from '../../db/schema/stock';
-import { createRowDecoder, prepareInsert, runInTransaction } from '../../db/statements';
+import { createRowDecoder, isInJsonArray, prepareInsert, runInTransaction } from '../../db/statements';
 import type { BranchService } from '../branches/service';
 import type { ArticleStock, Quantities, StockInfo } from './schemas';
 
@@ -16,6 +16,7 @@ const NO_STOCK: Quantities = { deliveryQty: 0, branchQty: 0 };
 export class StockService {
   private readonly listeners: StockListener[] = [];
   private readonly selectQuantities;
+  private readonly deleteRows;
   private readonly insertRow;
 
   constructor(
@@ -31,6 +32,10 @@ export class StockService {
       })
       .from(sql`json_each(${sql.placeholder('articleNumbers')}) as article_numbers`)
       .innerJoin(stock, eq(stock.articleNumber, sql`article_numbers.value`))
+      .prepare();
+    this.deleteRows = database
+      .delete(stock)
+      .where(isInJsonArray(stock.articleNumber, 'articleNumbers'))
       .prepare();
     this.insertRow = prepareInsert(database, stock);
   }
@@ -83,9 +88,9 @@ export class StockService {
     const branchIds = new Set(items.flatMap((item) => item.branches.map(({ branchId }) => branchId)));
     for (const branchId of branchIds) this.branches.assertExists(branchId, 'items.branches.branchId');
 
-    const articleNumbers = items.map((item) => item.articleNumber);
+    const articleNumbers = JSON.stringify(items.map((item) => item.articleNumber));
     runInTransaction(this.database, () => {
-      this.database.delete(stock).where(inArray(stock.articleNumber, articleNumbers)).run();
+      this.deleteRows.run({ articleNumbers });
       for (const item of items) this.insertRow(toStockRow(item));
     });
     for (const listener of this.listeners) listener(items);

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import openApiDocument from '../../../openapi.json' with { type: 'json' };
 import type { Config } from '../../config';
 import type { Databases } from '../../db/databases';
 import { products } from '../../db/schema/catalog';
 import { customers } from '../../db/schema/customers';
 import { ApiError } from '../../http/errors';
-import { createOpenApiDocument } from '../../http/openapi';
 import { defineRoute, type Route } from '../../http/route';
 
 const appConfigSchema = z
@@ -41,19 +41,17 @@ export function createSystemRoutes(config: Config, databases: Databases): Route[
   ];
 }
 
-/** Serves the OpenAPI document of `routes` and of this route. It is generated on the first request. */
-export function createOpenApiRoute(routes: Route[]): Route {
-  let document: Promise<unknown> | undefined;
-  const openApiRoute: Route = defineRoute({
+/** Serves the committed output of `npm run generate:api`, because generating it blocks the event loop. */
+export function createOpenApiRoute(): Route {
+  return defineRoute({
     method: 'get',
     path: '/openapi.json',
     operationId: 'getOpenApiDocument',
     summary: 'Get this document',
     authentication: 'public',
     response: z.unknown(),
-    handle: () => (document ??= createOpenApiDocument([...routes, openApiRoute])),
+    handle: () => openApiDocument,
   });
-  return openApiRoute;
 }
 
 function checkHealth({ commerce, catalog }: Databases): { status: 'ok' } {
