@@ -63,7 +63,7 @@ export class CandidateSet {
     for (; position < occurrences.length && this.size < limit; position += 1) {
       const occurrence = occurrences[position] ?? 0;
       const productIndex = getProductIndex(occurrence);
-      const score = isInHeading(occurrence) ? alternative.headingScore : alternative.score;
+      const score = selectScore(alternative, isInHeading(occurrence));
       if (this.members.has(productIndex)) this.recordMatch(this.getSlot(productIndex), effect, score);
       else if (!isAdmitted || isAdmitted(productIndex)) this.add(productIndex, effect, score);
     }
@@ -76,7 +76,7 @@ export class CandidateSet {
     let position = this.members.findNextMember(occurrences, start, PRODUCT_INDEX_SHIFT);
     while (position < occurrences.length) {
       const occurrence = occurrences[position] ?? 0;
-      const score = isInHeading(occurrence) ? alternative.headingScore : alternative.score;
+      const score = selectScore(alternative, isInHeading(occurrence));
       this.recordMatch(this.getSlot(getProductIndex(occurrence)), effect, score);
       position = this.members.findNextMember(occurrences, position + 1, PRODUCT_INDEX_SHIFT);
     }
@@ -91,11 +91,7 @@ export class CandidateSet {
     for (let slot = 0; slot < this.size; slot += 1) {
       const productIndex = this.productIndexes[slot] ?? 0;
       if (!products.has(productIndex)) continue;
-      this.recordMatch(
-        slot,
-        effect,
-        headingProducts.has(productIndex) ? alternative.headingScore : alternative.score,
-      );
+      this.recordMatch(slot, effect, selectScore(alternative, headingProducts.has(productIndex)));
     }
   }
 
@@ -147,4 +143,8 @@ export class CandidateSet {
     this.termMasks[slot] = matchedTerms | termMask;
     this.scores[slot] = (this.scores[slot] ?? 0) + score;
   }
+}
+
+function selectScore({ headingScore, score }: Alternative, isHeadingMatch: boolean): number {
+  return isHeadingMatch ? headingScore : score;
 }
