@@ -26,7 +26,7 @@ import { createQuoteRoutes } from './modules/quotes/routes';
 import { createSearchRoutes } from './modules/search/routes';
 import { createStockIntegrationRoutes } from './modules/stock/integration-routes';
 import { createStockRoutes } from './modules/stock/routes';
-import { createOpenApiRoute, createSystemRoutes } from './modules/system/routes';
+import { createSystemRoutes } from './modules/system/routes';
 import { createUserRoutes } from './modules/users/routes';
 import { createWatchListRoutes } from './modules/watch-lists/routes';
 
@@ -61,6 +61,5 @@ export function createRoutes(services: Services, { config, databases }: AppDepen
     ...createQuoteIntegrationRoutes(services),
     ...createFeedbackIntegrationRoutes(services),
     ...createAnalyticsIntegrationRoutes(services),
-    createOpenApiRoute(),
   ];
 }

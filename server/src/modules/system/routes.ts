@@ -38,20 +38,17 @@ export function createSystemRoutes(config: Config, databases: Databases): Route[
       response: appConfigSchema,
       handle: () => ({ registrationUrl, branchFinderUrl, privacyPolicyUrl, timeZone }),
     }),
+    // Serves the committed output of `npm run generate:api`, because generating it blocks the event loop.
+    defineRoute({
+      method: 'get',
+      path: '/openapi.json',
+      operationId: 'getOpenApiDocument',
+      summary: 'Get this document',
+      authentication: 'public',
+      response: z.unknown(),
+      handle: () => openApiDocument,
+    }),
   ];
-}
-
-/** Serves the committed output of `npm run generate:api`, because generating it blocks the event loop. */
-export function createOpenApiRoute(): Route {
-  return defineRoute({
-    method: 'get',
-    path: '/openapi.json',
-    operationId: 'getOpenApiDocument',
-    summary: 'Get this document',
-    authentication: 'public',
-    response: z.unknown(),
-    handle: () => openApiDocument,
-  });
 }
 
 function checkHealth({ commerce, catalog }: Databases): { status: 'ok' } {
